@@ -1,0 +1,46 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+import type { Config } from '../config';
+import { migrate } from './migrate';
+import type { Database, Tables } from './tables';
+
+export const sqliteFileOf = (config: Config): string => path.join(config.dataDir, 'sugarhouse.db');
+
+export function sqliteDialect(file: string): Dialect {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  // WAL's default does not flush each commit, and an acknowledged record must survive a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return new SqliteDialect({ database });
+}
+
+// Stamps and counts are bigint columns, all far below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function postgresDialect(connectionString: string): Dialect {
+  const pool = new pg.Pool({ connectionString });
+  // The pool replaces an idle connection that drops; with no listener the event would end the process.
+  pool.on('error', (error) => console.error(`Database connection lost: ${error.message}`));
+  return new PostgresDialect({ pool });
+}
+
+export async function connect(dialect: Dialect): Promise<Database> {
+  const db = new Kysely<Tables>({
+    dialect,
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  await migrate(db);
+  return db;
+}
+
+export function openDatabase(config: Config): Promise<Database> {
+  fs.mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
+  return connect(
+    config.databaseUrl ? postgresDialect(config.databaseUrl) : sqliteDialect(sqliteFileOf(config)),
+  );
+}

@@ -1,0 +1,3 @@
+import type { Migration } from 'kysely';
+
+export const syncMigrations: Record<string, Migration> = {};
