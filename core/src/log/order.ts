@@ -1,0 +1,13 @@
+interface Dated {
+  at: string;
+  id: string;
+}
+
+const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
+
+// The id breaks a tie, so that every device and the server list records alike.
+const byTime = (a: Dated, b: Dated): number => compareText(a.at, b.at) || compareText(a.id, b.id);
+
+export const oldestFirst = <Item extends Dated>(items: readonly Item[]): Item[] => [...items].sort(byTime);
+export const newestFirst = <Item extends Dated>(items: readonly Item[]): Item[] =>
+  [...items].sort((a, b) => byTime(b, a));

@@ -1,0 +1,82 @@
+import { formatDay, formatDayAndTime } from '../units/dates';
+import { formatCents, formatCount, formatMeasure } from '../units/format';
+import { GALLONS } from '../units/measures';
+import { describeArithmetic, describeSap, formatBrix, formatLoadValue } from './arithmetic';
+import { formatRate, systemOfRate } from './rates';
+import type { Statement, StatementEntry } from './statement';
+
+export interface StatementLine {
+  id: string;
+  when: string;
+  title: string;
+  detail: string;
+  amount: string;
+  balance: string;
+  isPayment: boolean;
+}
+
+/** A statement in words. The web page and the app's screen both lay out exactly this. */
+export interface StatementText {
+  title: string;
+  parties: string;
+  balanceLabel: string;
+  balance: string;
+  rate: string;
+  /** Set when the balance leaves out loads that have no Brix. */
+  caveat: string | null;
+  opening: string;
+  lines: StatementLine[];
+  closing: string;
+  totals: [label: string, value: string][];
+}
+
+export const formatRunningBalance = (cents: number): string =>
+  cents < 0 ? `${formatCents(-cents)} credit` : formatCents(cents);
+
+export const describeUnvalued = (count: number): string | null =>
+  count === 0 ? null : `Leaves out ${formatCount(count, 'load')} not valued yet, for want of a Brix reading.`;
+
+/** Volumes are in the unit of the supplier's rate, which is the unit that they agreed to sell in. */
+export function wordStatement(statement: Statement): StatementText {
+  const { supplier, sap, balance } = statement;
+  const system = systemOfRate(supplier.rate);
+
+  function wordEntry({ record, balanceCents }: StatementEntry): StatementLine {
+    const shared = { id: record.id, balance: formatRunningBalance(balanceCents) };
+    return record.kind === 'payment'
+      ? {
+          ...shared,
+          when: formatDay(record.at),
+          title: 'Payment',
+          detail: record.method,
+          amount: formatCents(-record.amountCents),
+          isPayment: true,
+        }
+      : {
+          ...shared,
+          when: formatDayAndTime(record.at),
+          title: `${describeSap(record, system)}${record.corrected ? ' (corrected)' : ''}`,
+          detail: describeArithmetic(record),
+          amount: formatLoadValue(record.valueCents),
+          isPayment: false,
+        };
+  }
+
+  return {
+    title: `Sap statement, ${statement.year} season`,
+    parties: statement.producerName ? `Sap sold to ${statement.producerName}` : 'Sap delivered',
+    balanceLabel: balance.balanceCents < 0 ? 'Credit, paid ahead' : 'Balance owed',
+    balance: formatCents(Math.abs(balance.balanceCents)),
+    rate: `Current rate ${formatRate(supplier.rate)}`,
+    caveat: describeUnvalued(balance.unvaluedLoads),
+    opening: formatRunningBalance(statement.openingCents),
+    lines: statement.entries.map(wordEntry),
+    closing: formatRunningBalance(statement.closingCents),
+    totals: [
+      [`Sap in ${formatCount(sap.loadCount, 'load')}`, formatMeasure(sap.gallons, GALLONS, system)],
+      ['Average Brix', sap.averageBrix === null ? 'none' : formatBrix(sap.averageBrix)],
+      ['Season value', formatCents(sap.valueCents)],
+      ['Season paid', formatCents(statement.paidCents)],
+    ],
+  };
+}
