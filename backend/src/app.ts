@@ -48,7 +48,11 @@ export interface AppOptions extends Services {
 
 export async function buildApp({ webDir, ...services }: AppOptions): Promise<FastifyInstance> {
   // No request log: statement and share addresses hold their secret.
-  const app = Fastify({ logger: false, forceCloseConnections: true });
+  const app = Fastify({
+    logger: false,
+    forceCloseConnections: true,
+    trustProxy: services.config.trustProxy ?? false,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

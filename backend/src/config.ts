@@ -7,6 +7,7 @@ const environmentSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z.string().optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TRUST_PROXY: z.string().optional(),
 });
 
 export interface Config {
@@ -16,6 +17,8 @@ export interface Config {
   databaseUrl?: string;
   /** With no trailing slash. */
   publicUrl?: string;
+  /** The reverse proxies whose X-Forwarded headers are believed: addresses or ranges, with commas between. */
+  trustProxy?: string;
 }
 
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
@@ -29,5 +32,6 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     dataDir: path.resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    trustProxy: data.TRUST_PROXY,
   };
 }

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+import type { Services } from '../http/routes';
+import { accountLockout, addressLockout, countAttempt, forgetAttempts, lockedForMs } from './lockout';
+
+// Keyboards differ in how they encode an accented letter.
+const normalized = (password: string): string => password.normalize('NFKC');
+
+/** Argon2id with 19 MiB and two passes, the library's defaults. */
+export const hashPassword = (password: string): Promise<string> => hash(normalized(password));
+
+/** Returns the new account's id, or undefined where the address has one already. */
+export async function createAccount(
+  { db, now }: Services,
+  email: string,
+  password: string,
+): Promise<string | undefined> {
+  const created = await db
+    .insertInto('accounts')
+    .values({ id: randomUUID(), email, passwordHash: await hashPassword(password), createdAt: now() })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return created?.id;
+}
+
+export interface PasswordAttempt {
+  email: string;
+  password: string;
+  address: string;
+}
+
+export type PasswordCheck =
+  | { outcome: 'right'; accountId: string }
+  | { outcome: 'wrong'; attemptsLeft: number }
+  | { outcome: 'locked'; waitMs: number };
+
+/** The one way to try a password, so that every try counts towards both lockouts. */
+export async function checkPassword(
+  services: Services,
+  { email, password, address }: PasswordAttempt,
+): Promise<PasswordCheck> {
+  const ofAccount = accountLockout(email);
+  const ofAddress = addressLockout(address);
+  const locked = async (): Promise<PasswordCheck> => ({
+    outcome: 'locked',
+    waitMs: Math.max(await lockedForMs(services, ofAccount), await lockedForMs(services, ofAddress)),
+  });
+
+  if (await lockedForMs(services, ofAddress)) return locked();
+  // Counted before the check, so that guesses sent all at once get no more tries.
+  const leftForAccount = await countAttempt(services, ofAccount);
+  if (leftForAccount < 0) return locked();
+
+  const account = await services.db
+    .selectFrom('accounts')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  if (account && (await verify(account.passwordHash, normalized(password)))) {
+    await forgetAttempts(services.db, ofAccount);
+    return { outcome: 'right', accountId: account.id };
+  }
+  const attemptsLeft = Math.min(leftForAccount, await countAttempt(services, ofAddress));
+  return attemptsLeft > 0 ? { outcome: 'wrong', attemptsLeft } : locked();
+}
+
+const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const describeAttemptsLeft = (attemptsLeft: number): string =>
+  `${counted(attemptsLeft, 'attempt')} left.`;
+
+export function describeLock(waitMs: number): string {
+  const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait = seconds < 60 ? counted(seconds, 'second') : counted(Math.ceil(seconds / 60), 'minute');
+  return `Too many wrong passwords. Try again in ${wait}.`;
+}
