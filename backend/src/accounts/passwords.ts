@@ -7,7 +7,7 @@ import { accountLockout, addressLockout, countAttempt, forgetAttempts, lockedFor
 const normalized = (password: string): string => password.normalize('NFKC');
 
 /** Argon2id with 19 MiB and two passes, the library's defaults. */
-export const hashPassword = (password: string): Promise<string> => hash(normalized(password));
+const hashPassword = (password: string): Promise<string> => hash(normalized(password));
 
 /** Returns the new account's id, or undefined where the address has one already. */
 export async function createAccount(
@@ -22,6 +22,27 @@ export async function createAccount(
     .returning('id')
     .executeTakeFirst();
   return created?.id;
+}
+
+/** Signs out every device but `keptDeviceId`. They keep their places, and whatever they have yet to upload. */
+export async function replacePassword(
+  { db }: Services,
+  accountId: string,
+  password: string,
+  keptDeviceId = '',
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await db.transaction().execute(async (transaction) => {
+    const { email } = await transaction
+      .updateTable('accounts')
+      .set({ passwordHash })
+      .where('id', '=', accountId)
+      .returning('email')
+      .executeTakeFirstOrThrow();
+    await transaction.deleteFrom('tokens').where('accountId', '=', accountId).where('deviceId', '!=', keptDeviceId).execute();
+    await transaction.deleteFrom('authorizationCodes').where('accountId', '=', accountId).execute();
+    await forgetAttempts(transaction, accountLockout(email));
+  });
 }
 
 export interface PasswordAttempt {

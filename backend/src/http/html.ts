@@ -1,10 +1,4 @@
-const ENTITIES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '"': '&quot;',
-  "'": '&#39;',
-};
+import { escape } from 'html-escaper';
 
 /** Text that is safe to put in a page as it is. */
 export class Markup {
@@ -17,7 +11,7 @@ function render(part: Part): string {
   if (part instanceof Markup) return part.text;
   if (Array.isArray(part)) return part.map(render).join('');
   if (part === false || part === null || part === undefined) return '';
-  return String(part).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? character);
+  return escape(String(part));
 }
 
 /** A template whose values stay text, unless they were made by `html` too. */

@@ -1,0 +1,80 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import type { Services } from '../http/routes';
+import { accountFolder } from './accountFolder';
+import { readAccountRows, tablesOfAccounts, type Row } from './accountTables';
+
+const SIGN_IN_TABLES = new Set(['tokens', 'authorization_codes']);
+const LEFT_OUT_COLUMN = /^account_id$|hash$/;
+/** Columns that hold a JSON document as text. */
+const JSON_COLUMN = /^(body|json)$/;
+
+interface Entry {
+  file: ZipPassThrough;
+  content: Iterable<string> | AsyncIterable<string | Buffer>;
+}
+
+function toJson(row: Row): string {
+  const fields = Object.entries(row)
+    .filter(([column]) => !LEFT_OUT_COLUMN.test(column))
+    .map(([column, value]) => {
+      if (Buffer.isBuffer(value)) return [column, value.toString('base64')];
+      return [column, JSON_COLUMN.test(column) && typeof value === 'string' ? JSON.parse(value) : value];
+    });
+  return JSON.stringify(Object.fromEntries(fields));
+}
+
+async function* asJsonArray(pages: AsyncIterable<Row[]>): AsyncGenerator<string> {
+  let separator = '\n';
+  yield '[';
+  for await (const rows of pages) {
+    yield separator + rows.map(toJson).join(',\n');
+    separator = ',\n';
+  }
+  yield '\n]\n';
+}
+
+async function* entriesOf({ db, config }: Services, accountId: string): AsyncGenerator<Entry> {
+  const account = await db
+    .selectFrom('accounts')
+    .select(['id', 'email', 'createdAt'])
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+  yield { file: new ZipDeflate('account.json'), content: [JSON.stringify(account, null, 2)] };
+
+  for (const table of await tablesOfAccounts(db)) {
+    if (SIGN_IN_TABLES.has(table)) continue;
+    const content = asJsonArray(readAccountRows(db, table, accountId));
+    yield { file: new ZipDeflate(`${table}.json`, { level: 1 }), content };
+  }
+
+  const folder = accountFolder(config, accountId);
+  if (!fs.existsSync(folder)) return;
+  for (const item of await fs.promises.readdir(folder, { recursive: true, withFileTypes: true })) {
+    if (!item.isFile()) continue;
+    const source = path.join(item.parentPath, item.name);
+    const name = ['files', ...path.relative(folder, source).split(path.sep)].join('/');
+    // Images and elevation files are compressed already.
+    yield { file: new ZipPassThrough(name), content: fs.createReadStream(source) };
+  }
+}
+
+/** All that the server holds of an account as a ZIP file, made only as fast as it is read. */
+export async function* exportAccount(services: Services, accountId: string): AsyncGenerator<Uint8Array> {
+  const ready: Uint8Array[] = [];
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    ready.push(bytes);
+  });
+  for await (const { file, content } of entriesOf(services, accountId)) {
+    zip.add(file);
+    for await (const part of content) {
+      file.push(Buffer.from(part));
+      yield* ready.splice(0);
+    }
+    file.push(new Uint8Array(), true);
+  }
+  zip.end();
+  yield* ready;
+}
