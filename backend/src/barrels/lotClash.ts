@@ -1,0 +1,3 @@
+import type { SyncRule } from '../sync/rule';
+
+export const flagLotClashes: SyncRule = async () => [];
