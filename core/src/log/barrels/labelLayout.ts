@@ -3,6 +3,7 @@ import type { Profile } from '../../records/profile';
 import { formatDay } from '../../units/dates';
 import { formatMeasure, formatNumber } from '../../units/format';
 import { GALLONS, POUNDS, type UnitSystem } from '../../units/measures';
+import { formatBrix } from '../arithmetic';
 import { netLb, syrupGallons } from './figures';
 import { fitText, LINE_HEIGHT } from './fitText';
 import { labelCodeOf } from './labelCode';
@@ -108,7 +109,7 @@ export function layOutLabel(
       ...write(barrel.lotCode, row(103, 53), 44, { reversed: true }),
       ...write(grade.title, row(160, 26), 21),
       ...write(grade.detail, row(185, 15), 11, { bold: false }),
-      ...cell('BRIX', formatNumber(barrel.brix, 2, 1), third(0, 204)),
+      ...cell('BRIX', formatBrix(barrel.brix), third(0, 204)),
       ...cell('LIGHT', light, third(1, 204)),
       ...cell('VOLUME', formatMeasure(syrupGallons(barrel), GALLONS, units), third(2, 204)),
       ...cell('GROSS', weight(barrel.grossLb), third(0, 246)),

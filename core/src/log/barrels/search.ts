@@ -7,7 +7,7 @@ const descending = (a: string, b: string): number => (a === b ? 0 : a < b ? 1 : 
 const lotOrder = (lotCode: string): string => lotCode.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
 /** Latest fill day first, and within a day the highest lot code. */
-export const newestFirst = (barrels: readonly Barrel[]): Barrel[] =>
+export const latestFilledFirst = (barrels: readonly Barrel[]): Barrel[] =>
   barrels
     .map((barrel) => ({ barrel, order: `${barrel.filledOn} ${lotOrder(barrel.lotCode)}` }))
     .sort((a, b) => descending(a.order, b.order))

@@ -1,5 +1,5 @@
 import type { Barrel, BarrelStatus } from '../../records/barrel';
-import type { RecordProblem } from '../../records/record';
+import type { EntryErrors } from '../entry';
 
 type Whereabouts = Pick<Barrel, 'filledOn' | 'status' | 'storedOn' | 'shippedOn' | 'destination'>;
 
@@ -14,33 +14,17 @@ export function withStatus<Moved extends Whereabouts>(
   return { ...barrel, status, shippedOn: day };
 }
 
-export interface Shipment {
-  destination: string;
-  shippedOn: string;
-  /** Null leaves each barrel's own price. */
-  pricePerLb: number | null;
-}
-
-export const shipped = (barrel: Barrel, { destination, shippedOn, pricePerLb }: Shipment): Barrel => ({
-  ...withStatus(barrel, 'shipped', shippedOn),
-  destination: destination.trim(),
-  pricePerLb: pricePerLb ?? barrel.pricePerLb,
-});
-
-/** What a producer must fix before saving. Imported barrels may lack these, so the record itself allows them. */
-export function whereaboutsProblems(barrel: Whereabouts): RecordProblem[] {
-  const { filledOn, storedOn, shippedOn } = barrel;
-  const problems: RecordProblem[] = [];
-  if (storedOn !== null && storedOn < filledOn) {
-    problems.push({ field: 'storedOn', message: 'It cannot be stored before it was filled.' });
+/** What must be fixed before saving. An imported barrel may have shipped to no known buyer, and stays editable. */
+export function whereaboutsErrors(
+  { filledOn, status, storedOn, shippedOn, destination }: Whereabouts,
+  original?: Whereabouts,
+): EntryErrors<'storedOn' | 'shippedOn' | 'destination'> {
+  const errors: ReturnType<typeof whereaboutsErrors> = {};
+  if (storedOn !== null && storedOn < filledOn) errors.storedOn = 'It cannot be stored before it was filled.';
+  if (shippedOn !== null && shippedOn < (storedOn ?? filledOn)) {
+    errors.shippedOn = `It cannot ship before it was ${storedOn === null ? 'filled' : 'stored'}.`;
   }
-  if (shippedOn !== null && shippedOn < filledOn) {
-    problems.push({ field: 'shippedOn', message: 'It cannot ship before it was filled.' });
-  } else if (shippedOn !== null && storedOn !== null && shippedOn < storedOn) {
-    problems.push({ field: 'shippedOn', message: 'It cannot ship before it was stored.' });
-  }
-  if (barrel.status === 'shipped' && barrel.destination.trim() === '') {
-    problems.push({ field: 'destination', message: 'Enter where it went.' });
-  }
-  return problems;
+  const neverHadBuyer = original?.status === 'shipped' && original.destination === '';
+  if (status === 'shipped' && destination === '' && !neverHadBuyer) errors.destination = 'Enter where it went.';
+  return errors;
 }

@@ -1,6 +1,7 @@
 import type { Barrel } from '../../records/barrel';
 import type { Load } from '../../records/load';
 import { dayOf } from '../../units/dates';
+import { oldestFirst } from '../order';
 
 /*
  * Tracing goes by dates, within one season. A barrel has a fill day but no time, so sap received on a fill day
@@ -25,9 +26,7 @@ export function traceBarrel(
   for (const other of seasonBarrels) {
     if (other.filledOn < filledOn && other.filledOn > previous) previous = other.filledOn;
   }
-  const received = seasonLoads
-    .filter(({ at }) => dayOf(at) >= previous && dayOf(at) <= filledOn)
-    .sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at));
+  const received = oldestFirst(seasonLoads.filter(({ at }) => dayOf(at) >= previous && dayOf(at) <= filledOn));
   return {
     previousFillDay: previous || null,
     loads: received.filter(({ at }) => dayOf(at) !== previous),
