@@ -34,7 +34,8 @@ export async function filmImages(file: string, images: Buffer[], millisecondsEac
       .greyscale()
       .raw()
       .toBuffer();
-    for (let frame = 0; frame < framesEach; frame += 1) parts.push(Buffer.from('FRAME\n'), brightness, NO_COLOR);
+    for (let frame = 0; frame < framesEach; frame += 1)
+      parts.push(Buffer.from('FRAME\n'), brightness, NO_COLOR);
   }
   writeFileSync(file, Buffer.concat(parts));
 }

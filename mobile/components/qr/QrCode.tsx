@@ -24,7 +24,13 @@ export function QrCode({ value, size, label, level = 'M' }: Props): ReactElement
       accessible
       role="img"
       aria-label={label}
-      style={{ width: size, height: size, paddingLeft: padding, paddingTop: padding, backgroundColor: 'white' }}
+      style={{
+        width: size,
+        height: size,
+        paddingLeft: padding,
+        paddingTop: padding,
+        backgroundColor: 'white',
+      }}
     >
       <QRCode value={value} ecl={level} size={codePixels / ratio} />
     </View>

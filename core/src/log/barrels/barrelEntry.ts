@@ -91,7 +91,12 @@ export function withLight(entry: BarrelEntry, light: string): BarrelEntry {
   return { ...entry, light, grade: suggests ? colorClassOf(value) : entry.grade };
 }
 
-function readWeight(typed: string, whenEmpty: string, system: UnitSystem, known: (number | undefined)[]): ReadNumber {
+function readWeight(
+  typed: string,
+  whenEmpty: string,
+  system: UnitSystem,
+  known: (number | undefined)[],
+): ReadNumber {
   const untouched = known.find((lb) => lb !== undefined && weightAsTyped(lb, system) === typed);
   if (untouched !== undefined) return { value: untouched };
   const { value, error } = readNumber(typed, whenEmpty);
@@ -117,7 +122,10 @@ const FORM_FIELDS: Record<string, keyof BarrelEntry> = {
 export function readBarrelEntry(entry: BarrelEntry, context: BarrelContext): BarrelReading {
   const { id, lotCode, original, lastFill, minimumBrix, system } = context;
   const gross = readWeight(entry.gross, 'Enter the gross weight.', system, [original?.grossLb]);
-  const tare = readWeight(entry.tare, 'Enter the empty drum’s weight.', system, [original?.tareLb, lastFill?.tareLb]);
+  const tare = readWeight(entry.tare, 'Enter the empty drum’s weight.', system, [
+    original?.tareLb,
+    lastFill?.tareLb,
+  ]);
   const brix = readNumber(entry.brix, 'Enter the Brix.');
   const light = readLight(entry.light);
   const keepsPrice = original !== undefined && entry.price === priceAsTyped(original.pricePerLb, system);

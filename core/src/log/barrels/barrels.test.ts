@@ -5,7 +5,7 @@ import { barrelValueCents, netLb, syrupGallons } from './figures';
 import { labelCodeOf, lookUpLabel } from './labelCode';
 import { nextLotCode, withNewLotCode } from './lotCode';
 import { countByStatus, latestFilledFirst, recentDestinations, searchBarrels } from './search';
-import { aBarrel } from './testing';
+import { aBarrel } from '../fixtures/barrels';
 
 const codes = (...lotCodes: string[]) => lotCodes.map((lotCode) => aBarrel({ lotCode }));
 
@@ -75,7 +75,12 @@ describe('lot codes', () => {
 
 describe('finding barrels', () => {
   const early = aBarrel({ lotCode: '2026-999', drumNumber: 'D-17', tareLb: 40, filledOn: '2026-03-01' });
-  const sold = aBarrel({ lotCode: '2026-1000', destination: 'Érablière Roy', status: 'shipped', filledOn: '2026-03-01' });
+  const sold = aBarrel({
+    lotCode: '2026-1000',
+    destination: 'Érablière Roy',
+    status: 'shipped',
+    filledOn: '2026-03-01',
+  });
   const refill = aBarrel({ lotCode: '2026-1001', drumNumber: ' d-17', tareLb: 41 });
   const all = [sold, refill, early];
 
@@ -102,6 +107,8 @@ describe('finding barrels', () => {
     expect(lookUpLabel(' 2026-999 ', all)).toEqual({ barrel: early });
     expect(lookUpLabel('2026-003-b', [deleted])).toEqual({ problem: 'Barrel 2026-003-B was deleted.' });
     expect(lookUpLabel(labelCodeOf(deleted), all)).toEqual({ problem: expect.stringMatching(/sync/) });
-    expect(lookUpLabel('https://shop.example', all)).toEqual({ problem: expect.stringMatching(/not one of/) });
+    expect(lookUpLabel('https://shop.example', all)).toEqual({
+      problem: expect.stringMatching(/not one of/),
+    });
   });
 });

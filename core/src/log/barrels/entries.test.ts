@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { blankBarrelEntry, entryOfBarrel, readBarrelEntry, withLight, type BarrelEntry } from './barrelEntry';
 import { readShipmentEntry } from './shipmentEntry';
 import { withStatus } from './status';
-import { aBarrel } from './testing';
+import { aBarrel } from '../fixtures/barrels';
 
 const context = { id: 'b', lotCode: '2026-001', minimumBrix: 66, system: 'us' } as const;
 const blank = blankBarrelEntry('2026-03-14');
@@ -22,10 +22,13 @@ describe('the barrel form', () => {
     expect(Object.keys(readBarrelEntry(blank, context).errors)).toEqual(['tare', 'gross', 'brix', 'grade']);
   });
 
-  test.each(['42.1', '40'])('refuses a gross of %s on a tare of 42.1, before the rest is filled in', (gross) => {
-    const { draft, errors, netLb } = read({ gross, brix: '', grade: null });
-    expect([draft, netLb, errors.gross]).toEqual([null, null, 'Gross weight must be more than the tare.']);
-  });
+  test.each(['42.1', '40'])(
+    'refuses a gross of %s on a tare of 42.1, before the rest is filled in',
+    (gross) => {
+      const { draft, errors, netLb } = read({ gross, brix: '', grade: null });
+      expect([draft, netLb, errors.gross]).toEqual([null, null, 'Gross weight must be more than the tare.']);
+    },
+  );
 
   test('warns of thin syrup and of a grade that the meter contradicts, and still saves', () => {
     const { draft, warnings } = read({ brix: '65', light: '80%' });
@@ -50,7 +53,11 @@ describe('the barrel form', () => {
 
   test('saving an untouched form changes nothing, in either system', () => {
     const amount = (min: number, max: number) => fc.double({ min, max, noNaN: true });
-    const figures = fc.record({ grossLb: amount(101, 900), tareLb: amount(0, 100), pricePerLb: amount(0, 9) });
+    const figures = fc.record({
+      grossLb: amount(101, 900),
+      tareLb: amount(0, 100),
+      pricePerLb: amount(0, 9),
+    });
     fc.assert(
       fc.property(figures, fc.constantFrom('us', 'metric'), (changes, system) => {
         const original = aBarrel({ ...changes, id: 'b' });
@@ -88,7 +95,10 @@ describe('shipping', () => {
 
   test('moving back drops the dates of the steps undone', () => {
     const shipped = withStatus(withStatus(aBarrel(), 'stored', '2026-03-15'), 'shipped', '2026-04-01');
-    expect(withStatus(shipped, 'stored', '2026-05-01')).toMatchObject({ storedOn: '2026-03-15', shippedOn: null });
+    expect(withStatus(shipped, 'stored', '2026-05-01')).toMatchObject({
+      storedOn: '2026-03-15',
+      shippedOn: null,
+    });
     expect(withStatus(shipped, 'packed', '2026-05-01')).toMatchObject({ storedOn: null, shippedOn: null });
   });
 });

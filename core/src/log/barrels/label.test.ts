@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { textWidth } from './fitText';
 import { LABEL_SIZE, layOutLabel } from './labelLayout';
 import { renderLabelPages } from './labelPage';
-import { aBarrel } from './testing';
+import { aBarrel } from '../fixtures/barrels';
 
 const producer = { producerName: 'North Ridge Maple', address: '12 Hill Road\nCabot, VT 05647' };
 const words = (...args: Parameters<typeof layOutLabel>) => layOutLabel(...args).lines.map(({ text }) => text);
@@ -28,7 +28,9 @@ test('the longest texts that a record allows stay whole and inside their boxes',
   fc.assert(
     fc.property(text(120), text(240), text(40), (producerName, address, lotCode) => {
       const { lines } = layOutLabel(aBarrel({ lotCode }), { producerName, address }, 'us');
-      expect(letters(lines.map(({ text }) => text))).toContain(letters([producerName, address, 'LOT', lotCode]));
+      expect(letters(lines.map(({ text }) => text))).toContain(
+        letters([producerName, address, 'LOT', lotCode]),
+      );
       for (const line of lines) {
         expect(textWidth(line.text, line.size)).toBeLessThanOrEqual(line.width);
         expect(line.top + line.height).toBeLessThan(LABEL_SIZE.height);
@@ -39,7 +41,11 @@ test('the longest texts that a record allows stay whole and inside their boxes',
 });
 
 test('typed markup stays text on the printed page, which is black and white only', () => {
-  const label = layOutLabel(aBarrel({ lotCode: '</title>' }), { ...producer, producerName: '<b>A & B</b>' }, 'us');
+  const label = layOutLabel(
+    aBarrel({ lotCode: '</title>' }),
+    { ...producer, producerName: '<b>A & B</b>' },
+    'us',
+  );
   const page = renderLabelPages([label], () => '');
   expect(page).toContain('&lt;b&gt;A &amp; B&lt;/b&gt;');
   expect(page.match(/<\/title>/g)).toHaveLength(1);

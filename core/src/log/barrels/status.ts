@@ -25,6 +25,7 @@ export function whereaboutsErrors(
     errors.shippedOn = `It cannot ship before it was ${storedOn === null ? 'filled' : 'stored'}.`;
   }
   const neverHadBuyer = original?.status === 'shipped' && original.destination === '';
-  if (status === 'shipped' && destination === '' && !neverHadBuyer) errors.destination = 'Enter where it went.';
+  if (status === 'shipped' && destination === '' && !neverHadBuyer)
+    errors.destination = 'Enter where it went.';
   return errors;
 }

@@ -26,7 +26,9 @@ export function traceBarrel(
   for (const other of seasonBarrels) {
     if (other.filledOn < filledOn && other.filledOn > previous) previous = other.filledOn;
   }
-  const received = oldestFirst(seasonLoads.filter(({ at }) => dayOf(at) >= previous && dayOf(at) <= filledOn));
+  const received = oldestFirst(
+    seasonLoads.filter(({ at }) => dayOf(at) >= previous && dayOf(at) <= filledOn),
+  );
   return {
     previousFillDay: previous || null,
     loads: received.filter(({ at }) => dayOf(at) !== previous),
