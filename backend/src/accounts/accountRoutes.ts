@@ -55,7 +55,13 @@ export const accountRoutes: Routes = async (app, services) => {
     '/api/account/export',
     {
       compress: false,
-      config: { rateLimit: { max: EXPORTS_PER_HOUR, timeWindow: '1 hour', keyGenerator: ({ accountId }) => accountId } },
+      config: {
+        rateLimit: {
+          max: EXPORTS_PER_HOUR,
+          timeWindow: '1 hour',
+          keyGenerator: ({ accountId }) => accountId,
+        },
+      },
       schema: { summary: 'All of the account’s rows and files, as a ZIP file' },
     },
     (request, reply) =>

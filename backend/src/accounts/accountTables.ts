@@ -8,7 +8,9 @@ const ROWS_PER_PAGE = 5000;
 /** Asked of the database itself, so a table added later is never forgotten. */
 export async function tablesOfAccounts(db: Database): Promise<string[]> {
   const tables = await db.introspection.getTables();
-  return tables.filter(({ columns }) => columns.some(({ name }) => name === 'account_id')).map(({ name }) => name);
+  return tables
+    .filter(({ columns }) => columns.some(({ name }) => name === 'account_id'))
+    .map(({ name }) => name);
 }
 
 async function primaryKeyOf(db: Database, table: string): Promise<string[]> {
@@ -25,12 +27,18 @@ async function primaryKeyOf(db: Database, table: string): Promise<string[]> {
  * An account's rows of one table, under the database's own column names. They come a page at a time in key
  * order, so a season of readings neither fills memory nor holds the connection.
  */
-export async function* readAccountRows(db: Database, table: string, accountId: string): AsyncGenerator<Row[]> {
+export async function* readAccountRows(
+  db: Database,
+  table: string,
+  accountId: string,
+): AsyncGenerator<Row[]> {
   const key = await primaryKeyOf(db, table);
   const keyColumns = sql.join(key.map((column) => sql.id(column)));
   let last: Row | undefined;
   do {
-    const after = last ? sql`and (${keyColumns}) > (${sql.join(key.map((column) => last?.[column]))})` : sql``;
+    const after = last
+      ? sql`and (${keyColumns}) > (${sql.join(key.map((column) => last?.[column]))})`
+      : sql``;
     const { rows } = await sql<Row>`
       select * from ${sql.table(table)} where account_id = ${accountId} ${after}
       order by ${keyColumns} limit ${ROWS_PER_PAGE}`.execute(db.withoutPlugins());

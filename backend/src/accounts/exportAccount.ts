@@ -11,7 +11,7 @@ const LEFT_OUT_COLUMN = /^account_id$|hash$/;
 const JSON_COLUMN = /^(body|json)$/;
 
 interface Entry {
-  file: ZipPassThrough;
+  file: ZipPassThrough | ZipDeflate;
   content: Iterable<string> | AsyncIterable<string | Buffer>;
 }
 

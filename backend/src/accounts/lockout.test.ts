@@ -19,7 +19,8 @@ async function submit(email, password, { from, mode = 'sign-in' } = {}) {
 }
 
 async function guessAtTwentyAccounts(addressOf) {
-  for (let guess = 0; guess < 20; guess++) await submit(`${guess}@example.com`, 'wrong', { from: addressOf(guess) });
+  for (let guess = 0; guess < 20; guess++)
+    await submit(`${guess}@example.com`, 'wrong', { from: addressOf(guess) });
 }
 
 test('five wrong passwords lock an account for two minutes, and the page counts down', async () => {

@@ -39,7 +39,11 @@ export async function replacePassword(
       .where('id', '=', accountId)
       .returning('email')
       .executeTakeFirstOrThrow();
-    await transaction.deleteFrom('tokens').where('accountId', '=', accountId).where('deviceId', '!=', keptDeviceId).execute();
+    await transaction
+      .deleteFrom('tokens')
+      .where('accountId', '=', accountId)
+      .where('deviceId', '!=', keptDeviceId)
+      .execute();
     await transaction.deleteFrom('authorizationCodes').where('accountId', '=', accountId).execute();
     await forgetAttempts(transaction, accountLockout(email));
   });

@@ -6,7 +6,8 @@ import { replacePassword } from './passwords';
 // Easy to read out over the phone: one case, and no 0, o, 1, i or l.
 const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 
-const randomGroup = (): string => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+const randomGroup = (): string =>
+  Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
 /** For the operator's commands, which name an account by its address. */
 export async function requireAccountId({ db }: Services, email: string): Promise<string> {

@@ -14,7 +14,8 @@ export interface Backup {
 }
 
 function copySqlite(source: string, target: string): void {
-  if (!fs.existsSync(source)) throw new Error(`There is no database at ${source}. Set DATA_DIR as the server has it.`);
+  if (!fs.existsSync(source))
+    throw new Error(`There is no database at ${source}. Set DATA_DIR as the server has it.`);
   const database = new Sqlite(source, { readonly: true });
   try {
     // One read transaction. The page-by-page backup API starts over whenever the server writes.
@@ -31,7 +32,9 @@ async function dumpPostgres(databaseUrl: string, target: string): Promise<void> 
   url.password = '';
   const options = ['--format=custom', '--no-owner', '--no-password', `--file=${target}`, `--dbname=${url}`];
   await promisify(execFile)('pg_dump', options, { env }).catch((error: { code?: string; stderr: string }) => {
-    throw new Error(error.code === 'ENOENT' ? 'Install pg_dump to back up PostgreSQL.' : error.stderr.split('\n')[0]);
+    throw new Error(
+      error.code === 'ENOENT' ? 'Install pg_dump to back up PostgreSQL.' : error.stderr.split('\n')[0],
+    );
   });
 }
 
