@@ -57,6 +57,27 @@ export const centerOf = ({ south, west, north, east }: Bounds): LatLon => [
   (west + east) / 2,
 ];
 
+export const boundsOverlap = (a: Bounds, b: Bounds): boolean =>
+  a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
+
+export const boundsContain = ({ south, west, north, east }: Bounds, [lat, lon]: Position): boolean =>
+  lat >= south && lat <= north && lon >= west && lon <= east;
+
+export function ringContains(ring: readonly Position[], [lat, lon]: Position): boolean {
+  let inside = false;
+  ring.forEach(([fromLat, fromLon], index) => {
+    const [toLat, toLon] = ring[(index + 1) % ring.length]!;
+    if (fromLat > lat === toLat > lat) return;
+    if (lon < fromLon + ((toLon - fromLon) * (lat - fromLat)) / (toLat - fromLat)) inside = !inside;
+  });
+  return inside;
+}
+
+export const midpoint = (from: Position, to: Position): LatLon => [
+  (from[0] + to[0]) / 2,
+  (from[1] + to[1]) / 2,
+];
+
 /** Metres east and north of a plane's origin. */
 export type PlanePoint = [x: number, y: number];
 
@@ -110,3 +131,6 @@ export function nearestOnPath(path: readonly Position[], target: Position): Path
   const { x, y, ...spot } = nearest;
   return { ...spot, position: plane.toLatLon([x, y]) };
 }
+
+export const boundsAround = (center: Position, metres: number): Bounds =>
+  padBounds(boundsOf([center])!, metres);

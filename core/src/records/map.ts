@@ -41,6 +41,10 @@ export const lineSchema = z.object({
   heightSource: z.enum(['terrain', 'typed', 'gps', 'none']),
   /** The stated vertical error of GPS heights. */
   heightErrorM: z.number().min(0).optional(),
+  /** The heights typed for the two ends, kept when terrain takes over from them. */
+  typedEndsM: z.tuple([elevM, elevM]).optional(),
+  /** Segments of a walked line that had no GPS fix, each by the index of its first point. */
+  gaps: z.array(z.int().min(0)).max(MAX_POINTS).optional(),
   /** A typed count, which overrides the estimate from areas. */
   taps: z.int().min(0).max(200_000).nullable(),
   wetDry: z.boolean(),

@@ -1,0 +1,102 @@
+import { documentBounds } from '@sugarhouse/core/maps/document';
+import { midpoint, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
+import { lineFigures, type Flow } from '@sugarhouse/core/maps/lineFigures';
+import { featureName } from '@sugarhouse/core/maps/names';
+import type { Area, Line, MapDocument, Pin } from '@sugarhouse/core/records/map';
+import { INK } from './inks';
+
+export interface SceneLine {
+  id: string;
+  points: readonly Position[];
+  color: string;
+  width: number;
+  dashed?: boolean;
+  label?: string;
+  /** Arrows are drawn for `forward` and `backward`. */
+  flow?: Flow;
+}
+
+export interface ScenePin {
+  id: string;
+  position: Position;
+  type: Pin['type'];
+  color: string;
+  label?: string;
+}
+
+export interface SceneArea {
+  id: string;
+  polygon: readonly Position[];
+  color: string;
+  label?: string;
+}
+
+export interface SceneMark {
+  id: string;
+  position: Position;
+  shape: 'dot' | 'uphill' | 'warning' | 'here' | 'handle' | 'activeHandle' | 'addHandle';
+  color: string;
+  label?: string;
+  /** Makes the mark draggable, under this name for a screen reader. */
+  handleName?: string;
+}
+
+/** Everything that a map view draws, with no trace of which view it is. Earlier labels win a crowded spot. */
+export interface MapScene {
+  lines: readonly SceneLine[];
+  pins: readonly ScenePin[];
+  areas: readonly SceneArea[];
+  marks: readonly SceneMark[];
+  /** The view goes here at first, and again whenever these values change. */
+  fit: Bounds | null;
+}
+
+export const EMPTY_SCENE: MapScene = { lines: [], pins: [], areas: [], marks: [], fit: null };
+
+export const sceneLine = (line: Line): SceneLine => ({
+  id: line.id,
+  points: line.points,
+  color: INK[line.status === 'planned' ? line.lineKind : line.status],
+  width: line.lineKind === 'lateral' || line.status === 'notTubing' ? 2 : line.wetDry ? 6 : 4,
+  dashed: line.status === 'notTubing',
+  flow: line.status === 'notTubing' ? undefined : lineFigures(line).fall?.flow,
+});
+
+export const scenePin = (pin: Pin): ScenePin => ({
+  id: pin.id,
+  position: [pin.lat, pin.lon],
+  type: pin.type,
+  color: INK.pin,
+  label: featureName(pin),
+});
+
+export const sceneArea = ({ id, polygon }: Area): SceneArea => ({ id, polygon, color: INK.area });
+
+/** A mark in the middle of each stretch of tubing that climbs against the flow. */
+export function uphillMarks(line: Line): SceneMark[] {
+  const stretches = line.status === 'notTubing' ? [] : (lineFigures(line).fall?.uphill ?? []);
+  return stretches.map(({ from, to }) => {
+    const middle = Math.floor((from + to - 1) / 2);
+    return {
+      id: `${line.id}:uphill:${from}`,
+      position: midpoint(line.points[middle]!, line.points[middle + 1]!),
+      shape: 'uphill',
+      color: INK.warning,
+    };
+  });
+}
+
+/** Changes to the usual look, such as a colour and a label for each line's vacuum. */
+export interface SceneStyle {
+  line?(line: Line): Partial<SceneLine> | undefined;
+  pin?(pin: Pin): Partial<ScenePin> | undefined;
+  area?(area: Area): Partial<SceneArea> | undefined;
+}
+
+export const sceneOf = (document: MapDocument, style: SceneStyle = {}): MapScene => ({
+  lines: document.lines.map((line) => ({ ...sceneLine(line), ...style.line?.(line) })),
+  pins: document.pins.map((pin) => ({ ...scenePin(pin), ...style.pin?.(pin) })),
+  areas: document.areas.map((area) => ({ ...sceneArea(area), ...style.area?.(area) })),
+  marks: [],
+  fit: documentBounds(document),
+});

@@ -1,0 +1,77 @@
+import {
+  distanceM,
+  nearestOnPath,
+  polygonAreaM2,
+  ringContains,
+  type Bounds,
+  type Position,
+} from '@sugarhouse/core/maps/geodesy';
+import type { LatLon, WoodsMap } from '@sugarhouse/core/records/map';
+import { useEffect, useRef } from 'react';
+import type { MapScene } from './scene';
+import { roomyBounds, type Padding, type Viewport } from './viewport';
+
+/** How far from a line or pin a thumb may land. */
+export const TOUCH_RADIUS_PX = 24;
+
+export interface HandleEvents {
+  onHandlePress?(id: string): void;
+  onHandleDrag?(id: string, position: LatLon): void;
+  onHandleDrop?(id: string, position: LatLon): void;
+}
+
+/** What both map views take. */
+export interface MapSurfaceProps extends HandleEvents {
+  /** Decides the terrain under the scene. */
+  map: WoodsMap;
+  scene: MapScene;
+  /** A small scene on top, for what changes while a finger moves. */
+  overlay?: MapScene;
+  /** The view goes here each time this is a new object. */
+  focus?: Bounds | null;
+  /** Room kept clear when fitting, for controls that lie over the map. */
+  padding?: Padding;
+  /** A tap, with the id of the pin, line or area under it. */
+  onSelect?(id: string | null, position: LatLon): void;
+  onViewportChange?(viewport: Viewport): void;
+}
+
+function least<Item>(items: readonly Item[], size: (item: Item) => number, limit: number): Item | undefined {
+  let found: Item | undefined;
+  for (const item of items) {
+    const itemSize = size(item);
+    if (itemSize <= limit) [found, limit] = [item, itemSize];
+  }
+  return found;
+}
+
+/** What a tap lands on: the nearest pin, else the nearest line, else the smallest area around it. */
+export function hitTest({ pins, lines, areas }: MapScene, tap: Position, viewport: Viewport): string | null {
+  const reachM = TOUCH_RADIUS_PX * viewport.metresPerPixel;
+  const hit =
+    least(pins, ({ position }) => distanceM(position, tap), reachM) ??
+    least(lines, ({ points }) => nearestOnPath(points, tap).distanceM, reachM) ??
+    least(
+      areas.filter(({ polygon }) => ringContains(polygon, tap)),
+      ({ polygon }) => polygonAreaM2(polygon),
+      Infinity,
+    );
+  return hit?.id ?? null;
+}
+
+/** Calls `show` when the view is first `ready`, and then whenever it is asked to go somewhere else. */
+export function useFraming(
+  { scene, focus }: Pick<MapSurfaceProps, 'scene' | 'focus'>,
+  ready: boolean,
+  show: (bounds: Bounds) => void,
+): void {
+  const shown = useRef<{ fit?: string; focus?: Bounds | null }>({});
+  useEffect(() => {
+    if (!ready) return;
+    const fit = JSON.stringify(scene.fit);
+    const target =
+      focus && focus !== shown.current.focus ? focus : fit !== shown.current.fit ? scene.fit : null;
+    shown.current = { fit, focus };
+    if (target) show(roomyBounds(target));
+  });
+}

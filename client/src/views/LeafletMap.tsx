@@ -1,0 +1,108 @@
+import 'leaflet/dist/leaflet.css';
+import type { Bounds } from '@sugarhouse/core/maps/geodesy';
+import type { LatLngBoundsLiteral } from 'leaflet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { MapContainer, Pane, useMap, useMapEvents } from 'react-leaflet';
+import { INK } from '../maps/inks';
+import { hitTest, useFraming, type MapSurfaceProps } from '../maps/surface';
+import { FIT_PADDING, MAPLE_COUNTRY, MAX_ZOOM, MIN_ZOOM, viewportOf, type Viewport } from '../maps/viewport';
+import { LeafletScene, latLonOf } from './LeafletScene';
+
+const corners = ({ south, west, north, east }: Bounds): LatLngBoundsLiteral => [
+  [south, west],
+  [north, east],
+];
+
+const WORLD = corners({ south: -85, west: -180, north: 85, east: 180 });
+// Isolated, so that Leaflet's panes do not rise above the controls that lie over the map.
+const FILL = {
+  position: 'absolute',
+  inset: 0,
+  isolation: 'isolate',
+  background: INK.ground,
+  font: 'inherit',
+} as const;
+
+function Contents(props: MapSurfaceProps): ReactElement | null {
+  const { scene, overlay, padding = FIT_PADDING, onSelect, onViewportChange, ...handlers } = props;
+  const leaflet = useMap();
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const [sized, setSized] = useState(false);
+
+  const readViewport = (): void => {
+    const [view, width] = [leaflet.getBounds(), leaflet.getSize().x];
+    if (width === 0) return;
+    const bounds = {
+      south: view.getSouth(),
+      west: view.getWest(),
+      north: view.getNorth(),
+      east: view.getEast(),
+    };
+    const next = viewportOf(bounds, width);
+    setViewport(next);
+    onViewportChange?.(next);
+  };
+  useMapEvents({
+    moveend: readViewport,
+    click: ({ latlng }) => {
+      if (viewport) onSelect?.(hitTest(scene, latLonOf(latlng), viewport), latLonOf(latlng));
+    },
+  });
+
+  // Leaflet watches only the window. A screen that is hidden behind another has no size, and keeps its last view.
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => {
+      if (!entry?.contentRect.width || !entry.contentRect.height) return;
+      leaflet.invalidateSize({ pan: false });
+      setSized(true);
+    });
+    observer.observe(leaflet.getContainer());
+    return () => observer.disconnect();
+  }, [leaflet]);
+
+  useFraming(props, sized, (bounds) =>
+    leaflet.fitBounds(corners(bounds), {
+      paddingTopLeft: [padding.left, padding.top],
+      paddingBottomRight: [padding.right, padding.bottom],
+      animate: false,
+    }),
+  );
+  const started = useRef(false);
+  useEffect(() => {
+    if (sized && !started.current) readViewport();
+    started.current = sized;
+  });
+
+  return (
+    viewport && (
+      <>
+        <LeafletScene scene={scene} viewport={viewport} />
+        <Pane name="sketch" style={{ zIndex: 450 }} />
+        {overlay && <LeafletScene {...handlers} scene={overlay} viewport={viewport} pane="sketch" />}
+      </>
+    )
+  );
+}
+
+/** A scene on Leaflet. It fills its nearest positioned ancestor; children can reach the map with `useMap`. */
+export function LeafletMap({ children, ...props }: MapSurfaceProps & { children?: ReactNode }): ReactElement {
+  return (
+    <MapContainer
+      bounds={corners(MAPLE_COUNTRY)}
+      maxBounds={WORLD}
+      maxBoundsViscosity={1}
+      minZoom={MIN_ZOOM}
+      maxZoom={MAX_ZOOM}
+      zoomSnap={0.25}
+      zoomControl={false}
+      attributionControl={false}
+      doubleClickZoom={false}
+      trackResize={false}
+      preferCanvas
+      style={FILL}
+    >
+      <Contents {...props} />
+      {children}
+    </MapContainer>
+  );
+}

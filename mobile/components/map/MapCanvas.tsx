@@ -1,0 +1,26 @@
+import { INK } from '@sugarhouse/client/maps/inks';
+import type { MapSurfaceProps } from '@sugarhouse/client/maps/surface';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { MapSurface } from './MapSurface';
+
+interface Props extends MapSurfaceProps {
+  /** It fills a flex parent unless this gives it a height. */
+  style?: StyleProp<ViewStyle>;
+  /** Controls that lie over the map. */
+  children?: ReactNode;
+}
+
+/** A scene over its map's terrain: on Google Maps on a phone, and on Leaflet in a browser. */
+export function MapCanvas({ style, children, ...surface }: Props): ReactElement {
+  return (
+    <View testID="map-canvas" style={[styles.frame, style]}>
+      <MapSurface {...surface} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, overflow: 'hidden', backgroundColor: INK.ground },
+});

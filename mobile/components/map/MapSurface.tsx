@@ -1,0 +1,80 @@
+import { hitTest, useFraming, type MapSurfaceProps } from '@sugarhouse/client/maps/surface';
+import {
+  FIT_PADDING,
+  MAPLE_COUNTRY,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  roomyBounds,
+  viewportOf,
+} from '@sugarhouse/client/maps/viewport';
+import { centerOf, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { coordinateOf, latLonOf, NativeScene } from './NativeScene';
+
+function regionOf(bounds: Bounds): Region {
+  const { south, west, north, east } = bounds;
+  return { ...coordinateOf(centerOf(bounds)), latitudeDelta: north - south, longitudeDelta: east - west };
+}
+
+const boundsOfRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds => ({
+  south: latitude - latitudeDelta / 2,
+  west: longitude - longitudeDelta / 2,
+  north: latitude + latitudeDelta / 2,
+  east: longitude + longitudeDelta / 2,
+});
+
+/** A scene on react-native-maps. North stays up, so that arrows and labels need no turning. */
+export function MapSurface(props: MapSurfaceProps): ReactElement {
+  const { scene, overlay, focus, padding = FIT_PADDING, onSelect, onViewportChange, ...handlers } = props;
+  const view = useRef<MapView>(null);
+  const [region, setRegion] = useState(() => regionOf(roomyBounds(focus ?? scene.fit ?? MAPLE_COUNTRY)));
+  const [initialRegion] = useState(region);
+  const [width, setWidth] = useState(0);
+  const [loaded, setLoaded] = useState(false);
+  const viewport = useMemo(
+    () => (width > 0 ? viewportOf(boundsOfRegion(region), width) : null),
+    [region, width],
+  );
+
+  const report = useEffectEvent(() => viewport && onViewportChange?.(viewport));
+  useEffect(() => void report(), [viewport]);
+  useFraming(props, loaded && width > 0, ({ south, west, north, east }) =>
+    view.current?.fitToCoordinates([coordinateOf([south, west]), coordinateOf([north, east])], {
+      edgePadding: padding,
+      animated: false,
+    }),
+  );
+
+  const press = ([lat, lon]: Position): void => {
+    if (viewport) onSelect?.(hitTest(scene, [lat, lon], viewport), [lat, lon]);
+  };
+
+  return (
+    <MapView
+      ref={view}
+      testID="map-surface"
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      minZoomLevel={MIN_ZOOM}
+      maxZoomLevel={MAX_ZOOM}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setLoaded(true)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onRegionChangeComplete={setRegion}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== 'marker-press' && press(latLonOf(nativeEvent.coordinate))
+      }
+    >
+      {viewport && <NativeScene scene={scene} viewport={viewport} depth={1} onPress={press} />}
+      {viewport && overlay && (
+        <NativeScene {...handlers} scene={overlay} viewport={viewport} depth={10} onPress={press} />
+      )}
+    </MapView>
+  );
+}
