@@ -2,7 +2,7 @@ import { createNoise2D } from 'simplex-noise';
 import type { LatLon } from '../records/map';
 import { seededRandom } from './random';
 
-/** Metres east and north of the sample's pump house. */
+/** Metres east and north of the foot of the sample's woods. */
 export type Offset = readonly [east: number, north: number];
 
 // The hill is invented. It only needs somewhere in maple country to stand.
@@ -20,7 +20,7 @@ export const HILLSIDE_BOUNDS = { south, west, north, east };
 
 const noise = createNoise2D(seededRandom(1887));
 
-/** How far east of the pump house the brook runs, this far north of it. */
+/** How far east the brook runs, this far north. */
 export const brookEastAt = (northM: number): number =>
   -24 + 30 * Math.sin(northM / 125) + 9 * Math.sin(northM / 47 + 4) + 0.04 * northM;
 
