@@ -50,3 +50,20 @@ export function totalOwedCents(balances: ReadonlyMap<string, Balance>): number {
   for (const { balanceCents } of balances.values()) owed += Math.max(0, balanceCents);
   return owed;
 }
+
+/** Adds up balances that were worked out a season at a time. */
+export function sumBalances(parts: readonly ReadonlyMap<string, Balance>[]): Map<string, Balance> {
+  const sums = new Map<string, Balance>();
+  for (const part of parts) {
+    for (const [supplierId, balance] of part) {
+      const sum = sums.get(supplierId) ?? NO_BALANCE;
+      sums.set(supplierId, {
+        valueCents: sum.valueCents + balance.valueCents,
+        paidCents: sum.paidCents + balance.paidCents,
+        balanceCents: sum.balanceCents + balance.balanceCents,
+        unvaluedLoads: sum.unvaluedLoads + balance.unvaluedLoads,
+      });
+    }
+  }
+  return sums;
+}
