@@ -131,7 +131,7 @@ test('a barrel exports in the chosen units', () => {
   expect(rowsOf(barrelsCsv([barrel], 'us'))).toMatchObject([
     {
       'Lot code': '2026-001',
-      Grade: 'Very Dark',
+      Grade: 'Very dark',
       'Net lb': '444.2',
       'Price per lb': '2.5',
       Value: '1110.50',
