@@ -1,0 +1,108 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import { dumpTables, rowsHolding } from './testing/dumpTables';
+import { exampleOf } from './testing/exampleOf';
+import { fillAccount, PRIVATE_TEXT } from './testing/fillAccount';
+import { bearerOf, signUp } from './testing/signUp';
+import { startStandIn } from './testing/standIn';
+
+const JSON_TYPE = 'application/json';
+const FORM_TYPE = 'application/x-www-form-urlencoded';
+const OVER_EVERY_LIMIT = 8 * 1024 * 1024 * 1024;
+
+// Adding a route here is a decision to let anyone call it.
+const PUBLIC_ROUTES = [
+  'GET /api/health',
+  'GET /api/oauth/authorize',
+  'GET /api/openapi.json',
+  'POST /api/oauth/authorize',
+  'POST /api/oauth/revoke',
+  'POST /api/oauth/token',
+];
+
+const server = await startStandIn();
+afterAll(() => server.close());
+const owner = await fillAccount(server);
+const { paths } = await (await fetch(`${server.url}/api/openapi.json`)).json();
+
+const routes = Object.entries(paths).flatMap(([path, operations]) =>
+  Object.entries(operations).map(([method, operation]) => {
+    const [type, content] = Object.entries(operation.requestBody?.content ?? {})[0] ?? [JSON_TYPE];
+    const name = `${method.toUpperCase()} ${path}`;
+    return { ...operation, name, path, method, type, bodySchema: content?.schema };
+  }),
+);
+
+function encode(type, value) {
+  return type === FORM_TYPE ? new URLSearchParams(value).toString() : JSON.stringify(value);
+}
+
+/** Calls the route with a request of the documented shape in which every id is `id`. */
+function send(route, { id = 'unknown', headers, payload } = {}) {
+  let url = route.path;
+  const query = {};
+  for (const { name, schema, required, in: place } of route.parameters ?? []) {
+    const value = String(exampleOf(schema, id));
+    if (place === 'path') url = url.replace(`{${name}}`, value);
+    else if (required) query[name] = value;
+  }
+  payload ??= route.bodySchema && encode(route.type, exampleOf(route.bodySchema, id));
+  headers = { ...(payload && { 'content-type': route.type }), ...headers };
+  return server.app.inject({ method: route.method, url, query, headers, payload });
+}
+
+const rowsOfOwner = async () => rowsHolding(await dumpTables(server.db), owner.tokens.session.accountId);
+const newStranger = async () => bearerOf(await signUp(server.url));
+
+test('the public routes are the ones meant to be', () => {
+  const open = routes.filter(({ security }) => security.length === 0);
+  expect(open.map(({ name }) => name).sort()).toEqual(PUBLIC_ROUTES);
+});
+
+describe.each(routes)('$name', (route) => {
+  async function expectNothingOfOwner(headers) {
+    const before = await rowsOfOwner();
+    const statuses = new Set();
+    for (const id of owner.ids) {
+      const reply = await send(route, { id, headers });
+      expect(reply.statusCode, reply.body).toBeLessThan(500);
+      expect(reply.body).not.toContain(PRIVATE_TEXT);
+      statuses.add(reply.statusCode);
+    }
+    expect(await rowsOfOwner()).toEqual(before);
+    return [...statuses];
+  }
+
+  test('with no token, or a made-up one', async () => {
+    for (const headers of [{}, { authorization: 'Bearer made-up' }]) {
+      const statuses = await expectNothingOfOwner(headers);
+      if (route.security.length > 0) expect(statuses).toEqual([401]);
+    }
+  });
+
+  test('with another account’s token', async () => {
+    await expectNothingOfOwner(await newStranger());
+  });
+
+  test('with a malformed request', async () => {
+    const headers = await newStranger();
+    for (const id of ['%00', '\0', '..%2F..%2Fx', '%E0%A4%A', 'x'.repeat(5000)]) {
+      const reply = await send(route, { id, headers });
+      expect(reply.statusCode, `${id.slice(0, 20)}: ${reply.body}`).toBeLessThan(500);
+    }
+    if (route.method === 'get') return;
+    const wrongShapes = route.bodySchema
+      ? ['null', '[[]]', '"text"', '['.repeat(5000) + ']'.repeat(5000)]
+      : [];
+    for (const payload of ['{"cut off":', ...wrongShapes]) {
+      const reply = await send(route, { headers, payload });
+      expect(String(reply.statusCode), `${payload.slice(0, 20)}: ${reply.body}`).toMatch(/^4/);
+    }
+  });
+
+  if (route.method !== 'get') {
+    test('with an oversized body', async () => {
+      const headers = { ...(await newStranger()), 'content-length': OVER_EVERY_LIMIT };
+      expect((await send(route, { headers, payload: '{}' })).statusCode).toBe(413);
+    });
+  }
+});
