@@ -1,3 +1,4 @@
+import { OAUTH_PATHS, type TokenReply } from '@sugarhouse/core/accounts/oauth';
 import type { Session } from '@sugarhouse/core/accounts/session';
 import { ApiClient, ApiError, readJson, type Credentials } from '../api/apiClient';
 import type { DeviceStorage } from '../store/deviceStorage';
@@ -16,11 +17,7 @@ export interface Tokens {
   session: Session;
 }
 
-export interface TokenReply {
-  access_token: string;
-  refresh_token: string;
-  session: Session;
-}
+export type { TokenReply };
 
 export interface SessionOptions {
   baseUrl: string;
@@ -69,7 +66,7 @@ export class SessionKeeper {
   postForm<Reply>(endpoint: 'token' | 'revoke', fields: Record<string, string>): Promise<Reply> {
     const body = new URLSearchParams({ client_id: this.options.clientId, ...fields }).toString();
     const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-    return this.api.send(`/api/oauth/${endpoint}`, { method: 'POST', headers, body }, readJson<Reply>);
+    return this.api.send(OAUTH_PATHS[endpoint], { method: 'POST', headers, body }, readJson<Reply>);
   }
 
   private async renew(rejectedToken: string): Promise<boolean> {
