@@ -15,3 +15,7 @@ export const jonesRatio = (sapBrix: number, targetBrix: TargetBrix = 66): number
 /** The same ratio from a sugar balance, which stays right for concentrate. */
 export const exactRatio = (sapBrix: number, targetBrix = 66): number =>
   sugarPerVolume(targetBrix) / sugarPerVolume(sapBrix);
+
+/** The Jones rule for raw sap and the sugar balance for concentrate, for sums that build on a ratio. */
+export const workingRatio = (sapBrix: number, targetBrix: TargetBrix = 66): number =>
+  sapBrix > RAW_SAP_MAX_BRIX ? exactRatio(sapBrix, targetBrix) : jonesRatio(sapBrix, targetBrix);

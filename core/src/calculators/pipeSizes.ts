@@ -25,3 +25,6 @@ export const pipeSize = (nominalIn: number): PipeSize =>
     name: String(nominalIn),
     boreIn: nominalIn,
   };
+
+export const pipeCubicInches = (boreIn: number, lengthFt: number): number =>
+  (Math.PI / 4) * boreIn ** 2 * lengthFt * 12;

@@ -14,6 +14,12 @@ export const densityAt = (brix: number): number =>
 /** kg of sugar in a m³. Brix is a share of weight, so volumes can only be compared through this. */
 export const sugarPerVolume = (brix: number): number => (densityAt(brix) * brix) / 100;
 
-/** What a scale shows for one US gallon at 20 °C. */
+const toPoundsPerGallon = (kgPerM3: number): number =>
+  ((kgPerM3 / 1000) * LITRES_PER_GALLON) / KILOGRAMS_PER_POUND;
+
+/** The true mass of one US gallon at 20 °C in pounds, for sugar balances. */
+export const massPerGallon = (brix: number): number => toPoundsPerGallon(densityAt(brix));
+
+/** What a scale shows for that gallon: a little less, since air buoys it up. */
 export const poundsPerGallon = (brix: number): number =>
-  (((densityAt(brix) - AIR_BUOYANCY_KG_PER_M3) / 1000) * LITRES_PER_GALLON) / KILOGRAMS_PER_POUND;
+  toPoundsPerGallon(densityAt(brix) - AIR_BUOYANCY_KG_PER_M3);
