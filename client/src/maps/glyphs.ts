@@ -56,6 +56,8 @@ export function markGlyph(shape: SceneMark['shape'], color: string): Glyph {
       return glyph(HANDLE_SIZE, disc(8, INK.paper, color, 3.5));
     case 'activeHandle':
       return glyph(HANDLE_SIZE, disc(15, 'none', color) + disc(10, color, INK.paper, 3));
+    case 'ring':
+      return glyph(HANDLE_SIZE, disc(20, 'none', color, 2.5));
     case 'addHandle':
       return glyph(HANDLE_SIZE, disc(7.5, INK.paper, color, 1.2) + strokes('M-3.5 0H3.5M0 -3.5V3.5', color));
   }

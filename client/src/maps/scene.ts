@@ -1,4 +1,4 @@
-import { documentBounds } from '@sugarhouse/core/maps/document';
+import { documentBounds, featuresOf, type Feature } from '@sugarhouse/core/maps/document';
 import { midpoint, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
 import { lineFigures, type Flow } from '@sugarhouse/core/maps/lineFigures';
 import { featureName } from '@sugarhouse/core/maps/names';
@@ -11,6 +11,8 @@ export interface SceneLine {
   color: string;
   width: number;
   dashed?: boolean;
+  /** Segments to draw dashed, each by the index of its first point. */
+  gaps?: readonly number[];
   label?: string;
   /** Arrows are drawn for `forward` and `backward`. */
   flow?: Flow;
@@ -34,7 +36,7 @@ export interface SceneArea {
 export interface SceneMark {
   id: string;
   position: Position;
-  shape: 'dot' | 'uphill' | 'warning' | 'here' | 'handle' | 'activeHandle' | 'addHandle';
+  shape: 'dot' | 'uphill' | 'warning' | 'here' | 'handle' | 'activeHandle' | 'addHandle' | 'ring';
   color: string;
   label?: string;
   /** Makes the mark draggable, under this name for a screen reader. */
@@ -56,6 +58,7 @@ export const EMPTY_SCENE: MapScene = { lines: [], pins: [], areas: [], marks: []
 export const sceneLine = (line: Line): SceneLine => ({
   id: line.id,
   points: line.points,
+  gaps: line.gaps,
   color: INK[line.status === 'planned' ? line.lineKind : line.status],
   width: line.lineKind === 'lateral' || line.status === 'notTubing' ? 2 : line.wetDry ? 6 : 4,
   dashed: line.status === 'notTubing',
@@ -93,10 +96,40 @@ export interface SceneStyle {
   area?(area: Area): Partial<SceneArea> | undefined;
 }
 
-export const sceneOf = (document: MapDocument, style: SceneStyle = {}): MapScene => ({
-  lines: document.lines.map((line) => ({ ...sceneLine(line), ...style.line?.(line) })),
-  pins: document.pins.map((pin) => ({ ...scenePin(pin), ...style.pin?.(pin) })),
-  areas: document.areas.map((area) => ({ ...sceneArea(area), ...style.area?.(area) })),
-  marks: [],
+export function sceneOfFeatures(features: readonly Feature[], style: SceneStyle = {}): MapScene {
+  const [lines, pins, areas]: [SceneLine[], ScenePin[], SceneArea[]] = [[], [], []];
+  for (const feature of features) {
+    if (feature.kind === 'line') lines.push({ ...sceneLine(feature), ...style.line?.(feature) });
+    else if (feature.kind === 'pin') pins.push({ ...scenePin(feature), ...style.pin?.(feature) });
+    else areas.push({ ...sceneArea(feature), ...style.area?.(feature) });
+  }
+  return { ...EMPTY_SCENE, lines, pins, areas };
+}
+
+export const sceneOf = (document: MapDocument, style?: SceneStyle): MapScene => ({
+  ...sceneOfFeatures(featuresOf(document), style),
   fit: documentBounds(document),
 });
+
+export interface Stroke {
+  points: readonly Position[];
+  dashed: boolean;
+}
+
+/** A line cut at its gaps. */
+export function strokesOf({
+  points,
+  gaps = [],
+  dashed = false,
+}: Pick<SceneLine, 'points' | 'gaps' | 'dashed'>): Stroke[] {
+  const strokes: Stroke[] = [];
+  let from = 0;
+  for (const gap of gaps) {
+    strokes.push(
+      { points: points.slice(from, gap + 1), dashed },
+      { points: points.slice(gap, gap + 2), dashed: true },
+    );
+    from = gap + 1;
+  }
+  return [...strokes, { points: points.slice(from), dashed }].filter((stroke) => stroke.points.length > 1);
+}

@@ -14,6 +14,9 @@ import { roomyBounds, type Padding, type Viewport } from './viewport';
 /** How far from a line or pin a thumb may land. */
 export const TOUCH_RADIUS_PX = 24;
 
+/** Bounds to fit, or a place to centre on at the same zoom. */
+export type Focus = Bounds | Position;
+
 export interface HandleEvents {
   onHandlePress?(id: string): void;
   onHandleDrag?(id: string, position: LatLon): void;
@@ -28,7 +31,7 @@ export interface MapSurfaceProps extends HandleEvents {
   /** A small scene on top, for what changes while a finger moves. */
   overlay?: MapScene;
   /** The view goes here each time this is a new object. */
-  focus?: Bounds | null;
+  focus?: Focus | null;
   /** Room kept clear when fitting, for controls that lie over the map. */
   padding?: Padding;
   /** A tap, with the id of the pin, line or area under it. */
@@ -59,19 +62,22 @@ export function hitTest({ pins, lines, areas }: MapScene, tap: Position, viewpor
   return hit?.id ?? null;
 }
 
-/** Calls `show` when the view is first `ready`, and then whenever it is asked to go somewhere else. */
+const isPosition = (focus: Focus): focus is Position => Array.isArray(focus);
+
+/** Moves the view when it is first `ready`, and then whenever it is asked to go somewhere else. */
 export function useFraming(
   { scene, focus }: Pick<MapSurfaceProps, 'scene' | 'focus'>,
   ready: boolean,
-  show: (bounds: Bounds) => void,
+  view: { fit(bounds: Bounds): void; pan(center: Position): void },
 ): void {
-  const shown = useRef<{ fit?: string; focus?: Bounds | null }>({});
+  const shown = useRef<{ fit?: string; focus?: Focus | null }>({});
   useEffect(() => {
     if (!ready) return;
     const fit = JSON.stringify(scene.fit);
     const target =
       focus && focus !== shown.current.focus ? focus : fit !== shown.current.fit ? scene.fit : null;
     shown.current = { fit, focus };
-    if (target) show(roomyBounds(target));
+    if (target && isPosition(target)) view.pan(target);
+    else if (target) view.fit(roomyBounds(target));
   });
 }

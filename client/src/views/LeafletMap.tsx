@@ -60,13 +60,15 @@ function Contents(props: MapSurfaceProps): ReactElement | null {
     return () => observer.disconnect();
   }, [leaflet]);
 
-  useFraming(props, sized, (bounds) =>
-    leaflet.fitBounds(corners(bounds), {
-      paddingTopLeft: [padding.left, padding.top],
-      paddingBottomRight: [padding.right, padding.bottom],
-      animate: false,
-    }),
-  );
+  useFraming(props, sized, {
+    pan: ([lat, lon]) => leaflet.panTo([lat, lon], { animate: false }),
+    fit: (bounds) =>
+      leaflet.fitBounds(corners(bounds), {
+        paddingTopLeft: [padding.left, padding.top],
+        paddingBottomRight: [padding.right, padding.bottom],
+        animate: false,
+      }),
+  });
   const started = useRef(false);
   useEffect(() => {
     if (sized && !started.current) readViewport();

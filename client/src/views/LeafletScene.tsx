@@ -12,7 +12,7 @@ import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { Marker, Polygon, Polyline } from 'react-leaflet';
 import { AREA_FILL_OPACITY, CASING_WIDTH, DASHES, INK } from '../maps/inks';
 import { LABEL_HEIGHT, LAYERS, placeMarkers, type GlyphMarker, type LabelMarker } from '../maps/markers';
-import type { MapScene, SceneArea, SceneLine } from '../maps/scene';
+import { strokesOf, type MapScene, type SceneArea, type SceneLine } from '../maps/scene';
 import type { HandleEvents } from '../maps/surface';
 import type { Viewport } from '../maps/viewport';
 
@@ -23,15 +23,30 @@ const LAYER_DEPTH = 10_000;
 const latLngOf = ([lat, lon]: Position): LatLngTuple => [lat, lon];
 export const latLonOf = ({ lat, lng }: LatLng): LatLon => [lat, lng];
 
-const LineShape = memo(function LineShape({ points, color, width, dashed, renderer }: SceneLine & Drawn) {
-  const shared = { positions: useMemo(() => points.map(latLngOf), [points]), interactive: false, renderer };
+const LineShape = memo(function LineShape({
+  points,
+  gaps,
+  dashed,
+  color,
+  width,
+  renderer,
+}: SceneLine & Drawn) {
+  const shared = { interactive: false, renderer };
   return (
     <>
-      <Polyline {...shared} pathOptions={{ color: INK.paper, weight: width + CASING_WIDTH }} />
       <Polyline
         {...shared}
-        pathOptions={{ color, weight: width, dashArray: dashed ? DASHES.join(' ') : undefined }}
+        positions={points.map(latLngOf)}
+        pathOptions={{ color: INK.paper, weight: width + CASING_WIDTH }}
       />
+      {strokesOf({ points, gaps, dashed }).map((stroke, at) => (
+        <Polyline
+          key={at}
+          {...shared}
+          positions={stroke.points.map(latLngOf)}
+          pathOptions={{ color, weight: width, dashArray: stroke.dashed ? DASHES.join(' ') : undefined }}
+        />
+      ))}
     </>
   );
 });

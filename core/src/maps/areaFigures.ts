@@ -21,8 +21,11 @@ export function coveredAcres(outlines: readonly (readonly Position[])[]): number
   return squareMetres / SQUARE_METRES_PER_ACRE;
 }
 
+const acresByOutline = new WeakMap<Area['polygon'], number>();
+
 export function areaFigures({ polygon, tapsPerAcre }: Pick<Area, 'polygon' | 'tapsPerAcre'>): AreaFigures {
-  const acres = coveredAcres([polygon]);
+  const acres = acresByOutline.get(polygon) ?? coveredAcres([polygon]);
+  acresByOutline.set(polygon, acres);
   return {
     acres,
     estTaps: Math.round(acres * tapsPerAcre),

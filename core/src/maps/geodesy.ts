@@ -1,7 +1,7 @@
 import geographiclib from 'geographiclib-geodesic';
 import type { LatLon } from '../records/map';
 
-const { WGS84, DISTANCE } = geographiclib.Geodesic;
+const { WGS84, AZIMUTH, DISTANCE } = geographiclib.Geodesic;
 const RADIANS = Math.PI / 180;
 const ECCENTRICITY_SQUARED = WGS84.f * (2 - WGS84.f);
 
@@ -18,6 +18,10 @@ export interface Bounds {
 /** The horizontal distance on the WGS 84 ellipsoid. */
 export const distanceM = (from: Position, to: Position): number =>
   WGS84.Inverse(from[0], from[1], to[0], to[1], DISTANCE).s12!;
+
+/** Degrees clockwise from north, from -180 to 180. */
+export const bearingOf = (from: Position, to: Position): number =>
+  WGS84.Inverse(from[0], from[1], to[0], to[1], AZIMUTH).azi1!;
 
 /** The place reached by going `metres` at `bearing` degrees clockwise from north. */
 export function destination(from: Position, bearing: number, metres: number): LatLon {

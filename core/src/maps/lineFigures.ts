@@ -1,5 +1,5 @@
 import type { Line } from '../records/map';
-import { distancesAlongM } from './geodesy';
+import { bearingOf, distancesAlongM } from './geodesy';
 
 /** Under this grade sap pools in the pipe. */
 export const WARNING_GRADE_PCT = 0.25;
@@ -24,6 +24,8 @@ export interface Fall {
   dropM: number;
   gradePct: number;
   flow: Flow;
+  /** From the high end to the low end, in degrees clockwise from north. */
+  bearing: number;
   highM: number;
   lowM: number;
   /** The heights are GPS altitudes. */
@@ -94,6 +96,7 @@ function measure({ points, heightSource, heightErrorM = ASSUMED_GPS_ERROR_M }: M
   if (rough && dropM <= heightErrorM) return noElevation;
 
   const flow = dropM < LEVEL_M ? 'level' : first.elevM > last.elevM ? 'forward' : 'backward';
+  const [high, low] = flow === 'backward' ? [last, first] : [first, last];
   const gradePct = (dropM / lengthM) * 100;
   return {
     lengthM,
@@ -103,8 +106,9 @@ function measure({ points, heightSource, heightErrorM = ASSUMED_GPS_ERROR_M }: M
       dropM,
       gradePct,
       flow,
-      highM: Math.max(first.elevM, last.elevM),
-      lowM: Math.min(first.elevM, last.elevM),
+      bearing: bearingOf(points[high.index]!, points[low.index]!),
+      highM: high.elevM,
+      lowM: low.elevM,
       rough,
       gradeNote: gradeNote(gradePct),
       uphill: uphillStretches(stations, flow, rough ? heightErrorM : LEVEL_M),

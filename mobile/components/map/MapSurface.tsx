@@ -27,9 +27,9 @@ const boundsOfRegion = ({ latitude, longitude, latitudeDelta, longitudeDelta }: 
 
 /** A scene on react-native-maps. North stays up, so that arrows and labels need no turning. */
 export function MapSurface(props: MapSurfaceProps): ReactElement {
-  const { scene, overlay, focus, padding = FIT_PADDING, onSelect, onViewportChange, ...handlers } = props;
+  const { scene, overlay, padding = FIT_PADDING, onSelect, onViewportChange, ...handlers } = props;
   const view = useRef<MapView>(null);
-  const [region, setRegion] = useState(() => regionOf(roomyBounds(focus ?? scene.fit ?? MAPLE_COUNTRY)));
+  const [region, setRegion] = useState(() => regionOf(roomyBounds(scene.fit ?? MAPLE_COUNTRY)));
   const [initialRegion] = useState(region);
   const [width, setWidth] = useState(0);
   const [loaded, setLoaded] = useState(false);
@@ -40,12 +40,14 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
 
   const report = useEffectEvent(() => viewport && onViewportChange?.(viewport));
   useEffect(() => void report(), [viewport]);
-  useFraming(props, loaded && width > 0, ({ south, west, north, east }) =>
-    view.current?.fitToCoordinates([coordinateOf([south, west]), coordinateOf([north, east])], {
-      edgePadding: padding,
-      animated: false,
-    }),
-  );
+  useFraming(props, loaded && width > 0, {
+    pan: (center) => view.current?.animateCamera({ center: coordinateOf(center) }),
+    fit: ({ south, west, north, east }) =>
+      view.current?.fitToCoordinates([coordinateOf([south, west]), coordinateOf([north, east])], {
+        edgePadding: padding,
+        animated: false,
+      }),
+  });
 
   const press = ([lat, lon]: Position): void => {
     if (viewport) onSelect?.(hitTest(scene, [lat, lon], viewport), [lat, lon]);

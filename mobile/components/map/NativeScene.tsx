@@ -6,7 +6,7 @@ import {
   type GlyphMarker,
   type LabelMarker,
 } from '@sugarhouse/client/maps/markers';
-import type { MapScene, SceneArea, SceneLine } from '@sugarhouse/client/maps/scene';
+import { strokesOf, type MapScene, type SceneArea, type SceneLine } from '@sugarhouse/client/maps/scene';
 import type { HandleEvents } from '@sugarhouse/client/maps/surface';
 import type { Viewport } from '@sugarhouse/client/maps/viewport';
 import type { Position } from '@sugarhouse/core/maps/geodesy';
@@ -25,23 +25,32 @@ type Pressable = { onPress(position: Position): void };
 const FILL_ALPHA = Math.round(AREA_FILL_OPACITY * 255).toString(16);
 const SETTLE_MS = 500;
 
-const LineShape = memo(function LineShape({ points, color, width, dashed, depth }: SceneLine & Stacked) {
-  const coordinates = useMemo(() => points.map(coordinateOf), [points]);
+const LineShape = memo(function LineShape({
+  points,
+  gaps,
+  dashed,
+  color,
+  width,
+  depth,
+}: SceneLine & Stacked) {
   return (
     <>
       <Polyline
-        coordinates={coordinates}
+        coordinates={points.map(coordinateOf)}
         strokeColor={INK.paper}
         strokeWidth={width + CASING_WIDTH}
         zIndex={depth + 1}
       />
-      <Polyline
-        coordinates={coordinates}
-        strokeColor={color}
-        strokeWidth={width}
-        lineDashPattern={dashed ? DASHES : undefined}
-        zIndex={depth + 2}
-      />
+      {strokesOf({ points, gaps, dashed }).map((stroke, at) => (
+        <Polyline
+          key={at}
+          coordinates={stroke.points.map(coordinateOf)}
+          strokeColor={color}
+          strokeWidth={width}
+          lineDashPattern={stroke.dashed ? DASHES : undefined}
+          zIndex={depth + 2}
+        />
+      ))}
     </>
   );
 });
