@@ -1,0 +1,4 @@
+import { answerJobs } from '../workers';
+import { convert } from './convert';
+
+answerJobs(convert);

@@ -1,0 +1,4 @@
+import { answerJobs } from '../workers';
+import { drawTile } from './drawTile';
+
+answerJobs(drawTile);
