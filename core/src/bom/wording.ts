@@ -1,0 +1,25 @@
+import { diameterName } from '../maps/names';
+import { formatCount, formatMeasure, formatNumber } from '../units/format';
+import { FEET, GALLONS, type UnitSystem } from '../units/measures';
+import { SETTING_RULES, type SettingKey, type Settings } from './settings';
+
+/** Puts a map's numbers into words, in the producer's units. */
+export interface Wording {
+  settings: Settings;
+  length(feet: number): string;
+  volume(gallons: number): string;
+  setting(key: SettingKey): string;
+}
+
+export const formatSetting = (key: SettingKey, value: number, system: UnitSystem): string =>
+  key === 'lateralSizeIn' ? diameterName(value) : formatMeasure(value, SETTING_RULES[key].measure, system);
+
+export const wordingFor = (settings: Settings, system: UnitSystem): Wording => ({
+  settings,
+  length: (feet) => formatMeasure(feet, FEET, system),
+  volume: (gallons) => formatMeasure(gallons, GALLONS, system, 0),
+  setting: (key) => formatSetting(key, settings[key], system),
+});
+
+export const tapsText = (taps: number): string => formatCount(taps, 'tap');
+export const gradeText = (gradePct: number): string => `${formatNumber(gradePct, 2, 1)} %`;
