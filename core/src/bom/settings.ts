@@ -17,7 +17,10 @@ export const WIDE_LATERAL_IN = 5 / 16;
 
 /** Feet, with the decimals that a short length needs in metres. */
 export const SHORT_FEET: Measure = { us: unit('ft', 1), metric: unit('m', 2, METRES_PER_FOOT) };
-const GALLONS_FINE: Measure = { us: { ...GALLONS.us, decimals: 2 }, metric: { ...GALLONS.metric, decimals: 2 } };
+const GALLONS_FINE: Measure = {
+  us: { ...GALLONS.us, decimals: 2 },
+  metric: { ...GALLONS.metric, decimals: 2 },
+};
 
 export interface SettingRule {
   label: string;
@@ -43,7 +46,13 @@ const published = rule('published');
 const assumed = rule('assumed');
 
 const LATERALS = {
-  lateralSizeIn: assumed('Size of laterals not drawn', INCHES, WIDE_LATERAL_IN, NARROW_LATERAL_IN, WIDE_LATERAL_IN),
+  lateralSizeIn: assumed(
+    'Size of laterals not drawn',
+    INCHES,
+    WIDE_LATERAL_IN,
+    NARROW_LATERAL_IN,
+    WIDE_LATERAL_IN,
+  ),
   tapsPerWideLateral: published('Taps per 5/16 lateral', COUNT, 5, 1, 50),
   wideLateralFtPerTap: assumed('5/16 lateral per tap', SHORT_FEET, 25, 1, 200),
   tapsPerNarrowLateral: published('Taps per 3/16 lateral', COUNT, 25, 1, 60),
@@ -124,4 +133,6 @@ export const tapsPerLateral = (diameterIn: number, settings: Settings): number =
   lateralSize(diameterIn) === NARROW_LATERAL_IN ? settings.tapsPerNarrowLateral : settings.tapsPerWideLateral;
 
 export const lateralFtPerTap = (diameterIn: number, settings: Settings): number =>
-  lateralSize(diameterIn) === NARROW_LATERAL_IN ? settings.narrowLateralFtPerTap : settings.wideLateralFtPerTap;
+  lateralSize(diameterIn) === NARROW_LATERAL_IN
+    ? settings.narrowLateralFtPerTap
+    : settings.wideLateralFtPerTap;

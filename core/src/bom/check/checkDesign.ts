@@ -11,7 +11,10 @@ const ORDER = Object.keys(SEVERITIES);
 export function checkDesign(network: Network, system: UnitSystem = 'us'): Finding[] {
   const words = wordingFor(network.settings, system);
   return [
-    ...network.mainlines.flatMap((line) => [...checkSize(line, network, words), ...checkGrade(line, network, words)]),
+    ...network.mainlines.flatMap((line) => [
+      ...checkSize(line, network, words),
+      ...checkGrade(line, network, words),
+    ]),
     ...LAYOUT_CHECKS.flatMap((check) => check(network, words)),
   ].sort((one, other) => ORDER.indexOf(one.kind) - ORDER.indexOf(other.kind));
 }

@@ -17,21 +17,32 @@ const nameOf = ({ line }: Track) => featureName(line);
 const deadEnds: LayoutCheck = ({ mainlines, outlets, plane }, words) => {
   const adrift = mainlines.flatMap(({ reaches }) => reaches).filter(({ terminus }) => !terminus.outlet);
   const nearby = new Nearby(outlets, ({ point }) => [point]);
-  return [...groupBy(adrift, ({ terminus }) => terminus)].map(([{ point, reaches: [last] }, reaches]) => {
-    const featureIds = idsOf(reaches);
-    const taps = sumOf(reaches, ({ ownTaps }) => ownTaps);
-    const [nearest] = nearby.within(point, Infinity, 1);
-    const above = featureIds.length > 1 ? ` ${formatCount(featureIds.length - 1, 'other line')} joined to it cannot drain either.` : '';
-    const cure = nearest
-      ? `It ends ${words.length(gapM(point, nearest.point) / METRES_PER_FOOT)} from ${featureName(nearest.pin)}. Bring its end within ${words.setting('joinFt')} of a pin or another mainline.`
-      : 'Put a tank or pump house pin on its lower end.';
-    return {
-      kind: 'noOutlet',
-      title: `${nameOf(last!.track)} reaches no tank or pump house`,
-      detail: `${taps > 0 ? `Sap from ${tapsText(taps)} has nowhere to go. ` : ''}${cure}${above}`,
-      place: { featureIds, spots: [plane.toLatLon(point)] },
-    };
-  });
+  return [...groupBy(adrift, ({ terminus }) => terminus)].map(
+    ([
+      {
+        point,
+        reaches: [last],
+      },
+      reaches,
+    ]) => {
+      const featureIds = idsOf(reaches);
+      const taps = sumOf(reaches, ({ ownTaps }) => ownTaps);
+      const [nearest] = nearby.within(point, Infinity, 1);
+      const above =
+        featureIds.length > 1
+          ? ` ${formatCount(featureIds.length - 1, 'other line')} joined to it cannot drain either.`
+          : '';
+      const cure = nearest
+        ? `It ends ${words.length(gapM(point, nearest.point) / METRES_PER_FOOT)} from ${featureName(nearest.pin)}. Bring its end within ${words.setting('joinFt')} of a pin or another mainline.`
+        : 'Put a tank or pump house pin on its lower end.';
+      return {
+        kind: 'noOutlet',
+        title: `${nameOf(last!.track)} reaches no tank or pump house`,
+        detail: `${taps > 0 ? `Sap from ${tapsText(taps)} has nowhere to go. ` : ''}${cure}${above}`,
+        place: { featureIds, spots: [plane.toLatLon(point)] },
+      };
+    },
+  );
 };
 
 const looseLaterals: LayoutCheck = ({ laterals, plane }, words) => {
@@ -42,7 +53,10 @@ const looseLaterals: LayoutCheck = ({ laterals, plane }, words) => {
       kind: 'noOutlet',
       title: `${loose.length === 1 ? `${nameOf(loose[0]!.track)} reaches` : `${formatNumber(loose.length)} laterals reach`} no mainline or tank`,
       detail: `Sap from ${tapsText(sumOf(loose, ({ taps }) => taps))} has nowhere to go. End each lateral within ${words.setting('joinFt')} of a mainline.`,
-      place: { featureIds: idsOf(loose), spots: loose.map(({ track, footM }) => plane.toLatLon(pointAt(track, footM))) },
+      place: {
+        featureIds: idsOf(loose),
+        spots: loose.map(({ track, footM }) => plane.toLatLon(pointAt(track, footM))),
+      },
     },
   ];
 };
@@ -103,7 +117,8 @@ const noTaps: LayoutCheck = ({ taps, mainlines }) =>
         {
           kind: 'noTaps',
           title: 'No taps yet',
-          detail: 'Draw an area around the trees, or type a tap count on each mainline, to list laterals, drops and spouts.',
+          detail:
+            'Draw an area around the trees, or type a tap count on each mainline, to list laterals, drops and spouts.',
           place: { featureIds: idsOf(mainlines), spots: [] },
         },
       ];
@@ -126,7 +141,19 @@ const equipmentSizes: LayoutCheck = ({ outlets, settings }, words) =>
         detail: `${tapsText(servedTaps)} at ${words.setting('cfmPer100Taps')} per 100, measured at your working vacuum.`,
         place,
       };
-      return paired ? [pump] : [pump, { ...tank, detail: `${tank.detail} Add a tank pin beside it to put a tank on the list.` }];
+      return paired
+        ? [pump]
+        : [pump, { ...tank, detail: `${tank.detail} Add a tank pin beside it to put a tank on the list.` }];
     });
 
-export const LAYOUT_CHECKS = [deadEnds, looseLaterals, unservedAreas, loops, duplicates, crossedAreas, levelLaterals, noTaps, equipmentSizes];
+export const LAYOUT_CHECKS = [
+  deadEnds,
+  looseLaterals,
+  unservedAreas,
+  loops,
+  duplicates,
+  crossedAreas,
+  levelLaterals,
+  noTaps,
+  equipmentSizes,
+];

@@ -1,4 +1,9 @@
-import { mainlineCapacities, MAINLINE_TABLE, smallestMainline, type MainlineRun } from '../../calculators/mainlineCapacity';
+import {
+  mainlineCapacities,
+  MAINLINE_TABLE,
+  smallestMainline,
+  type MainlineRun,
+} from '../../calculators/mainlineCapacity';
 import { ADVISED_GRADE_PCT } from '../../maps/lineFigures';
 import { diameterName, featureName } from '../../maps/names';
 import { METRES_PER_FOOT } from '../../units/measures';
@@ -25,7 +30,8 @@ interface Stretch {
 }
 
 const gradeOf = (fallM: number, lengthM: number) => roundTo((100 * fallM) / lengthM, 2);
-const overallGrade = ({ reaches }: Mainline) => gradeOf(sumOf(reaches, reachDropM), sumOf(reaches, reachLengthM));
+const overallGrade = ({ reaches }: Mainline) =>
+  gradeOf(sumOf(reaches, reachDropM), sumOf(reaches, reachLengthM));
 
 function stretchesOf(mainline: Mainline, stationsM: number[]): Stretch[] {
   const { track } = mainline;
@@ -101,17 +107,26 @@ export function checkSize(mainline: Mainline, network: Network, words: Wording):
     if (reach.taps <= capacity) return [];
     return [{ reach, run, capacity, needsIn: smallestMainline(reach.taps, run)?.nominalIn ?? Infinity }];
   });
-  const worst = leastOf(overloaded.sort((one, other) => other.reach.taps - one.reach.taps), ({ needsIn }) => -needsIn);
+  const worst = leastOf(
+    overloaded.sort((one, other) => other.reach.taps - one.reach.taps),
+    ({ needsIn }) => -needsIn,
+  );
   if (!worst) return [];
   const { reach, run, capacity, needsIn } = worst;
   const conditions = `${heights ? '' : 'an assumed '}${gradeText(run.slopePct)} ${run.vacuum ? `over ${words.length(lengthFt)} on vacuum` : 'on gravity'}`;
-  const cure = needsIn === Infinity ? 'No single pipe is enough: split the taps between lines.' : `It needs ${diameterName(needsIn)}.`;
+  const cure =
+    needsIn === Infinity
+      ? 'No single pipe is enough: split the taps between lines.'
+      : `It needs ${diameterName(needsIn)}.`;
   return [
     {
       kind: 'undersized',
       title: `${featureName(line)} is too small`,
       detail: `It carries ${tapsText(reach.taps)}, but ${diameterName(line.diameterIn)} pipe takes about ${tapsText(capacity)} at ${conditions} (${MAINLINE_TABLE.label.toLowerCase()}). ${cure}`,
-      place: { featureIds: [line.id], spots: [network.plane.toLatLon(pointAt(reach.track, reach.lower.atM))] },
+      place: {
+        featureIds: [line.id],
+        spots: [network.plane.toLatLon(pointAt(reach.track, reach.lower.atM))],
+      },
       resize: needsIn === Infinity ? undefined : { line, diameterIn: needsIn },
     },
   ];

@@ -62,7 +62,11 @@ const equipment = (name: string, perWhat: string): ItemRule => ({
   rule: onePer(perWhat),
 });
 
-function lateralCount({ laterals, drawnLaterals, estimatedTaps }: Basis, words: Wording, size: number): string {
+function lateralCount(
+  { laterals, drawnLaterals, estimatedTaps }: Basis,
+  words: Wording,
+  size: number,
+): string {
   const each = tapsPerLateral(size, words.settings);
   const sources = [
     estimatedTaps > 0 &&
@@ -100,7 +104,8 @@ const RULES = {
     group: 'mainline',
     name: named('Wire ties'),
     pack: packOf('bag', 1000),
-    rule: ({ feet }, words) => `1 every ${words.setting('wireTieSpacingIn')} along ${words.length(feet)} of mainline.`,
+    rule: ({ feet }, words) =>
+      `1 every ${words.setting('wireTieSpacingIn')} along ${words.length(feet)} of mainline.`,
   },
   sideTieWire: {
     group: 'mainline',
@@ -113,21 +118,24 @@ const RULES = {
   post: {
     group: 'mainline',
     name: named('Posts'),
-    rule: ({ feet }, words) => `1 every ${words.setting('postSpacingFt')} along ${words.length(feet)}, rounded up on each line.`,
+    rule: ({ feet }, words) =>
+      `1 every ${words.setting('postSpacingFt')} along ${words.length(feet)}, rounded up on each line.`,
   },
   anchor: { group: 'mainline', name: named('End anchors'), rule: perLine('anchorsPerLine', 'for') },
   grip: { group: 'mainline', name: named('Wire grips'), rule: perLine('gripsPerLine', 'for') },
   tensioner: {
     group: 'mainline',
     name: named('Tensioners'),
-    rule: (basis, words) => `1 for every started ${words.setting('tensionerSpacingFt')} on each of ${pipes(basis)}.`,
+    rule: (basis, words) =>
+      `1 for every started ${words.setting('tensionerSpacingFt')} on each of ${pipes(basis)}.`,
   },
   coupler: {
     group: 'fittings',
     name: sized('Couplers'),
     rule: ({ amount, places }) =>
       sentences(
-        amount > places && `${formatNumber(amount - places)} between rolls: each line takes one fewer than its rolls.`,
+        amount > places &&
+          `${formatNumber(amount - places)} between rolls: each line takes one fewer than its rolls.`,
         places > 0 && `${formatNumber(places)} where two lines meet end to end.`,
       ),
   },
@@ -149,7 +157,8 @@ const RULES = {
     name: named('Vacuum gauges'),
     rule: ({ pipes, places }, words) =>
       sentences(
-        pipes > 0 && `${words.setting('gaugesPerEnd')} for each free upper end × ${formatCount(pipes, 'end')}.`,
+        pipes > 0 &&
+          `${words.setting('gaugesPerEnd')} for each free upper end × ${formatCount(pipes, 'end')}.`,
         places > 0 && `1 for each pump house × ${formatCount(places, 'pump house')}.`,
       ),
   },
@@ -167,11 +176,14 @@ const RULES = {
     pack: TUBING_ROLL,
     allowancePct: 'tubingAllowancePct',
     rule: (basis, words, size) => {
-      const perTap = words.setting(size === NARROW_LATERAL_IN ? 'narrowLateralFtPerTap' : 'wideLateralFtPerTap');
+      const perTap = words.setting(
+        size === NARROW_LATERAL_IN ? 'narrowLateralFtPerTap' : 'wideLateralFtPerTap',
+      );
       const estimatedFt = basis.estimatedTaps * lateralFtPerTap(size, words.settings);
       const sources = [
         estimatedFt > 0 && `${tapsText(basis.estimatedTaps)} × ${perTap}`,
-        basis.drawnLaterals > 0 && `${words.length(basis.feet)} in ${formatCount(basis.drawnLaterals, 'drawn lateral')}`,
+        basis.drawnLaterals > 0 &&
+          `${words.length(basis.feet)} in ${formatCount(basis.drawnLaterals, 'drawn lateral')}`,
       ];
       return sentences(
         `${sources.filter(Boolean).join(' and ')}, plus ${words.setting('tubingAllowancePct')}.`,
@@ -196,7 +208,8 @@ const RULES = {
     name: sized('Spouts'),
     pack: packOf('bag', 100),
     allowancePct: 'spareSpoutsPct',
-    rule: ({ amount }, words) => `1 for each of ${tapsText(amount)}, plus ${words.setting('spareSpoutsPct')} spare.`,
+    rule: ({ amount }, words) =>
+      `1 for each of ${tapsText(amount)}, plus ${words.setting('spareSpoutsPct')} spare.`,
   },
   tee: {
     group: 'taps',
@@ -215,7 +228,8 @@ const RULES = {
   hook: {
     group: 'taps',
     name: sized('Hook connectors'),
-    rule: (basis, words, size) => `${words.setting('hooksPerLateral')} for each lateral: ${lateralCount(basis, words, size)}.`,
+    rule: (basis, words, size) =>
+      `${words.setting('hooksPerLateral')} for each lateral: ${lateralCount(basis, words, size)}.`,
   },
   endFitting: {
     group: 'taps',
@@ -253,7 +267,8 @@ const RULES = {
     name: named('Sensor tubing, 5/16 in'),
     byLength: true,
     pack: packOf('length', 6),
-    rule: ({ places }, words) => `${words.setting('sensorTubingFt')} × ${formatCount(places, 'vacuum sensor')}.`,
+    rule: ({ places }, words) =>
+      `${words.setting('sensorTubingFt')} × ${formatCount(places, 'vacuum sensor')}.`,
   },
   levelSensor: {
     ...equipment('Tank level sensor', 'sensor'),

@@ -27,7 +27,8 @@ function tallyRun(tally: Tally, { track }: Mainline, settings: Settings): void {
   tally.add(['grip'], settings.gripsPerLine * pipes, source, basis);
   tally.add(['tensioner'], roundUp(lengthFt / settings.tensionerSpacingFt) * pipes, source, basis);
   // Both wires of a wet/dry pair hang on the same posts.
-  if (settings.postSpacingFt > 0) tally.add(['post'], roundUp(lengthFt / settings.postSpacingFt), source, { feet: lengthFt });
+  if (settings.postSpacingFt > 0)
+    tally.add(['post'], roundUp(lengthFt / settings.postSpacingFt), source, { feet: lengthFt });
 }
 
 /** Fits pipes together. Only what the planned ones add is bought: the existing ones are joined already. */
@@ -43,7 +44,11 @@ function tallyJunction(addFitting: AddFitting, pipes: Line[], joint: Joint): voi
   if (wyes > 0) addFitting(['wye', largest], wyes, source, { places: 1 });
   else if (smaller.length === 0) addFitting(['coupler', largest], 1, source, { places: 1 });
   for (const line of smaller) {
-    addFitting(['reducer', largest, line.diameterIn], 1, isPlanned(line) ? { ...source, feature: line } : source);
+    addFitting(
+      ['reducer', largest, line.diameterIn],
+      1,
+      isPlanned(line) ? { ...source, feature: line } : source,
+    );
   }
 }
 
@@ -53,7 +58,8 @@ function tallyJoint(tally: Tally, addFitting: AddFitting, joint: Joint, settings
   const at = (line: Line) => ({ feature: line, spot: joint.point });
   if (joint.outlet) {
     for (const { track } of new Set(joint.reaches)) {
-      if (isPlanned(track.line)) addFitting(['inlet', track.line.diameterIn], pipesIn(track.line), at(track.line));
+      if (isPlanned(track.line))
+        addFitting(['inlet', track.line.diameterIn], pipesIn(track.line), at(track.line));
     }
   } else if (arriving.length === 0 && new Set(lines).size === lines.length) {
     // Nothing runs in, so these are tops of lines, even where two of them touch on a ridge.
@@ -79,17 +85,25 @@ export function tallyMainlines(
     const [kind, ...sizes] = spec;
     const barbs = count * BARBS[kind];
     tally.add(spec, count, source, basis);
-    for (const size of sizes) tally.add(['clamp', size], barbs * settings.clampsPerBarb, source, { places: barbs });
+    for (const size of sizes)
+      tally.add(['clamp', size], barbs * settings.clampsPerBarb, source, { places: barbs });
   };
   for (const mainline of mainlines.filter(({ track }) => isPlanned(track.line))) {
     const { line, lengthFt } = mainline.track;
     const pipes = pipesIn(line);
-    const rolls = roundUp((lengthFt * (1 + settings.pipeAllowancePct / 100)) / packSize(['pipe', line.diameterIn]));
+    const rolls = roundUp(
+      (lengthFt * (1 + settings.pipeAllowancePct / 100)) / packSize(['pipe', line.diameterIn]),
+    );
     const [first, last] = [mainline.reaches[0]!, mainline.reaches.at(-1)!];
     const foot = (first.lower.atM < first.upper.atM ? first : last).lower.joint;
     tallyRun(tally, mainline, settings);
     addFitting(['coupler', line.diameterIn], Math.max(0, rolls - 1) * pipes, { feature: line });
-    addFitting(['valve', line.diameterIn], settings.valvesPerLine * pipes, { feature: line, spot: foot.point }, { pipes });
+    addFitting(
+      ['valve', line.diameterIn],
+      settings.valvesPerLine * pipes,
+      { feature: line, spot: foot.point },
+      { pipes },
+    );
   }
   for (const joint of joints) tallyJoint(tally, addFitting, joint, settings);
 }

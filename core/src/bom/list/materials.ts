@@ -17,7 +17,12 @@ export interface Purchasing {
   customItems: readonly BomCustomItem[];
 }
 
-export const NO_PURCHASING: Purchasing = { packSizes: new Map(), pricesCents: new Map(), onHand: new Map(), customItems: [] };
+export const NO_PURCHASING: Purchasing = {
+  packSizes: new Map(),
+  pricesCents: new Map(),
+  onHand: new Map(),
+  customItems: [],
+};
 
 /** One row of the list. Amounts are feet when `byLength`, and counts otherwise. */
 export interface Item {
@@ -69,7 +74,8 @@ export interface Materials {
 }
 
 const standardPackSize = ([kind, size = 0]: ItemSpec) => CATALOGUE[kind].pack?.size(size) ?? 1;
-const packSize = (spec: ItemSpec, { packSizes }: Purchasing) => packSizes.get(itemKey(spec)) ?? standardPackSize(spec);
+const packSize = (spec: ItemSpec, { packSizes }: Purchasing) =>
+  packSizes.get(itemKey(spec)) ?? standardPackSize(spec);
 
 function toItem({ key, spec, basis, parts }: TallyRow, purchasing: Purchasing, words: Wording): Item {
   const [kind, ...sizes] = spec;
@@ -123,7 +129,11 @@ const fromCustom = ({ id, name, quantity, priceCents, equipment }: BomCustomItem
 });
 
 const ORDER = [...Object.keys(CATALOGUE), 'custom'];
-const rank = ({ group, kind, sizes }: Item) => [Object.keys(GROUP_NAMES).indexOf(group), ORDER.indexOf(kind), ...sizes];
+const rank = ({ group, kind, sizes }: Item) => [
+  Object.keys(GROUP_NAMES).indexOf(group),
+  ORDER.indexOf(kind),
+  ...sizes,
+];
 
 const subtotal = (items: Item[]): Subtotal => ({
   cents: sumOf(items, ({ costCents }) => costCents ?? 0),

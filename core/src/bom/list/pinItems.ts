@@ -17,7 +17,10 @@ const WITH_EVERY: Partial<Record<Pin['type'], ItemKind[]>> = {
 const AT_TANK_M = 9;
 
 function tallySensors(tally: Tally, sensors: Pin[], { outlets, mainlines, plane, settings }: Network): void {
-  const tanks = new Nearby(outlets.filter(({ pin }) => pin.type === 'tank'), ({ point }) => [point]);
+  const tanks = new Nearby(
+    outlets.filter(({ pin }) => pin.type === 'tank'),
+    ({ point }) => [point],
+  );
   const lines = new NearbyTracks(sensors.length > 0 ? mainlines.map(({ track }) => track) : []);
   for (const pin of sensors) {
     const source = { feature: pin };
@@ -38,7 +41,8 @@ function tallySensors(tally: Tally, sensors: Pin[], { outlets, mainlines, plane,
 export function tallyPins(tally: Tally, network: Network): void {
   const { settings } = network;
   const pins = network.pins.filter(isPlanned);
-  for (const pin of pins) for (const kind of WITH_EVERY[pin.type] ?? []) tally.add([kind], 1, { feature: pin });
+  for (const pin of pins)
+    for (const kind of WITH_EVERY[pin.type] ?? []) tally.add([kind], 1, { feature: pin });
   for (const { pin, servedTaps: taps } of network.outlets.filter((outlet) => isPlanned(outlet.pin))) {
     const source = { feature: pin };
     if (pin.type === 'tank') tally.add(['tank', tankGallonsNeeded(taps, settings)], 1, source, { taps });
@@ -47,5 +51,9 @@ export function tallyPins(tally: Tally, network: Network): void {
       tally.add(['gauge'], 1, source, { places: 1 });
     }
   }
-  tallySensors(tally, pins.filter(({ type }) => type === 'sensor'), network);
+  tallySensors(
+    tally,
+    pins.filter(({ type }) => type === 'sensor'),
+    network,
+  );
 }

@@ -64,7 +64,11 @@ export function tallyTaps(tally: Tally, groups: TapGroup[], { settings }: Networ
 
     tally.add(['lateral', size], drawn ? feet : taps * lateralFtPerTap(size, settings), source, basis);
     tallyDrops(tally, group, taps, settings.dropIn);
-    tally.add(['tee', size], taps - lastTaps + branches, source, { taps, laterals: lastTaps, places: branches });
+    tally.add(['tee', size], taps - lastTaps + branches, source, {
+      taps,
+      laterals: lastTaps,
+      places: branches,
+    });
     tally.add(['hook', size], laterals * settings.hooksPerLateral, foot, basis);
     tally.add(['endFitting', size], laterals, source, basis);
     if (!branches && !drawn?.outlet) tally.add(['saddle', size, group.mainlineIn], laterals, foot);

@@ -16,7 +16,8 @@ function sameRoute(one: Track, other: Track, withinM: number): boolean {
   const follows = (place: (fraction: number) => number) =>
     SAMPLES.every(
       (fraction) =>
-        gapM(pointAt(one, fraction * one.lengthM), pointAt(other, place(fraction) * other.lengthM)) <= withinM,
+        gapM(pointAt(one, fraction * one.lengthM), pointAt(other, place(fraction) * other.lengthM)) <=
+        withinM,
     );
   return follows((fraction) => fraction) || follows((fraction) => 1 - fraction);
 }
@@ -26,7 +27,10 @@ const worth = ({ line, heights }: Track) =>
   [line.status === 'planned', line.taps ?? -1, line.wetDry, line.diameterIn, heights !== null].map(Number);
 
 /** Sets aside each line that follows another from end to end. */
-export function withoutDuplicates(tracks: Track[], joinM: number): { tracks: Track[]; duplicates: Duplicate[] } {
+export function withoutDuplicates(
+  tracks: Track[],
+  joinM: number,
+): { tracks: Track[]; duplicates: Duplicate[] } {
   const middleOf = (track: Track) => pointAt(track, track.lengthM / 2);
   const middles = new Nearby(tracks, (track) => [middleOf(track)]);
   const copies = new Map<Track, Duplicate>();
@@ -36,7 +40,8 @@ export function withoutDuplicates(tracks: Track[], joinM: number): { tracks: Tra
     settled.add(kept);
     const withinM = toleranceM(kept, joinM);
     for (const copy of middles.within(middleOf(kept), withinM)) {
-      if (!settled.has(copy) && !copies.has(copy) && sameRoute(kept, copy, withinM)) copies.set(copy, { copy, kept });
+      if (!settled.has(copy) && !copies.has(copy) && sameRoute(kept, copy, withinM))
+        copies.set(copy, { copy, kept });
     }
   }
   return { tracks: tracks.filter((track) => !copies.has(track)), duplicates: [...copies.values()] };

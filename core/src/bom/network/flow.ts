@@ -46,7 +46,7 @@ export function routeSap(joints: Joint[], joinM: number): Routing {
       }
     };
     for (const start of starts) reachJoint(start, start);
-    for (let fell = 0, climbed = 0; fell < falling.length || climbed < climbing.length; ) {
+    for (let fell = 0, climbed = 0; fell < falling.length || climbed < climbing.length;) {
       const [reach, joint] = fell < falling.length ? falling[fell++]! : climbing[climbed++]!;
       if (spare.has(reach) || reach.upper.joint.drain === reach) continue;
       if (reach.lower.joint !== joint) turn(reach);
@@ -63,7 +63,9 @@ export function routeSap(joints: Joint[], joinM: number): Routing {
   const outlets = (type: string) => joints.filter(({ outlet }) => outlet?.pin.type === type);
   // Tanks go first, so a level line from a pump house to a tank runs to the tank.
   spreadFrom([...outlets('tank'), ...outlets('pumpHouse')]);
-  const adrift = joints.filter((joint) => !terminusOf.has(joint)).map((joint) => ({ joint, rank: gatheringRank(joint) }));
+  const adrift = joints
+    .filter((joint) => !terminusOf.has(joint))
+    .map((joint) => ({ joint, rank: gatheringRank(joint) }));
   for (const { joint } of adrift.sort((one, other) => compareNumbers(one.rank, other.rank))) {
     if (!terminusOf.has(joint)) spreadFrom([joint]);
   }

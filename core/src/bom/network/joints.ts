@@ -48,7 +48,12 @@ interface LineEnd {
 /** A line must run this many join distances before coming back to itself counts as a loop. */
 export const LOOP_JOINS = 4;
 
-const newJoint = (point: PlanePoint, outlet: Outlet | null): Joint => ({ point, outlet, reaches: [], drain: null });
+const newJoint = (point: PlanePoint, outlet: Outlet | null): Joint => ({
+  point,
+  outlet,
+  reaches: [],
+  drain: null,
+});
 
 function gatherEnds(tracks: Track[], joinM: number): LineEnd[][] {
   const ends = tracks.flatMap((track) =>

@@ -21,7 +21,8 @@ export const reachAt = ({ reaches, cutsM }: Mainline, atM: number): Reach => rea
 const isJoined = ({ reach, outlet }: Lateral) => reach !== null || outlet !== null;
 
 /** Lower end first: a lateral strung between two mainlines feeds the one below. */
-const endsOf = (track: Track) => (dropM(track, 0, track.lengthM) > 0 ? [track.lengthM, 0] : [0, track.lengthM]);
+const endsOf = (track: Track) =>
+  dropM(track, 0, track.lengthM) > 0 ? [track.lengthM, 0] : [0, track.lengthM];
 
 function joinToLaterals(laterals: Lateral[], joinM: number): void {
   const loose = laterals.filter((lateral) => !isJoined(lateral));
@@ -30,7 +31,8 @@ function joinToLaterals(laterals: Lateral[], joinM: number): void {
   const touching = new Map(laterals.map(({ track }): [Track, [Lateral, number][]] => [track, []]));
   for (const lateral of loose) {
     for (const endM of endsOf(lateral.track)) {
-      for (const spot of nearby.within(pointAt(lateral.track, endM), joinM)) touching.get(spot.track)!.push([lateral, endM]);
+      for (const spot of nearby.within(pointAt(lateral.track, endM), joinM))
+        touching.get(spot.track)!.push([lateral, endM]);
     }
   }
   const joined = laterals.filter(isJoined);
@@ -55,9 +57,21 @@ export function joinLaterals(
     const joins = ends.flatMap((footM) => {
       const foot = pointAt(track, footM);
       const [spot] = nearbyMainlines.within(foot, joinM);
-      if (spot) return [{ gap: spot.gapM, footM, reach: reachAt(mainlineOf.get(spot.track)!, spot.atM), outlet: null }];
+      if (spot)
+        return [
+          { gap: spot.gapM, footM, reach: reachAt(mainlineOf.get(spot.track)!, spot.atM), outlet: null },
+        ];
       const [outlet] = nearbyOutlets.within(foot, joinM, 1);
-      return outlet ? [{ gap: gapM(foot, outlet.point), footM, reach: null as Reach | null, outlet: outlet as Outlet | null }] : [];
+      return outlet
+        ? [
+            {
+              gap: gapM(foot, outlet.point),
+              footM,
+              reach: null as Reach | null,
+              outlet: outlet as Outlet | null,
+            },
+          ]
+        : [];
     });
     const join = track.heights ? joins[0] : leastOf(joins, ({ gap }) => gap);
     return join ? { ...loose, footM: join.footM, reach: join.reach, outlet: join.outlet } : loose;

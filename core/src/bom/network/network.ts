@@ -32,15 +32,24 @@ export interface Network {
 }
 
 /** Works out which lines join, which way sap runs, and how many taps each part carries. */
-export function readNetwork(drawing: Omit<MapDocument, 'map'>, settings: Settings = DEFAULT_SETTINGS): Network {
+export function readNetwork(
+  drawing: Omit<MapDocument, 'map'>,
+  settings: Settings = DEFAULT_SETTINGS,
+): Network {
   const lines = drawing.lines.filter(({ status }) => status !== 'notTubing');
   const pins = drawing.pins.filter(({ status }) => status !== 'notTubing');
   const bounds = boundsOf([...lines, ...pins, ...drawing.areas].flatMap(positionsOf));
   const plane = localPlane(bounds ? centerOf(bounds) : [0, 0]);
   const joinM = settings.joinFt * METRES_PER_FOOT;
   const lay = (kind: Line['lineKind']) => {
-    const tracks = layTracks(lines.filter(({ lineKind }) => lineKind === kind), plane);
-    return withoutDuplicates(tracks.filter(({ lengthFt }) => lengthFt > 0), joinM);
+    const tracks = layTracks(
+      lines.filter(({ lineKind }) => lineKind === kind),
+      plane,
+    );
+    return withoutDuplicates(
+      tracks.filter(({ lengthFt }) => lengthFt > 0),
+      joinM,
+    );
   };
   const [main, side] = [lay('mainline'), lay('lateral')];
 
@@ -76,4 +85,5 @@ export function readNetwork(drawing: Omit<MapDocument, 'map'>, settings: Setting
 }
 
 /** The most taps that any part of a mainline carries. */
-export const tapsCarried = ({ reaches }: Mainline): number => reaches.reduce((most, { taps }) => Math.max(most, taps), 0);
+export const tapsCarried = ({ reaches }: Mainline): number =>
+  reaches.reduce((most, { taps }) => Math.max(most, taps), 0);

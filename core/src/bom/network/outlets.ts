@@ -24,7 +24,9 @@ export const findOutlets = (pins: readonly Pin[], plane: LocalPlane): Outlet[] =
   pins
     .filter(({ type }) => type === 'pumpHouse' || type === 'tank')
     .map((pin) => ({ pin, point: plane.toXY([pin.lat, pin.lon]), taps: 0, servedTaps: 0, paired: false }))
-    .sort((one, other) => compareNumbers(one.point, other.point) || one.pin.type.localeCompare(other.pin.type));
+    .sort(
+      (one, other) => compareNumbers(one.point, other.point) || one.pin.type.localeCompare(other.pin.type),
+    );
 
 export const isOnVacuum = ({ pin, paired }: Outlet): boolean => pin.type === 'pumpHouse' || paired;
 
@@ -36,13 +38,20 @@ export function pairOutlets(outlets: Outlet[]): void {
     // A tank with lines of its own, beside a pump house with lines of its own, is a separate gravity system.
     const partners = nearby
       .within(outlet.point, STATION_M)
-      .filter(({ pin, taps }) => pin.type !== outlet.pin.type && (outlet.pin.type === 'pumpHouse' || taps === 0));
+      .filter(
+        ({ pin, taps }) => pin.type !== outlet.pin.type && (outlet.pin.type === 'pumpHouse' || taps === 0),
+      );
     outlet.paired = partners.length > 0;
-    const shares = apportion(outlet.taps, partners.map(() => 1));
+    const shares = apportion(
+      outlet.taps,
+      partners.map(() => 1),
+    );
     partners.forEach((partner, index) => (partner.servedTaps += shares[index]!));
   }
 }
 
-export const pumpCfmNeeded = (taps: number, settings: Settings): number => pumpCfmFor(taps, settings.cfmPer100Taps);
+export const pumpCfmNeeded = (taps: number, settings: Settings): number =>
+  pumpCfmFor(taps, settings.cfmPer100Taps);
 
-export const tankGallonsNeeded = (taps: number, settings: Settings): number => roundUp(taps * settings.tankGalPerTap);
+export const tankGallonsNeeded = (taps: number, settings: Settings): number =>
+  roundUp(taps * settings.tankGalPerTap);

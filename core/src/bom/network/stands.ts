@@ -56,7 +56,8 @@ function crossings(rings: PlanePoint[][], y: number): number[] {
   for (const ring of rings) {
     for (let index = 1; index < ring.length; index++) {
       const [from, to] = [ring[index - 1]!, ring[index]!];
-      if (from[1] > y !== to[1] > y) xs.push(from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]));
+      if (from[1] > y !== to[1] > y)
+        xs.push(from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]));
     }
   }
   return xs.sort((one, other) => one - other);

@@ -15,7 +15,12 @@ export interface TapShare {
   taps: number;
 }
 
-function shareStand(stand: Stand, mainlineOf: Map<Track, Mainline>, nearby: NearbyTracks, serveM: number): TapShare[] {
+function shareStand(
+  stand: Stand,
+  mainlineOf: Map<Track, Mainline>,
+  nearby: NearbyTracks,
+  serveM: number,
+): TapShare[] {
   const weights = new Map<Reach, number>();
   let served = false;
   for (const { point, weight } of plotsOf(stand)) {
@@ -32,8 +37,14 @@ function shareStand(stand: Stand, mainlineOf: Map<Track, Mainline>, nearby: Near
 
 /** Takes taps evenly from the shares, and returns how many they could not supply. */
 function take(taps: number, shares: TapShare[]): number {
-  const taken = Math.min(taps, sumOf(shares, (share) => share.taps));
-  apportion(taken, shares.map((share) => share.taps)).forEach((part, index) => (shares[index]!.taps -= part));
+  const taken = Math.min(
+    taps,
+    sumOf(shares, (share) => share.taps),
+  );
+  apportion(
+    taken,
+    shares.map((share) => share.taps),
+  ).forEach((part, index) => (shares[index]!.taps -= part));
   return taps - taken;
 }
 
@@ -41,8 +52,14 @@ function take(taps: number, shares: TapShare[]): number {
 function shareTypedCount(typed: number, { reaches }: Mainline, laterals: Lateral[]): TapShare[] {
   const guessed = laterals.filter(({ track }) => track.line.taps === null);
   const room = Math.max(0, typed - sumOf(laterals, ({ track }) => track.line.taps ?? 0));
-  const onGuessed = Math.min(room, sumOf(guessed, ({ taps }) => taps));
-  apportion(onGuessed, guessed.map(({ taps }) => taps)).forEach((taps, index) => (guessed[index]!.taps = taps));
+  const onGuessed = Math.min(
+    room,
+    sumOf(guessed, ({ taps }) => taps),
+  );
+  apportion(
+    onGuessed,
+    guessed.map(({ taps }) => taps),
+  ).forEach((taps, index) => (guessed[index]!.taps = taps));
   const taps = apportion(room - onGuessed, reaches.map(reachLengthM));
   return reaches.map((reach, index) => ({ stand: null, reach, taps: taps[index]! }));
 }
@@ -75,19 +92,28 @@ export function shareTaps(
     return nearbyStands.within(middle, 0).find((stand) => standHolds(stand, middle));
   };
   const owed = new Map<Stand | null | undefined, number>();
-  const owe = (stand: Stand | null | undefined, taps: number) => owed.set(stand, (owed.get(stand) ?? 0) + taps);
+  const owe = (stand: Stand | null | undefined, taps: number) =>
+    owed.set(stand, (owed.get(stand) ?? 0) + taps);
 
   const typed = [...mainlineOf.values()].flatMap((mainline) => {
     const drawn = lateralsOn.get(mainline.track) ?? [];
     if (mainline.track.line.taps !== null) return shareTypedCount(mainline.track.line.taps, mainline, drawn);
     const shares = sharesOn.get(mainline.track) ?? [];
     const mainStand = leastOf(shares, ({ taps }) => -taps)?.stand;
-    if (mainStand) owe(mainStand, take(sumOf(drawn, ({ taps }) => taps), shares));
+    if (mainStand)
+      owe(
+        mainStand,
+        take(
+          sumOf(drawn, ({ taps }) => taps),
+          shares,
+        ),
+      );
     else for (const lateral of drawn) owe(standUnder(lateral), lateral.taps);
     return [];
   });
   for (const lateral of lateralsOn.get(undefined) ?? []) owe(standUnder(lateral), lateral.taps);
-  for (const [stand, shares] of groupBy(estimated, (share) => share.stand)) take(owed.get(stand) ?? 0, shares);
+  for (const [stand, shares] of groupBy(estimated, (share) => share.stand))
+    take(owed.get(stand) ?? 0, shares);
 
   return [...estimated, ...typed].filter(({ taps }) => taps > 0);
 }

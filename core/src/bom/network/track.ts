@@ -16,7 +16,8 @@ export interface Track {
   heights: { alongM: number[]; elevM: number[] } | null;
 }
 
-export const gapM = (from: PlanePoint, to: PlanePoint): number => Math.hypot(to[0] - from[0], to[1] - from[1]);
+export const gapM = (from: PlanePoint, to: PlanePoint): number =>
+  Math.hypot(to[0] - from[0], to[1] - from[1]);
 
 const coordinates = (points: Line['points']) => points.flatMap(([lat, lon]) => [lat, lon]);
 
@@ -46,7 +47,10 @@ export function layTracks(lines: readonly Line[], plane: LocalPlane): Track[] {
   return lines
     .map((line) => layTrack(line, plane))
     .map((track) => ({ track, place: track.points.flat() }))
-    .sort((one, other) => compareNumbers(one.place, other.place) || (one.track.line.id < other.track.line.id ? -1 : 1))
+    .sort(
+      (one, other) =>
+        compareNumbers(one.place, other.place) || (one.track.line.id < other.track.line.id ? -1 : 1),
+    )
     .map(({ track }) => track);
 }
 
