@@ -98,6 +98,21 @@ function problemWith({ name, field, value }: ActiveField, system: UnitSystem): P
   return field.whole && !Number.isInteger(value) ? { field: name, message: 'Enter a whole number.' } : [];
 }
 
+/** A volume and a weight, say, with no word on which to use: picking one would hide the other. */
+function contradiction(
+  { fields }: Calculator,
+  { name, value }: ActiveField,
+  given: Given,
+): Problem | undefined {
+  if (given[name] != null || value === undefined) return undefined;
+  const unused = Object.keys(given).find(
+    (input) => given[input] != null && fields[input]?.when?.[name]?.includes(value as ChoiceValue) === false,
+  );
+  return unused
+    ? { field: unused, message: `It is not used when ${name} is ${JSON.stringify(value)}.` }
+    : undefined;
+}
+
 function present(calculator: Calculator, answer: Answer, system: UnitSystem): Result {
   const { round } = writerFor(system);
   const entries = Object.entries(answer.outputs).filter(
@@ -130,7 +145,9 @@ export function runCalculator(calculator: Calculator, given: Given, system: Unit
     return { problems: [{ field: unknown, message: `No such input. The inputs are ${names.join(', ')}.` }] };
   }
   const active = activeFields(calculator, given);
-  const problems = active.flatMap((field) => problemWith(field, system));
+  const problems = active.flatMap(
+    (field) => contradiction(calculator, field, given) ?? problemWith(field, system),
+  );
   if (problems.length > 0) return { problems };
 
   const inputs = Object.fromEntries(active.map(({ name, value }) => [name, value])) as Values;

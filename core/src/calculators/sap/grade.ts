@@ -28,7 +28,7 @@ export const grade = defineCalculator({
   example: { transmittancePct: 62, brix: 67 },
   guide: {
     best: 'Test a filtered sample with no bubbles. Grade A also needs good flavor and clarity.',
-    avoid: 'Treating Processing Grade as a color. It may be any color, and is not sold in retail containers.',
+    avoid: 'Treating Processing Grade as a color. It may be any color.',
   },
   compute({ transmittancePct, brix, minimumBrix }, { exact }) {
     const colorClass = colorClassOf(transmittancePct);
