@@ -152,6 +152,15 @@ describe('sharing taps', () => {
     expect(sumOf(stands, ({ acres }) => acres)).toBeCloseTo(totalAcres([tenAcres, shifted]), 4);
   });
 
+  it('measures a scribble under a stack of areas as the ground that they cover', () => {
+    const scribble = area(
+      'Scribble',
+      Array.from({ length: 300 }, (_, at) => [300 * Math.sin(at * at), 530 + 300 * Math.cos(7 * at)]),
+    );
+    const stack = Array.from({ length: 40 }, (_, at) => area(`Copy ${at}`, box(-330 + at, 200, 330, 860)));
+    expect(Math.abs(read(trunk, scribble, ...stack).taps - 600)).toBeLessThanOrEqual(1);
+  });
+
   it("lets a typed count override that line's share alone", () => {
     const west = line(
       'West',

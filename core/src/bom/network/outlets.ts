@@ -24,9 +24,7 @@ export const findOutlets = (pins: readonly Pin[], plane: LocalPlane): Outlet[] =
   pins
     .filter(({ type }) => type === 'pumpHouse' || type === 'tank')
     .map((pin) => ({ pin, point: plane.toXY([pin.lat, pin.lon]), taps: 0, servedTaps: 0, paired: false }))
-    .sort(
-      (one, other) => compareNumbers(one.point, other.point) || one.pin.type.localeCompare(other.pin.type),
-    );
+    .sort((one, other) => compareNumbers(one.point, other.point) || (one.pin.id < other.pin.id ? -1 : 1));
 
 export const isOnVacuum = ({ pin, paired }: Outlet): boolean => pin.type === 'pumpHouse' || paired;
 

@@ -1,14 +1,16 @@
-import { difference, union } from 'polyclip-ts';
 import { polygonAreaM2, type LocalPlane, type PlanePoint } from '../../maps/geodesy';
-import type { Area, LatLon } from '../../records/map';
+import type { Area } from '../../records/map';
 import { SQUARE_METRES_PER_ACRE } from '../../units/measures';
 import { compareNumbers, sumOf } from '../arithmetic';
 import { boxAround, Nearby } from './nearby';
+import { rowsBetween, spansInside, spansOutside, type Span } from './rows';
 
 /** The part of an area that no denser area covers. */
 export interface Stand {
   area: Area;
-  rings: PlanePoint[][];
+  outline: PlanePoint[];
+  /** The outlines of the areas that come first where they overlap this one. */
+  covers: PlanePoint[][];
   acres: number;
   taps: number;
   crossesItself: boolean;
@@ -19,72 +21,72 @@ export interface Plot {
   weight: number;
 }
 
-const squareMetres = (shape: LatLon[][][]) =>
-  sumOf(shape, (rings) => 2 * polygonAreaM2(rings[0]!) - sumOf(rings, polygonAreaM2));
+const MEASURING_ROWS = 200;
+const PLOTS = { min: 100, max: 20_000, maxRows: 300 };
+
+const widthOf = ({ from, to }: Span) => to - from;
+
+const uncovered = (spans: Span[], covers: PlanePoint[][], y: number) =>
+  covers.reduce((left, cover) => (left.length > 0 ? spansOutside(left, spansInside(cover, y)) : left), spans);
+
+function measureStand(area: Area, outline: PlanePoint[], covers: PlanePoint[][]): Stand {
+  const [, south, , north] = boxAround(outline);
+  const cornerYs = [outline, ...covers].flatMap((corners) => corners.map(([, y]) => y));
+  let [insideM2, woundM2, leftM2] = [0, 0, 0];
+  for (const { y, heightM } of rowsBetween(south, north, MEASURING_ROWS, cornerYs)) {
+    const spans = spansInside(outline, y);
+    insideM2 += heightM * sumOf(spans, widthOf);
+    woundM2 += heightM * sumOf(spans, (span) => span.turns * widthOf(span));
+    leftM2 += heightM * sumOf(uncovered(spans, covers, y), widthOf);
+  }
+  // A plain outline winds once around all its ground. A crossed one's loops cancel or count twice.
+  const crossesItself = Math.abs(Math.abs(woundM2) - insideM2) > 1;
+  const wholeM2 = crossesItself ? insideM2 : polygonAreaM2(area.polygon);
+  const acres = insideM2 > 0 ? (wholeM2 * (leftM2 / insideM2)) / SQUARE_METRES_PER_ACRE : 0;
+  return { area, outline, covers, acres, taps: Math.round(acres * area.tapsPerAcre), crossesItself };
+}
 
 /** Where areas overlap, the ground counts once, at the higher density. */
 export function findStands(areas: readonly Area[], plane: LocalPlane): Stand[] {
   const ranked = areas
     .map((area) => {
-      const shape = union([area.polygon]);
-      const corners = area.polygon.map(plane.toXY);
-      const wholeM2 = squareMetres(shape);
-      return { area, shape, corners, wholeM2, rank: [-area.tapsPerAcre, ...boxAround(corners), -wholeM2] };
+      const outline = area.polygon.map(plane.toXY);
+      return { area, outline, rank: [-area.tapsPerAcre, ...[...outline].sort(compareNumbers).flat()] };
     })
-    .sort((one, other) => compareNumbers(one.rank, other.rank))
-    .map((outline, order) => ({ ...outline, order }));
-  const nearby = new Nearby(ranked, ({ corners }) => corners);
-
-  return ranked.map(({ area, shape, corners, wholeM2, order }) => {
-    const above = nearby.touching(boxAround(corners)).filter((other) => other.order < order);
-    const left = above.length > 0 ? difference(shape, ...above.map((other) => other.shape)) : shape;
-    const acres = squareMetres(left) / SQUARE_METRES_PER_ACRE;
-    return {
+    .sort((one, other) => compareNumbers(one.rank, other.rank) || (one.area.id < other.area.id ? -1 : 1))
+    .map((each, order) => ({ ...each, order }));
+  const nearby = new Nearby(ranked, ({ outline }) => outline);
+  return ranked.map(({ area, outline, order }) => {
+    const above = nearby.touching(boxAround(outline)).filter((other) => other.order < order);
+    return measureStand(
       area,
-      rings: left.flat().map((ring) => ring.map(plane.toXY)),
-      acres,
-      taps: Math.round(acres * area.tapsPerAcre),
-      // Followed as drawn, a crossed outline's loops cancel or count twice.
-      crossesItself: Math.abs(polygonAreaM2(area.polygon) - wholeM2) > wholeM2 / 1000 + 1,
-    };
+      outline,
+      above.map((other) => other.outline),
+    );
   });
 }
 
-/** Where a west-to-east row enters and leaves the rings, in pairs. */
-function crossings(rings: PlanePoint[][], y: number): number[] {
-  const xs: number[] = [];
-  for (const ring of rings) {
-    for (let index = 1; index < ring.length; index++) {
-      const [from, to] = [ring[index - 1]!, ring[index]!];
-      if (from[1] > y !== to[1] > y)
-        xs.push(from[0] + ((to[0] - from[0]) * (y - from[1])) / (to[1] - from[1]));
-    }
-  }
-  return xs.sort((one, other) => one - other);
-}
+const spansOf = ({ outline, covers }: Stand, y: number) => uncovered(spansInside(outline, y), covers, y);
 
-export const standHolds = ({ rings }: Stand, [x, y]: PlanePoint): boolean =>
-  crossings(rings, y).filter((crossing) => crossing < x).length % 2 === 1;
-
-const PLOTS = { min: 100, max: 20_000, maxRows: 300 };
+export const standHolds = (stand: Stand, [x, y]: PlanePoint): boolean =>
+  spansOf(stand, y).some(({ from, to }) => from <= x && x <= to);
 
 /** Cuts a stand into small plots, about one for each tap, so that each can go to its nearest mainline. */
-export function plotsOf({ rings, acres, taps }: Stand): Plot[] {
-  const [, south, , north] = boxAround(rings.flat());
-  const plotM2 = (acres * SQUARE_METRES_PER_ACRE) / Math.min(PLOTS.max, Math.max(PLOTS.min, taps));
-  const rows = Math.min(PLOTS.maxRows, Math.ceil((north - south) / Math.sqrt(plotM2)));
-  const rowM = (north - south) / rows;
-  const plots: Plot[] = [];
-  for (let row = 0; row < rows; row++) {
-    const y = south + (row + 0.5) * rowM;
-    const xs = crossings(rings, y);
-    for (let at = 0; at < xs.length; at += 2) {
-      const spanM = xs[at + 1]! - xs[at]!;
-      const count = Math.ceil((spanM * rowM) / plotM2);
-      for (let plot = 0; plot < count; plot++) {
-        plots.push({ point: [xs[at]! + ((plot + 0.5) * spanM) / count, y], weight: spanM / count });
-      }
-    }
-  }
-  return plots;
+export function plotsOf(stand: Stand): Plot[] {
+  const [, south, , north] = boxAround(stand.outline);
+  const plotM2 =
+    (stand.acres * SQUARE_METRES_PER_ACRE) / Math.min(PLOTS.max, Math.max(PLOTS.min, stand.taps));
+  const count = Math.min(PLOTS.maxRows, Math.ceil((north - south) / Math.sqrt(plotM2)));
+  const plots = rowsBetween(south, north, count).flatMap(({ y, heightM }) =>
+    spansOf(stand, y).flatMap((span) => {
+      const across = Math.ceil((widthOf(span) * heightM) / plotM2);
+      const weight = widthOf(span) / across;
+      return Array.from({ length: across }, (_, at): Plot => ({
+        point: [span.from + (at + 0.5) * weight, y],
+        weight,
+      }));
+    }),
+  );
+  // A sliver left beside an overlap can fall between two rows.
+  return plots.length > 0 ? plots : stand.outline.map((point) => ({ point, weight: 1 }));
 }

@@ -86,7 +86,7 @@ export function shareTaps(
   const sharesOn = groupBy(estimated, ({ reach }) => reach?.track);
   const lateralsOn = groupBy(laterals, ({ reach }) => reach?.track);
 
-  const nearbyStands = new Nearby(tapped, ({ rings }) => rings.flat());
+  const nearbyStands = new Nearby(tapped, ({ outline }) => outline);
   const standUnder = ({ track }: Lateral) => {
     const middle = pointAt(track, track.lengthM / 2);
     return nearbyStands.within(middle, 0).find((stand) => standHolds(stand, middle));
