@@ -1,0 +1,11 @@
+import type { Route } from '@/navigation/routes';
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    Calculator: { id: string };
+  }
+}
+
+export const calculatorsRoutes: Route[] = [
+  { name: 'Calculator', path: 'calculators/:id', load: () => import('./CalculatorScreen') },
+];

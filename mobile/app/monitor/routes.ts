@@ -1,0 +1,3 @@
+import type { Route } from '@/navigation/routes';
+
+export const monitorRoutes: Route[] = [];

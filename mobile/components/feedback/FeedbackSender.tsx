@@ -1,0 +1,3 @@
+export function FeedbackSender(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedChip(_props: { mapId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SharedWithMe(): null {
+  return null;
+}

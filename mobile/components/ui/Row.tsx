@@ -1,0 +1,76 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { cardShadow, colors, radii, space, type Icon, type Tone } from '@/constants/theme';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: Icon;
+  tone?: Tone;
+  /** Replaces the icon. */
+  leading?: ReactNode;
+  /** A figure at the right. */
+  value?: string;
+  /** Under the value, such as a chip. Nothing that is tapped. */
+  trailing?: ReactNode;
+  /** A button of its own, beside the row. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** With no card of its own, for rows inside a card or sheet. */
+  flat?: boolean;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  action,
+  onPress,
+  flat,
+  testID,
+}: Props): ReactElement {
+  const Body = onPress ? Touchable : View;
+  const hasEnd = value !== undefined || Boolean(trailing);
+  return (
+    <View style={[styles.row, !flat && styles.card]} testID={testID}>
+      <Body accessible style={[styles.body, flat && styles.flatBody]} {...(onPress && { onPress })}>
+        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {hasEnd && (
+          <View style={styles.end}>
+            {value !== undefined && (
+              <Text variant="strong" style={styles.value}>
+                {value}
+              </Text>
+            )}
+            {trailing}
+          </View>
+        )}
+        {onPress && !hasEnd && !action && <ChevronRight size={20} color={colors.muted} />}
+      </Body>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  card: { backgroundColor: colors.card, borderRadius: radii.row, paddingRight: space.xs, ...cardShadow },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 14, paddingRight: 10 },
+  flatBody: { paddingLeft: 0, paddingRight: 0, paddingTop: 6, paddingBottom: 6 },
+  words: { flex: 1, gap: 2 },
+  end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '50%' },
+  value: { textAlign: 'right' },
+});

@@ -1,0 +1,3 @@
+export function useSignIn(): { signIn: () => void; isBusy: boolean } {
+  return { signIn: () => undefined, isBusy: false };
+}

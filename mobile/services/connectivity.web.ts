@@ -1,0 +1,1 @@
+export { watchConnection } from '@sugarhouse/client/browser/connection';

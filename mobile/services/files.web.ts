@@ -1,0 +1,1 @@
+export { downloadFile as saveFile } from '@sugarhouse/client/browser/download';

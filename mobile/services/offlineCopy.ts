@@ -1,0 +1,2 @@
+/** A phone build is on the device already. */
+export function keepAppForOffline(): void {}

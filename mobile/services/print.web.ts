@@ -1,0 +1,1 @@
+export { printHtml } from '@sugarhouse/client/browser/print';

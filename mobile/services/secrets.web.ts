@@ -1,0 +1,1 @@
+export { createBrowserSecrets as createSecrets } from '@sugarhouse/client/browser/browserSecrets';

@@ -1,0 +1,1 @@
+export { createBrowserStorage as createStorage } from '@sugarhouse/client/browser/browserStorage';
