@@ -23,7 +23,7 @@ const TINTS = Float32Array.from({ length: (STEEPEST_PCT * TINT_STEPS_PER_PCT + 1
 
 /** Gentle woods need their relief exaggerated to show at all. */
 const RELIEF = 2;
-const SHADOW_DEPTH = 0.3;
+const SHADOW_DEPTH = 0.26;
 const HIGHLIGHT = 0.9;
 const LIGHT_LINE = { halfWidth: 0.33, opacity: 0.55 };
 const HEAVY_LINE = { halfWidth: 0.6, opacity: 0.8 };

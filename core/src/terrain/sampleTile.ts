@@ -1,15 +1,9 @@
-import type { Position } from '../maps/geodesy';
-import { HILLSIDE_BOUNDS, hillsideElevationAt } from '../sample/hillside';
+import { hillsideElevationAt } from '../sample/hillside';
 import type { UnitSystem } from '../units/measures';
-import { emptyGrid, recordedHeight, smooth, type HeightGrid } from './heightGrid';
+import { emptyGrid, smooth, type HeightGrid } from './heightGrid';
 import { encodePng } from './png';
 import { shadeTile, shadingLayout } from './shading';
 import { cellCentres, type Tile } from './tiles';
-
-export const SAMPLE_BOUNDS = HILLSIDE_BOUNDS;
-
-export const sampleHeightAt = ([lat, lon]: Position): number | null =>
-  recordedHeight(hillsideElevationAt(lat, lon));
 
 /** Working out the hillside is slow with no JIT, so it is sampled coarsely and enlarged. */
 const COARSE = { cells: 64, margin: 3 };

@@ -1,0 +1,49 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import type { TerrainDevice, TileCache } from './device';
+
+const STORES = ['stamps', 'tiles'];
+let connection: Promise<IDBPDatabase> | undefined;
+
+function connect(): Promise<IDBPDatabase> {
+  const forget = (): void => (connection = undefined);
+  connection ??= openDB('sugarhouse-terrain', 1, {
+    upgrade: (db) => STORES.forEach((name) => db.createObjectStore(name)),
+    terminated: forget,
+  });
+  connection.catch(forget);
+  return connection;
+}
+
+interface Store {
+  name: string;
+  put: (value: unknown, key: string) => Promise<unknown>;
+  delete: (key: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+async function changeBoth(change: (store: Store) => Promise<unknown>): Promise<void> {
+  const transaction = (await connect()).transaction(STORES, 'readwrite');
+  await Promise.all([...STORES.map((name) => change(transaction.objectStore(name))), transaction.done]);
+}
+
+export const browserTileCache: TileCache = {
+  stampOf: async (key) => (await (await connect()).get('stamps', key)) ?? null,
+  read: async (key) => (await connect()).get('tiles', key),
+  write: (key, stamp, bytes) =>
+    changeBoth((store) => store.put(store.name === 'stamps' ? stamp : bytes, key)),
+  remove: (key) => changeBoth((store) => store.delete(key)),
+  clear: () => changeBoth((store) => store.clear()),
+};
+
+// Unlike fetch, XMLHttpRequest tells how much has been sent.
+export const sendFileFromBrowser: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, signal }) =>
+  new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open('POST', url);
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = request.onabort = reject;
+    signal?.addEventListener('abort', () => request.abort());
+    request.send(blob);
+  });
