@@ -1,6 +1,6 @@
-import { EMPTY_SERIES, lastReadingAt, type Series } from '@sugarhouse/core/monitoring/series';
+import { EMPTY_SERIES, lastReadingAt, spansAtOrUnder, type Series } from '@sugarhouse/core/monitoring/series';
 import type { Site } from '@sugarhouse/core/monitoring/site';
-import { siteStatusAt, type SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
+import { FREEZING_F, siteStatusAt, type SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
 import type { Span } from '@sugarhouse/core/monitoring/time';
 import {
   LIVE_TIMELINE,
@@ -34,6 +34,8 @@ export interface SiteTimeline extends SiteFrame, WindowHistory {
   timeline: Timeline;
   /** The same object until it moves. */
   window: Span;
+  /** When the air was at or below freezing. */
+  freezes: readonly Span[];
   now: number;
   isLive: boolean;
   move: (action: TimelineAction) => void;
@@ -67,6 +69,9 @@ export function useSiteTimeline(source: SiteSource, site: LiveSite): SiteTimelin
     [site, history, cursor],
   );
 
+  const air = seriesOf(history, site.sensors.find(({ kind }) => kind === 'temperature')?.id);
+  const freezes = useMemo(() => spansAtOrUnder(air, FREEZING_F), [air]);
+
   const frame = past ?? { at: live.now, status: live.status };
-  return { ...loaded, ...frame, timeline, window, now: live.now, isLive: !past, move };
+  return { ...loaded, ...frame, timeline, window, freezes, now: live.now, isLive: !past, move };
 }

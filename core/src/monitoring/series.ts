@@ -118,3 +118,15 @@ export function rangeOf(traces: readonly Trace[]): { min: number; max: number } 
   }
   return range.min <= range.max ? range : null;
 }
+
+/** The stretches in which a sensor read at or under `limit`. A gap ends one. */
+export function spansAtOrUnder({ firstAt, lastAt, last }: Series, limit: number): Span[] {
+  const spans: Span[] = [];
+  let open: Span | null = null;
+  for (let index = 0; index < last.length; index++) {
+    if (last[index]! > limit) open = null;
+    else if (open && !isStale(open.to, firstAt[index]!)) open.to = lastAt[index]!;
+    else spans.push((open = { from: firstAt[index]!, to: lastAt[index]! }));
+  }
+  return spans;
+}

@@ -32,6 +32,7 @@ export type TimelineAction =
   | { type: 'step'; steps: number }
   | { type: 'jump'; at: number; zoom?: Zoom }
   | { type: 'zoom'; zoom: Zoom }
+  | { type: 'zoomBy'; levels: 1 | -1 }
   /** Slides a zoomed window along, with the cursor, while a finger rests at its edge. */
   | { type: 'slide'; direction: 1 | -1 }
   | { type: 'play' | 'pause' | 'tick' | 'live' };
@@ -65,6 +66,8 @@ export function moveTimeline(timeline: Timeline, action: TimelineAction, bounds:
       return { ...movedTo(action.at), center: action.at, zoom: action.zoom ?? timeline.zoom };
     case 'zoom':
       return { ...timeline, zoom: action.zoom, center: at };
+    case 'zoomBy':
+      return { ...timeline, zoom: ZOOMS[ZOOMS.indexOf(timeline.zoom) + action.levels] ?? timeline.zoom, center: at };
     case 'slide':
       return { ...movedTo(at + action.direction * playMs), center: middle + action.direction * playMs };
     case 'play':

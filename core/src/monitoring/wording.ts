@@ -1,3 +1,4 @@
+import { formatDay, formatTime } from '../units/dates';
 import { formatCount, formatNumber } from '../units/format';
 import { toShown, type UnitSystem } from '../units/measures';
 import { SENSOR_MEASURES, type SensorKind } from './site';
@@ -11,6 +12,8 @@ import {
   type SiteStatus,
 } from './siteStatus';
 import { formatAge } from './staleness';
+import { wallClockAt, type UtcOffset } from './time';
+import type { Tick } from './timeline';
 
 export const CONDITION_NAMES: Record<LineCondition, string> = {
   leak: 'Likely leak',
@@ -43,6 +46,18 @@ export function formatFreshness({ ageMs, stale }: SensorStatus): string {
 /** `2.1 inHg under the pump` */
 export const formatLoss = (lossInHg: number, system: UnitSystem): string =>
   `${formatReading(Math.abs(lossInHg), 'vacuum', system)} ${lossInHg < 0 ? 'over' : 'under'} the pump`;
+
+/** `Fri, Mar 13 · 2:20 PM`, on the site's clock. */
+export function formatInstant(at: number, utcOffsetAt: UtcOffset): string {
+  const wallClock = wallClockAt(at, utcOffsetAt);
+  return `${formatDay(wallClock, 'EEE, MMM d')} · ${formatTime(wallClock)}`;
+}
+
+/** `Mar 13`, or `6 PM` */
+export function formatTick({ at, startsDay }: Tick, utcOffsetAt: UtcOffset): string {
+  const wallClock = wallClockAt(at, utcOffsetAt);
+  return startsDay ? formatDay(wallClock, 'MMM d') : formatTime(wallClock).replace(':00', '');
+}
 
 export interface Verdict {
   level: 'good' | 'note' | 'warning' | 'danger';
