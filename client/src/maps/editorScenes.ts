@@ -3,6 +3,7 @@ import { positionsOf, type Feature } from '@sugarhouse/core/maps/document';
 import { boundsContain, localPlane, midpoint, type Position } from '@sugarhouse/core/maps/geodesy';
 import { lineFigures, type MeasuredLine } from '@sugarhouse/core/maps/lineFigures';
 import { canInsertPoint } from '@sugarhouse/core/maps/reshape';
+import { positionOfFix, walkedLine, type Fix, type Walk } from '@sugarhouse/core/maps/walk';
 import { formatAcres, formatGrade, formatHeight, formatLength } from '@sugarhouse/core/maps/wording';
 import type { Line } from '@sugarhouse/core/records/map';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
@@ -115,7 +116,7 @@ function selectionScene(
 }
 
 /** A line that is not saved yet: one being drawn, measured or walked. */
-export const unsavedLine = (line: MeasuredLine & Pick<Line, 'gaps'>): SceneLine => ({
+const unsavedLine = (line: MeasuredLine & Pick<Line, 'gaps'>): SceneLine => ({
   id: 'unsaved',
   points: line.points,
   gaps: line.gaps,
@@ -145,3 +146,13 @@ function sketchScene({ tool, sketch }: EditorState, units: UnitSystem): MapScene
 /** What is being drawn or is selected. */
 export const overlayScene = (state: EditorState, canEdit: boolean, units: UnitSystem): MapScene =>
   state.tool === 'select' ? selectionScene(state, canEdit, units) : sketchScene(state, units);
+
+/** Adds the line being walked, and the producer's own place. */
+export function withFieldwork(overlay: MapScene, walk: Walk | null, fix: Fix | null): MapScene {
+  const walked = walk && walkedLine(walk);
+  return {
+    ...overlay,
+    lines: walked && walked.points.length > 1 ? [unsavedLine(walked)] : overlay.lines,
+    marks: fix ? [{ id: 'here', position: positionOfFix(fix), shape: 'here', color: INK.here }, ...overlay.marks] : overlay.marks,
+  };
+}

@@ -1,6 +1,6 @@
-import { totalAcres } from '@sugarhouse/core/maps/areaFigures';
 import { copyName, duplicateDocument, featuresOf, recordsOf } from '@sugarhouse/core/maps/document';
-import type { MapDocument } from '@sugarhouse/core/records/map';
+import { newMap } from '@sugarhouse/core/maps/makers';
+import type { LatLon, MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
 import type { RecordStore } from '../store/recordStore';
 
 /** Saves a copy under new ids and returns its id. */
@@ -18,20 +18,13 @@ export async function saveCopy(
 export const deleteMap = (store: RecordStore, document: MapDocument): Promise<void> =>
   store.remove(recordsOf(document));
 
-export interface MapSummary {
-  acres: number;
-  /** When anything on the map was last drawn or changed. */
-  updatedAt: number;
-}
+export const createMap = (store: RecordStore, id: string, name: string, center: LatLon | null): Promise<void> =>
+  store.save([newMap({ id, name, center })]);
 
-const acresByList = new WeakMap<MapDocument['areas'], number>();
+/** Changes the map's own fields, on its latest stored version. */
+export const changeMap = (store: RecordStore, id: string, change: Partial<Pick<WoodsMap, 'name' | 'center'>>): Promise<void> =>
+  store.save(() => [{ ...(store.entry(id)!.record as WoodsMap), ...change }]);
 
-export function summaryOf(document: MapDocument): MapSummary {
-  const acres = acresByList.get(document.areas) ?? totalAcres(document.areas);
-  acresByList.set(document.areas, acres);
-  const updatedAt = featuresOf(document).reduce(
-    (latest, feature) => Math.max(latest, feature.updatedAt),
-    document.map.updatedAt,
-  );
-  return { acres, updatedAt };
-}
+/** Saves a map that was read from a file, or only its features onto the map `intoMapId`. */
+export const saveImport = (store: RecordStore, document: MapDocument, intoMapId?: string): Promise<void> =>
+  store.save(intoMapId ? featuresOf(document).map((feature) => ({ ...feature, mapId: intoMapId })) : recordsOf(document));

@@ -21,7 +21,7 @@ async function openEditor(storage = createMemoryStorage()) {
   await store.load();
   const editor = new MapEditor(store, 'map', newId);
   const close = editor.open();
-  editor.setViewport(viewportOf(boundsAround(at(0, 0), 200), 800));
+  editor.setViewport(viewportOf(boundsAround(at(0, 0), 200), 800, 800));
   const lines = () => store.list('line', 'map');
   async function draw(tool, ...corners) {
     await editor.chooseTool(tool);

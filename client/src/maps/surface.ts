@@ -26,7 +26,7 @@ export interface HandleEvents {
 /** What both map views take. */
 export interface MapSurfaceProps extends HandleEvents {
   /** Decides the terrain under the scene. */
-  map: WoodsMap;
+  map: Pick<WoodsMap, 'terrain'>;
   scene: MapScene;
   /** A small scene on top, for what changes while a finger moves. */
   overlay?: MapScene;

@@ -3,8 +3,8 @@ import { midpoint } from '@sugarhouse/core/maps/geodesy';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useRuntime, useUnits } from '../state/hooks';
 import { useRecordStore } from '../store/hooks';
+import type { Terrain } from '../terrain/terrain';
 import { baseScene, handleOf, overlayScene } from './editorScenes';
-import type { ElevationsAt } from './heightFiller';
 import { MapEditor, type EditorState } from './mapEditor';
 import type { MapScene } from './scene';
 import type { MapSurfaceProps } from './surface';
@@ -17,13 +17,13 @@ export interface EditorView {
 }
 
 /** The editor of a map whose features `useMapDocument` has loaded. */
-export function useMapEditor(mapId: string, elevationsAt: ElevationsAt): EditorView {
+export function useMapEditor(mapId: string, terrain: Pick<Terrain, 'elevationsAt'>): EditorView {
   const store = useRecordStore();
   const { newId } = useRuntime();
   const units = useUnits();
   const editor = useMemo(() => new MapEditor(store, mapId, newId), [store, mapId, newId]);
   useEffect(() => editor.open(), [editor]);
-  useEffect(() => editor.setTerrain(elevationsAt), [editor, elevationsAt]);
+  useEffect(() => editor.setTerrain((points) => terrain.elevationsAt(points)), [editor, terrain]);
 
   const state = useSyncExternalStore(editor.subscribe, editor.getState);
   const selectedId = state.selected?.id;

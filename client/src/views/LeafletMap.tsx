@@ -30,15 +30,15 @@ function Contents(props: MapSurfaceProps): ReactElement | null {
   const [sized, setSized] = useState(false);
 
   const readViewport = (): void => {
-    const [view, width] = [leaflet.getBounds(), leaflet.getSize().x];
-    if (width === 0) return;
+    const [view, size] = [leaflet.getBounds(), leaflet.getSize()];
+    if (size.x === 0) return;
     const bounds = {
       south: view.getSouth(),
       west: view.getWest(),
       north: view.getNorth(),
       east: view.getEast(),
     };
-    const next = viewportOf(bounds, width);
+    const next = viewportOf(bounds, size.x, size.y);
     setViewport(next);
     onViewportChange?.(next);
   };

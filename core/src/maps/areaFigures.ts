@@ -1,7 +1,7 @@
-import { union } from 'polyclip-ts';
+import { findStands } from '../bom/network/stands';
 import type { Area } from '../records/map';
-import { SQUARE_METRES_PER_ACRE } from '../units/measures';
-import { pathLengthM, polygonAreaM2, type Position } from './geodesy';
+import { localPlane, pathLengthM } from './geodesy';
+import { newArea, unsaved } from './makers';
 
 export interface AreaFigures {
   acres: number;
@@ -9,23 +9,25 @@ export interface AreaFigures {
   perimeterM: number;
 }
 
-/** The acres that the outlines cover. Overlaps count once, and both loops of a crossed outline count. */
-export function coveredAcres(outlines: readonly (readonly Position[])[]): number {
-  const polygons = outlines
-    .filter((outline) => outline.length >= 3)
-    .map((outline) => [outline.map(([lat, lon]): [number, number] => [lat, lon])]);
-  let squareMetres = 0;
-  for (const rings of polygons.length > 0 ? union(polygons) : []) {
-    rings.forEach((ring, index) => (squareMetres += polygonAreaM2(ring) * (index === 0 ? 1 : -1)));
+type Outlined = Pick<Area, 'polygon'>;
+
+const measured = new WeakMap<object, number>();
+
+/** Measured as the bill of materials measures: overlaps count once, and both loops of a crossed outline count. */
+function acresOf(areas: readonly Outlined[], version: object): number {
+  let acres = measured.get(version);
+  if (acres === undefined) {
+    const closed = areas
+      .filter(({ polygon }) => polygon.length >= 3)
+      .map(({ polygon }, index) => unsaved(newArea({ id: `${index}`, mapId: '', polygon })));
+    const stands = closed[0] ? findStands(closed, localPlane(closed[0].polygon[0]!)) : [];
+    measured.set(version, (acres = stands.reduce((sum, stand) => sum + stand.acres, 0)));
   }
-  return squareMetres / SQUARE_METRES_PER_ACRE;
+  return acres;
 }
 
-const acresByOutline = new WeakMap<Area['polygon'], number>();
-
 export function areaFigures({ polygon, tapsPerAcre }: Pick<Area, 'polygon' | 'tapsPerAcre'>): AreaFigures {
-  const acres = acresByOutline.get(polygon) ?? coveredAcres([polygon]);
-  acresByOutline.set(polygon, acres);
+  const acres = acresOf([{ polygon }], polygon);
   return {
     acres,
     estTaps: Math.round(acres * tapsPerAcre),
@@ -34,5 +36,4 @@ export function areaFigures({ polygon, tapsPerAcre }: Pick<Area, 'polygon' | 'ta
 }
 
 /** A map's acreage. */
-export const totalAcres = (areas: readonly Pick<Area, 'polygon'>[]): number =>
-  coveredAcres(areas.map(({ polygon }) => polygon));
+export const totalAcres = (areas: readonly Outlined[]): number => acresOf(areas, areas);

@@ -18,6 +18,10 @@ export const recordsOf = (document: MapDocument): (WoodsMap | Feature)[] => [
   ...featuresOf(document),
 ];
 
+/** The record of a map that was drawn or edited last. */
+export const lastChanged = (document: MapDocument): WoodsMap | Feature =>
+  recordsOf(document).reduce((latest, record) => (record.updatedAt >= latest.updatedAt ? record : latest));
+
 export function positionsOf(feature: Feature): readonly Position[] {
   if (feature.kind === 'pin') return [[feature.lat, feature.lon]];
   return feature.kind === 'line' ? feature.points : feature.polygon;

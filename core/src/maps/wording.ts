@@ -1,5 +1,5 @@
-import type { Line } from '../records/map';
-import { formatMeasure, formatNumber } from '../units/format';
+import type { Line, MapDocument } from '../records/map';
+import { formatCount, formatMeasure, formatNumber } from '../units/format';
 import {
   ACRES,
   METRES,
@@ -9,7 +9,9 @@ import {
   type Measure,
   type UnitSystem,
 } from '../units/measures';
-import type { Position } from './geodesy';
+import { areaFigures } from './areaFigures';
+import type { Feature } from './document';
+import { bearingOf, type Position } from './geodesy';
 import { endHeights } from './heights';
 import {
   ADVISED_GRADE_PCT,
@@ -19,6 +21,7 @@ import {
   type Fall,
   type MeasuredLine,
 } from './lineFigures';
+import { diameterName, LINE_KIND_NAMES, PIN_TYPE_NAMES, STATUS_NAMES } from './names';
 
 export const NO_ELEVATION = 'no elevation';
 
@@ -46,6 +49,31 @@ export const formatPosition = ([lat, lon]: Position): string => `${lat.toFixed(5
 
 const COMPASS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
 export const compassName = (bearing: number): string => COMPASS[Math.round((bearing + 360) / 45) % 8]!;
+
+/** `North end` and `South end`: the first point's name, then the last's. */
+export function endNames({ points }: Pick<Line, 'points'>): [first: string, last: string] {
+  const bearing = bearingOf(points[0]!, points.at(-1)!);
+  const name = (side: string): string => `${side[0]!.toUpperCase()}${side.slice(1)} end`;
+  return [name(compassName(bearing + 180)), name(compassName(bearing))];
+}
+
+/** `4 lines · 1 pin`, leaving out what there is none of. */
+export const formatContents = ({ lines, pins, areas }: Omit<MapDocument, 'map'>): string =>
+  Object.entries({ line: lines, pin: pins, area: areas })
+    .flatMap(([noun, { length }]) => (length > 0 ? [formatCount(length, noun)] : []))
+    .join(' · ');
+
+/** What a feature is, apart from its name: `Mainline · 1 in · 300 taps`. */
+export function describeFeature(feature: Feature, system: UnitSystem): string {
+  if (feature.kind === 'area') return `Area · ${formatLength(areaFigures(feature).perimeterM, system)} around`;
+  const status = feature.status !== 'planned' && STATUS_NAMES[feature.status];
+  if (feature.kind === 'pin') return [PIN_TYPE_NAMES[feature.type], status].filter(Boolean).join(' · ');
+  if (feature.status === 'notTubing') return STATUS_NAMES.notTubing;
+  const { lineKind, diameterIn, wetDry, taps } = feature;
+  return [LINE_KIND_NAMES[lineKind], diameterName(diameterIn), wetDry && 'Wet/dry', taps !== null && formatCount(taps, 'tap'), status]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export interface LineNote {
   tone: 'danger' | 'warning' | 'neutral';

@@ -5,6 +5,9 @@ export const MAX_POINTS = 5000;
 export const DEFAULT_TAPS_PER_ACRE = 60;
 export const PIN_TYPES = ['pumpHouse', 'tank', 'gateway', 'node', 'sensor', 'other'] as const;
 
+const TAPS_RANGE = 'Enter a whole number up to 200,000.';
+const DENSITY_RANGE = 'Enter 0 to 1,000 taps per acre (2,470 per hectare).';
+
 const lat = z.number().min(-85).max(85);
 const lon = z.number().min(-180).max(180);
 /** An unknown height is null, never 0. */
@@ -46,7 +49,7 @@ export const lineSchema = z.object({
   /** Segments of a walked line that had no GPS fix, each by the index of its first point. */
   gaps: z.array(z.int().min(0)).max(MAX_POINTS).optional(),
   /** A typed count, which overrides the estimate from areas. */
-  taps: z.int().min(0).max(200_000).nullable(),
+  taps: z.int(TAPS_RANGE).min(0, TAPS_RANGE).max(200_000, TAPS_RANGE).nullable(),
   wetDry: z.boolean(),
   status,
 });
@@ -73,7 +76,7 @@ export const areaSchema = z.object({
   name: text(120),
   /** An open ring: the first corner is not repeated. */
   polygon: z.array(corner).min(3).max(MAX_POINTS),
-  tapsPerAcre: z.number().min(0).max(1000),
+  tapsPerAcre: z.number(DENSITY_RANGE).min(0, DENSITY_RANGE).max(1000, DENSITY_RANGE),
 });
 export type Area = z.infer<typeof areaSchema>;
 

@@ -1,8 +1,10 @@
 import { INK } from '@sugarhouse/client/maps/inks';
 import type { MapSurfaceProps } from '@sugarhouse/client/maps/surface';
-import type { ReactElement, ReactNode } from 'react';
+import type { Viewport } from '@sugarhouse/client/maps/viewport';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { MapSurface } from './MapSurface';
+import { ScaleBar } from './ScaleBar';
 
 interface Props extends MapSurfaceProps {
   /** It fills a flex parent unless this gives it a height. */
@@ -12,10 +14,16 @@ interface Props extends MapSurfaceProps {
 }
 
 /** A scene over its map's terrain: on Google Maps on a phone, and on Leaflet in a browser. */
-export function MapCanvas({ style, children, ...surface }: Props): ReactElement {
+export function MapCanvas({ style, children, onViewportChange, ...surface }: Props): ReactElement {
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const follow = (next: Viewport): void => {
+    setViewport(next);
+    onViewportChange?.(next);
+  };
   return (
     <View testID="map-canvas" style={[styles.frame, style]}>
-      <MapSurface {...surface} />
+      <MapSurface {...surface} onViewportChange={follow} />
+      {viewport && <ScaleBar viewport={viewport} />}
       {children}
     </View>
   );

@@ -31,11 +31,11 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const view = useRef<MapView>(null);
   const [region, setRegion] = useState(() => regionOf(roomyBounds(scene.fit ?? MAPLE_COUNTRY)));
   const [initialRegion] = useState(region);
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [loaded, setLoaded] = useState(false);
   const viewport = useMemo(
-    () => (width > 0 ? viewportOf(boundsOfRegion(region), width) : null),
-    [region, width],
+    () => (width > 0 ? viewportOf(boundsOfRegion(region), width, height) : null),
+    [region, width, height],
   );
 
   const report = useEffectEvent(() => viewport && onViewportChange?.(viewport));
@@ -67,7 +67,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setLoaded(true)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       onRegionChangeComplete={setRegion}
       onPress={({ nativeEvent }) =>
         nativeEvent.action !== 'marker-press' && press(latLonOf(nativeEvent.coordinate))
