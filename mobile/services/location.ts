@@ -8,7 +8,7 @@ const STALE_MS = 30_000;
 export function watchLocation({ onFix, onFailure }: LocationListener): () => void {
   let isStopped = false;
   let isFirst = true;
-  const watching = requestForegroundPermissionsAsync().then(({ granted }) => {
+  const watching = requestForegroundPermissionsAsync().then(async ({ granted }) => {
     if (isStopped) return;
     if (!granted) return onFailure('refused');
     return watchPositionAsync(

@@ -153,6 +153,8 @@ export function withFieldwork(overlay: MapScene, walk: Walk | null, fix: Fix | n
   return {
     ...overlay,
     lines: walked && walked.points.length > 1 ? [unsavedLine(walked)] : overlay.lines,
-    marks: fix ? [{ id: 'here', position: positionOfFix(fix), shape: 'here', color: INK.here }, ...overlay.marks] : overlay.marks,
+    marks: fix
+      ? [{ id: 'here', position: positionOfFix(fix), shape: 'here', color: INK.here }, ...overlay.marks]
+      : overlay.marks,
   };
 }

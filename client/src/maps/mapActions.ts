@@ -18,13 +18,24 @@ export async function saveCopy(
 export const deleteMap = (store: RecordStore, document: MapDocument): Promise<void> =>
   store.remove(recordsOf(document));
 
-export const createMap = (store: RecordStore, id: string, name: string, center: LatLon | null): Promise<void> =>
-  store.save([newMap({ id, name, center })]);
+export const createMap = (
+  store: RecordStore,
+  id: string,
+  name: string,
+  center: LatLon | null,
+): Promise<void> => store.save([newMap({ id, name, center })]);
 
 /** Changes the map's own fields, on its latest stored version. */
-export const changeMap = (store: RecordStore, id: string, change: Partial<Pick<WoodsMap, 'name' | 'center'>>): Promise<void> =>
-  store.save(() => [{ ...(store.entry(id)!.record as WoodsMap), ...change }]);
+export const changeMap = (
+  store: RecordStore,
+  id: string,
+  change: Partial<Pick<WoodsMap, 'name' | 'center'>>,
+): Promise<void> => store.save(() => [{ ...(store.entry(id)!.record as WoodsMap), ...change }]);
 
 /** Saves a map that was read from a file, or only its features onto the map `intoMapId`. */
 export const saveImport = (store: RecordStore, document: MapDocument, intoMapId?: string): Promise<void> =>
-  store.save(intoMapId ? featuresOf(document).map((feature) => ({ ...feature, mapId: intoMapId })) : recordsOf(document));
+  store.save(
+    intoMapId
+      ? featuresOf(document).map((feature) => ({ ...feature, mapId: intoMapId }))
+      : recordsOf(document),
+  );

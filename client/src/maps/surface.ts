@@ -14,8 +14,8 @@ import { roomyBounds, type Padding, type Viewport } from './viewport';
 /** How far from a line or pin a thumb may land. */
 export const TOUCH_RADIUS_PX = 24;
 
-/** Bounds to fit, or a place to centre on at the same zoom. */
-export type Focus = Bounds | Position;
+/** Bounds to fit, a place to centre on at the same zoom, or a zoom for the same place. */
+export type Focus = Bounds | Position | { zoom: number };
 
 export interface HandleEvents {
   onHandlePress?(id: string): void;
@@ -68,7 +68,7 @@ const isPosition = (focus: Focus): focus is Position => Array.isArray(focus);
 export function useFraming(
   { scene, focus }: Pick<MapSurfaceProps, 'scene' | 'focus'>,
   ready: boolean,
-  view: { fit(bounds: Bounds): void; pan(center: Position): void },
+  view: { fit(bounds: Bounds): void; pan(center: Position): void; zoom(level: number): void },
 ): void {
   const shown = useRef<{ fit?: string; focus?: Focus | null }>({});
   useEffect(() => {
@@ -78,6 +78,7 @@ export function useFraming(
       focus && focus !== shown.current.focus ? focus : fit !== shown.current.fit ? scene.fit : null;
     shown.current = { fit, focus };
     if (target && isPosition(target)) view.pan(target);
+    else if (target && 'zoom' in target) view.zoom(target.zoom);
     else if (target) view.fit(roomyBounds(target));
   });
 }

@@ -18,7 +18,11 @@ export interface FeatureForm<Edited extends Feature> {
  * Edits a feature's details and saves only those that were touched, so that heights or
  * another device's changes that arrive meanwhile are kept. `typed` holds what number fields have changed.
  */
-export function useFeatureForm<Edited extends Feature>(editor: MapEditor, feature: Edited, typed: Partial<Edited> = {}): FeatureForm<Edited> {
+export function useFeatureForm<Edited extends Feature>(
+  editor: MapEditor,
+  feature: Edited,
+  typed: Partial<Edited> = {},
+): FeatureForm<Edited> {
   const [chosen, setChosen] = useState<Partial<Edited>>({});
   const patch = { ...chosen, ...typed } as FeaturePatch;
   const shown = patched(feature, patch);

@@ -17,8 +17,10 @@ export function useMapDocument(mapId: string): MapDocument | null | undefined {
 
 const NONE: readonly never[] = [];
 
-const onMap = <Feature extends { mapId: string }>(groups: readonly (readonly Feature[])[], mapId: string): readonly Feature[] =>
-  groups.find((group) => group[0]?.mapId === mapId) ?? NONE;
+const onMap = <Feature extends { mapId: string }>(
+  groups: readonly (readonly Feature[])[],
+  mapId: string,
+): readonly Feature[] => groups.find((group) => group[0]?.mapId === mapId) ?? NONE;
 
 /** Every map, the one last worked on first. Undefined while they load. */
 export function useMapDocuments(): MapDocument[] | undefined {
@@ -29,7 +31,12 @@ export function useMapDocuments(): MapDocument[] | undefined {
   return useMemo(() => {
     if (!maps || !lines || !pins || !areas) return undefined;
     return maps
-      .map((map) => ({ map, lines: onMap(lines, map.id), pins: onMap(pins, map.id), areas: onMap(areas, map.id) }))
+      .map((map) => ({
+        map,
+        lines: onMap(lines, map.id),
+        pins: onMap(pins, map.id),
+        areas: onMap(areas, map.id),
+      }))
       .map((document) => ({ document, at: lastChanged(document).updatedAt }))
       .sort((a, b) => b.at - a.at)
       .map(({ document }) => document);

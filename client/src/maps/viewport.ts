@@ -1,4 +1,14 @@
-import { boundsAround, boundsContain, boundsOf, centerOf, distanceM, nearestOnPath, padBounds, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
+import {
+  boundsAround,
+  boundsContain,
+  boundsOf,
+  centerOf,
+  distanceM,
+  nearestOnPath,
+  padBounds,
+  type Bounds,
+  type Position,
+} from '@sugarhouse/core/maps/geodesy';
 import { documentBounds, featuresOf } from '@sugarhouse/core/maps/document';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import { formatNumber } from '@sugarhouse/core/units/format';
@@ -51,29 +61,47 @@ export function roomyBounds(bounds: Bounds): Bounds {
 /** What an editor shows first. Null for an empty map that has no place yet. */
 export function openingBounds(document: MapDocument): Bounds | null {
   const { center } = document.map;
-  return center && featuresOf(document).length === 0 ? boundsAround(center, PLACE_RADIUS_M) : documentBounds(document);
+  return center && featuresOf(document).length === 0
+    ? boundsAround(center, PLACE_RADIUS_M)
+    : documentBounds(document);
 }
 
 /** Where to centre the view so that these points show at its present zoom, or null if they already do. */
-export function centerToReveal(points: readonly Position[], { bounds, metresPerPixel }: Viewport): Position | null {
+export function centerToReveal(
+  points: readonly Position[],
+  { bounds, metresPerPixel }: Viewport,
+): Position | null {
   const view = padBounds(bounds, -20 * metresPerPixel);
   if (points.every((point) => boundsContain(view, point))) return null;
   const extent = boundsOf(points)!;
-  const fits = extent.north - extent.south <= view.north - view.south && extent.east - extent.west <= view.east - view.west;
+  const fits =
+    extent.north - extent.south <= view.north - view.south &&
+    extent.east - extent.west <= view.east - view.west;
   if (fits || points.length === 1) return centerOf(extent);
   const { position } = nearestOnPath(points, centerOf(view));
   return boundsContain(view, position) ? null : position;
 }
 
-const BAR_STEPS = [1, 2, 5].flatMap((digit) => [1, 10, 100, 1000].map((power) => digit * power)).sort((a, b) => b - a);
+const BAR_STEPS = [1, 2, 5]
+  .flatMap((digit) => [1, 10, 100, 1000].map((power) => digit * power))
+  .sort((a, b) => b - a);
 const BAR_UNITS = {
-  us: [['ft', METRES_PER_FOOT], ['mi', 5280 * METRES_PER_FOOT]],
-  metric: [['m', 1], ['km', 1000]],
+  us: [
+    ['ft', METRES_PER_FOOT],
+    ['mi', 5280 * METRES_PER_FOOT],
+  ],
+  metric: [
+    ['m', 1],
+    ['km', 1000],
+  ],
 } as const;
 const LONGEST_BAR_PX = 100;
 
 /** A round distance and its width on the screen. */
-export function scaleBarOf({ metresPerPixel }: Viewport, system: UnitSystem): { label: string; widthPx: number } {
+export function scaleBarOf(
+  { metresPerPixel }: Viewport,
+  system: UnitSystem,
+): { label: string; widthPx: number } {
   const roomM = LONGEST_BAR_PX * metresPerPixel;
   const [short, long] = BAR_UNITS[system];
   const [symbol, unitM] = roomM >= long[1] ? long : short;

@@ -7,6 +7,7 @@ import { INK } from '../maps/inks';
 import { hitTest, useFraming, type MapSurfaceProps } from '../maps/surface';
 import { FIT_PADDING, MAPLE_COUNTRY, MAX_ZOOM, MIN_ZOOM, viewportOf, type Viewport } from '../maps/viewport';
 import { LeafletScene, latLonOf } from './LeafletScene';
+import { TerrainLayer } from './TerrainLayer';
 
 const corners = ({ south, west, north, east }: Bounds): LatLngBoundsLiteral => [
   [south, west],
@@ -61,6 +62,7 @@ function Contents(props: MapSurfaceProps): ReactElement | null {
   }, [leaflet]);
 
   useFraming(props, sized, {
+    zoom: (level) => leaflet.setZoom(level, { animate: false }),
     pan: ([lat, lon]) => leaflet.panTo([lat, lon], { animate: false }),
     fit: (bounds) =>
       leaflet.fitBounds(corners(bounds), {
@@ -103,6 +105,7 @@ export function LeafletMap({ children, ...props }: MapSurfaceProps & { children?
       preferCanvas
       style={FILL}
     >
+      <TerrainLayer map={props.map} />
       <Contents {...props} />
       {children}
     </MapContainer>

@@ -102,11 +102,18 @@ export function signalBars(accuracyM: number | null): number {
 }
 
 /** Whether points are being taken just now, and what to tell the walker. `fix` is the latest one, good or bad. */
-export function walkStatus(walk: Walk, fix: Fix | null, now: number): { isRecording: boolean; message: string } {
+export function walkStatus(
+  walk: Walk,
+  fix: Fix | null,
+  now: number,
+): { isRecording: boolean; message: string } {
   const silentMs = now - (latestFix(walk)?.at ?? now);
   const paused = (message: string) => ({ isRecording: false, message });
   if (isFull(walk)) return paused('This line has all the points it can hold. Stop, and start another.');
-  if (silentMs > GAP_MS) return paused(`No good fix for ${Math.floor(silentMs / 60_000)} min. If you walk on, it will show as a gap.`);
+  if (silentMs > GAP_MS)
+    return paused(
+      `No good fix for ${Math.floor(silentMs / 60_000)} min. If you walk on, it will show as a gap.`,
+    );
   if (!fix) return paused('Stand at the start until GPS finds you.');
   if (!isAccurate(fix)) return paused('GPS is too weak here. Points are skipped.');
   return { isRecording: true, message: 'Recording. Keep this screen open.' };

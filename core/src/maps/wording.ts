@@ -65,12 +65,19 @@ export const formatContents = ({ lines, pins, areas }: Omit<MapDocument, 'map'>)
 
 /** What a feature is, apart from its name: `Mainline · 1 in · 300 taps`. */
 export function describeFeature(feature: Feature, system: UnitSystem): string {
-  if (feature.kind === 'area') return `Area · ${formatLength(areaFigures(feature).perimeterM, system)} around`;
+  if (feature.kind === 'area')
+    return `Area · ${formatLength(areaFigures(feature).perimeterM, system)} around`;
   const status = feature.status !== 'planned' && STATUS_NAMES[feature.status];
   if (feature.kind === 'pin') return [PIN_TYPE_NAMES[feature.type], status].filter(Boolean).join(' · ');
   if (feature.status === 'notTubing') return STATUS_NAMES.notTubing;
   const { lineKind, diameterIn, wetDry, taps } = feature;
-  return [LINE_KIND_NAMES[lineKind], diameterName(diameterIn), wetDry && 'Wet/dry', taps !== null && formatCount(taps, 'tap'), status]
+  return [
+    LINE_KIND_NAMES[lineKind],
+    diameterName(diameterIn),
+    wetDry && 'Wet/dry',
+    taps !== null && formatCount(taps, 'tap'),
+    status,
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -17,7 +17,11 @@ export default function MapEditorScreen(props: { mapId?: string }): ReactElement
       {document === undefined ? (
         <RecordsLoading />
       ) : (
-        <EmptyState icon={MapIcon} title="This map is not here" message="It was deleted, or belongs to an account that is not signed in." />
+        <EmptyState
+          icon={MapIcon}
+          title="This map is not here"
+          message="It was deleted, or belongs to an account that is not signed in."
+        />
       )}
     </Screen>
   );

@@ -30,7 +30,15 @@ import { MapMenu } from './MapMenu';
 import { NewMapSheet } from './NameSheet';
 import { useMapImport } from './useMapImport';
 
-function MapRow({ document, onOpen, onMenu }: { document: MapDocument; onOpen: () => void; onMenu: () => void }): ReactElement {
+function MapRow({
+  document,
+  onOpen,
+  onMenu,
+}: {
+  document: MapDocument;
+  onOpen: () => void;
+  onMenu: () => void;
+}): ReactElement {
   const units = useUnits();
   const { map, lines, areas } = document;
   const latest = lastChanged(document);
@@ -65,7 +73,10 @@ export default function MapListScreen(): ReactElement {
 
   const inMenu = documents?.find(({ map }) => map.id === menuId);
   // A new map opens at the woods last worked on. The sample's woods are not the producer's.
-  const home = documents?.filter(({ map }) => map.terrain === 'server').map(documentBounds).find(Boolean);
+  const home = documents
+    ?.filter(({ map }) => map.terrain === 'server')
+    .map(documentBounds)
+    .find(Boolean);
   return (
     <Screen
       title="Maps"
@@ -74,18 +85,40 @@ export default function MapListScreen(): ReactElement {
       footer={<Button label="New map" icon={Plus} onPress={() => setNaming(true)} />}
     >
       <ButtonRow>
-        <Button label="Import via QR" icon={ScanQrCode} look="outline" grow={1} onPress={() => navigation.navigate('ImportMap')} />
-        <Button label="Import file" icon={FileUp} look="outline" grow={1} busy={importing.isBusy} onPress={importing.start} />
+        <Button
+          label="Import via QR"
+          icon={ScanQrCode}
+          look="outline"
+          grow={1}
+          onPress={() => navigation.navigate('ImportMap')}
+        />
+        <Button
+          label="Import file"
+          icon={FileUp}
+          look="outline"
+          grow={1}
+          busy={importing.isBusy}
+          onPress={importing.start}
+        />
       </ButtonRow>
       {!documents && <RecordsLoading />}
       {documents?.length === 0 && (
         <>
-          <EmptyState icon={MapIcon} title="No maps yet – start one." message="Draw or walk your mainlines, or bring them in from a GPX, KML or GeoJSON file." />
+          <EmptyState
+            icon={MapIcon}
+            title="No maps yet – start one."
+            message="Draw or walk your mainlines, or bring them in from a GPX, KML or GeoJSON file."
+          />
           <SampleOffer />
         </>
       )}
       {documents?.map((document) => (
-        <MapRow key={document.map.id} document={document} onOpen={() => open(document.map.id)} onMenu={() => setMenuId(document.map.id)} />
+        <MapRow
+          key={document.map.id}
+          document={document}
+          onOpen={() => open(document.map.id)}
+          onMenu={() => setMenuId(document.map.id)}
+        />
       ))}
       {isGuest && Boolean(documents?.length) && (
         <Text variant="caption" center>

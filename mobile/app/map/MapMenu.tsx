@@ -37,19 +37,41 @@ export function MapMenu({ document, onClose, onDeleted, children }: Props): Reac
     onClose();
     showToast({ message: 'A copy is in your maps.' });
   });
-  const exporting = useAction(() => saveFile({ name: `${name}.geojson`, mimeType: 'application/geo+json', content: writeGeoJson(document) }));
+  const exporting = useAction(() =>
+    saveFile({ name: `${name}.geojson`, mimeType: 'application/geo+json', content: writeGeoJson(document) }),
+  );
   const deleting = useAction(async () => {
     const contents = formatContents(document);
     const message = contents ? `Everything on it goes too: ${contents}.` : undefined;
-    if (!(await confirm({ title: `Delete ${name}?`, message, icon: Trash, confirmLabel: 'Delete map', danger: true }))) return;
+    if (
+      !(await confirm({
+        title: `Delete ${name}?`,
+        message,
+        icon: Trash,
+        confirmLabel: 'Delete map',
+        danger: true,
+      }))
+    )
+      return;
     await deleteMap(store, document);
     onClose();
     onDeleted?.();
-    showToast({ message: `${name} deleted.`, action: { label: 'Undo', onPress: () => void store.save(recordsOf(document)).catch(showError) } });
+    showToast({
+      message: `${name} deleted.`,
+      action: { label: 'Undo', onPress: () => void store.save(recordsOf(document)).catch(showError) },
+    });
   });
 
   if (isRenaming) {
-    return <NameSheet title="Rename map" action="Save" initial={name} onClose={onClose} onSave={(typed) => changeMap(store, id, { name: typed }).then(onClose)} />;
+    return (
+      <NameSheet
+        title="Rename map"
+        action="Save"
+        initial={name}
+        onClose={onClose}
+        onSave={(typed) => changeMap(store, id, { name: typed }).then(onClose)}
+      />
+    );
   }
   return (
     <Sheet title={name} onClose={onClose}>

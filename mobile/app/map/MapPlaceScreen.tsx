@@ -24,7 +24,11 @@ export default function MapPlaceScreen(): ReactElement {
   const scene = useMemo(
     (): MapScene =>
       place
-        ? { ...EMPTY_SCENE, marks: [{ id: 'place', position: place, shape: 'dot', color: INK.pin, label: name }], fit: boundsAround(place, PLACE_RADIUS_M) }
+        ? {
+            ...EMPTY_SCENE,
+            marks: [{ id: 'place', position: place, shape: 'dot', color: INK.pin, label: name }],
+            fit: boundsAround(place, PLACE_RADIUS_M),
+          }
         : EMPTY_SCENE,
     [place, name],
   );
@@ -37,7 +41,11 @@ export default function MapPlaceScreen(): ReactElement {
     );
   }
   return (
-    <ScreenFrame title={name ?? formatPosition(place)} eyebrow="Move the map to your woods" footer={<Button label="Start a map here" onPress={() => setNaming(true)} />}>
+    <ScreenFrame
+      title={name ?? formatPosition(place)}
+      eyebrow="Move the map to your woods"
+      footer={<Button label="Start a map here" onPress={() => setNaming(true)} />}
+    >
       <MapCanvas map={ON_SERVER_TERRAIN} scene={scene} onViewportChange={setViewport} />
       {isNaming && (
         <NewMapSheet

@@ -22,8 +22,21 @@ export function NameSheet({ title, action, initial, onSave, onClose }: Props): R
   const error = requiredName.safeParse(name.trim()).error?.issues[0]?.message;
   const saving = useAction(async () => error ?? onSave(name.trim()));
   return (
-    <Sheet title={title} isDirty={name !== initial} onClose={onClose} footer={<Button label={action} busy={saving.isBusy} onPress={saving.run} />}>
-      <TextField label="Map name" value={name} onChangeText={setName} error={error} autoFocus selectTextOnFocus onSubmitEditing={() => saving.run()} />
+    <Sheet
+      title={title}
+      isDirty={name !== initial}
+      onClose={onClose}
+      footer={<Button label={action} busy={saving.isBusy} onPress={saving.run} />}
+    >
+      <TextField
+        label="Map name"
+        value={name}
+        onChangeText={setName}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => saving.run()}
+      />
     </Sheet>
   );
 }

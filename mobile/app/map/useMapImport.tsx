@@ -24,18 +24,28 @@ function Preview({ document, findings }: MapFile): ReactElement {
   const length = lengthM > 0 ? `\n${formatLength(lengthM, units)} of line in all` : '';
   return (
     <>
-      <Row flat leading={<MapThumbnail document={document} />} title={document.map.name} subtitle={formatContents(document) + length} />
+      <Row
+        flat
+        leading={<MapThumbnail document={document} />}
+        title={document.map.name}
+        subtitle={formatContents(document) + length}
+      />
       {findings.length === 0 && <Banner tone="success" message="The whole file was read." />}
       {findings.slice(0, MOST_FINDINGS).map(({ message }, index) => (
         <Banner key={index} tone="warning" message={message} />
       ))}
-      {findings.length > MOST_FINDINGS && <Text variant="caption">And {formatCount(findings.length - MOST_FINDINGS, 'more note')}.</Text>}
+      {findings.length > MOST_FINDINGS && (
+        <Text variant="caption">And {formatCount(findings.length - MOST_FINDINGS, 'more note')}.</Text>
+      )}
     </>
   );
 }
 
 /** Picks a GPX, KML or GeoJSON file and shows what it holds before saving it, as a new map or onto `intoMapId`. */
-export function useMapImport(onSaved: (document: MapDocument) => void, intoMapId?: string): { start: () => void; isBusy: boolean; sheet: ReactElement | null } {
+export function useMapImport(
+  onSaved: (document: MapDocument) => void,
+  intoMapId?: string,
+): { start: () => void; isBusy: boolean; sheet: ReactElement | null } {
   const store = useOwnRecordStore();
   const { newId } = useRuntime();
   const [outcome, setOutcome] = useState<MapFile | Error | null>(null);
@@ -46,7 +56,8 @@ export function useMapImport(onSaved: (document: MapDocument) => void, intoMapId
     if (!file) return;
     const { readMapFile, MAX_MAP_FILE_BYTES } = await import('@sugarhouse/core/maps/files/readMapFile');
     try {
-      if (file.blob.size > MAX_MAP_FILE_BYTES) throw new Error(`${file.name} is over ${MAX_MAP_FILE_BYTES / 1e6} MB.`);
+      if (file.blob.size > MAX_MAP_FILE_BYTES)
+        throw new Error(`${file.name} is over ${MAX_MAP_FILE_BYTES / 1e6} MB.`);
       setOutcome(readMapFile(new Uint8Array(await file.blob.arrayBuffer()), file.name, newId));
     } catch (error) {
       setOutcome(error as Error);
@@ -62,11 +73,21 @@ export function useMapImport(onSaved: (document: MapDocument) => void, intoMapId
     outcome instanceof Error ? (
       <Button label="Choose another file" busy={picking.isBusy} onPress={picking.run} />
     ) : (
-      outcome && <Button label={intoMapId ? 'Add to this map' : 'Import as a new map'} busy={saving.isBusy} onPress={() => saving.run(outcome)} />
+      outcome && (
+        <Button
+          label={intoMapId ? 'Add to this map' : 'Import as a new map'}
+          busy={saving.isBusy}
+          onPress={() => saving.run(outcome)}
+        />
+      )
     );
   const sheet = outcome && (
     <Sheet title="Import a file" onClose={close} footer={footer}>
-      {outcome instanceof Error ? <Banner tone="danger" message={outcome.message} /> : <Preview {...outcome} />}
+      {outcome instanceof Error ? (
+        <Banner tone="danger" message={outcome.message} />
+      ) : (
+        <Preview {...outcome} />
+      )}
     </Sheet>
   );
   return { start: picking.run, isBusy: picking.isBusy, sheet };

@@ -41,6 +41,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
   const report = useEffectEvent(() => viewport && onViewportChange?.(viewport));
   useEffect(() => void report(), [viewport]);
   useFraming(props, loaded && width > 0, {
+    zoom: (zoom) => view.current?.animateCamera({ zoom }),
     pan: (center) => view.current?.animateCamera({ center: coordinateOf(center) }),
     fit: ({ south, west, north, east }) =>
       view.current?.fitToCoordinates([coordinateOf([south, west]), coordinateOf([north, east])], {

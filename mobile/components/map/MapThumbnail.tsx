@@ -22,7 +22,10 @@ function pathsOf(document: MapDocument): Record<'areas' | 'lines' | 'pins', stri
   };
   const trace = (points: readonly Position[]): string => {
     const step = Math.ceil(points.length / MOST_POINTS);
-    return `M${points.filter((_, at) => at % step === 0 || at === points.length - 1).map(spot).join('L')}`;
+    return `M${points
+      .filter((_, at) => at % step === 0 || at === points.length - 1)
+      .map(spot)
+      .join('L')}`;
   };
   const joined = <Shape,>(shapes: readonly Shape[], draw: (shape: Shape) => string): string =>
     shapes.slice(0, MOST_SHAPES).map(draw).join('');

@@ -20,6 +20,11 @@ export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
 
 const styles = StyleSheet.create({
   // On a phone it stands above Google's logo, which must stay in sight.
-  scale: { position: 'absolute', left: space.md, bottom: Platform.OS === 'web' ? space.md : 40, pointerEvents: 'none' },
+  scale: {
+    position: 'absolute',
+    left: space.md,
+    bottom: Platform.OS === 'web' ? space.md : 40,
+    pointerEvents: 'none',
+  },
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: INK.text },
 });

@@ -35,7 +35,13 @@ function PinPanel({ view: { editor }, fieldwork: { fix, isSearching, locate } }:
         {fix && isAccurate(fix) ? (
           <Button label="Pin where I stand" grow={1} onPress={() => void editor.addPin(positionOfFix(fix))} />
         ) : (
-          <Button label={fix ? 'GPS is too weak' : 'Find my location'} look="outline" grow={1} busy={isSearching} onPress={locate} />
+          <Button
+            label={fix ? 'GPS is too weak' : 'Find my location'}
+            look="outline"
+            grow={1}
+            busy={isSearching}
+            onPress={locate}
+          />
         )}
       </ButtonRow>
     </>
@@ -46,21 +52,40 @@ function Tools({ view: { editor, state }, fieldwork, onDuplicate }: Props): Reac
   if (editor.isReadOnly) {
     return (
       <ButtonRow>
-        <Button label="Measure" icon={Ruler} look="outline" grow={1} onPress={() => void editor.chooseTool('measure')} />
+        <Button
+          label="Measure"
+          icon={Ruler}
+          look="outline"
+          grow={1}
+          onPress={() => void editor.chooseTool('measure')}
+        />
         <Button label="Duplicate" icon={Copy} grow={1} onPress={onDuplicate} />
       </ButtonRow>
     );
   }
   if (state.selected && state.activePoint !== null) {
-    return (<>
-      <Text variant="caption">Tap the map to move this {state.selected.kind === 'pin' ? 'pin' : 'point'} there.</Text>
-      <ButtonRow>
-        {canDeletePoint(state.selected) && <Button label="Delete point" look="outline" grow={1} onPress={() => void editor.deleteActivePoint()} />}
-        <Button label="Done" grow={1} onPress={() => editor.activatePoint(null)} />
-      </ButtonRow></>
+    return (
+      <>
+        <Text variant="caption">
+          Tap the map to move this {state.selected.kind === 'pin' ? 'pin' : 'point'} there.
+        </Text>
+        <ButtonRow>
+          {canDeletePoint(state.selected) && (
+            <Button
+              label="Delete point"
+              look="outline"
+              grow={1}
+              onPress={() => void editor.deleteActivePoint()}
+            />
+          )}
+          <Button label="Done" grow={1} onPress={() => editor.activatePoint(null)} />
+        </ButtonRow>
+      </>
     );
   }
-  return <Toolbar onChoose={(tool) => void (tool === 'walk' ? fieldwork.record() : editor.chooseTool(tool))} />;
+  return (
+    <Toolbar onChoose={(tool) => void (tool === 'walk' ? fieldwork.record() : editor.chooseTool(tool))} />
+  );
 }
 
 function Panel(props: Props): ReactElement {
@@ -77,8 +102,22 @@ function Panel(props: Props): ReactElement {
         <FeaturePanel {...view} feature={selected} onEdit={onEdit} onTypeHeights={onTypeHeights} />
       ) : (
         <ButtonRow>
-          <Button label="Materials" icon={ClipboardList} look="outline" grow={1} onPress={() => navigation.navigate('Bom', { mapId })} />
-          {!isReadOnly && <Button label="Share QR" icon={QrCode} look="outline" grow={1} onPress={() => navigation.navigate('ShareMap', { mapId })} />}
+          <Button
+            label="Materials"
+            icon={ClipboardList}
+            look="outline"
+            grow={1}
+            onPress={() => navigation.navigate('Bom', { mapId })}
+          />
+          {!isReadOnly && (
+            <Button
+              label="Share QR"
+              icon={QrCode}
+              look="outline"
+              grow={1}
+              onPress={() => navigation.navigate('ShareMap', { mapId })}
+            />
+          )}
         </ButtonRow>
       )}
       <Tools {...props} />
@@ -93,7 +132,9 @@ export function Dock(props: Props): ReactElement {
   return (
     <View style={styles.dock}>
       {error && <Banner tone="danger" message={error} />}
-      {problem && <Banner tone="warning" message={problem} action={{ label: 'OK', onPress: dismissProblem }} />}
+      {problem && (
+        <Banner tone="warning" message={problem} action={{ label: 'OK', onPress: dismissProblem }} />
+      )}
       <Panel {...props} />
     </View>
   );

@@ -3,7 +3,13 @@ import { useUnits } from '@sugarhouse/client/state/hooks';
 import type { Feature } from '@sugarhouse/core/maps/document';
 import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
 import { featureName } from '@sugarhouse/core/maps/names';
-import { describeFeature, formatHeight, formatPosition, heightsNote, lineNotes } from '@sugarhouse/core/maps/wording';
+import {
+  describeFeature,
+  formatHeight,
+  formatPosition,
+  heightsNote,
+  lineNotes,
+} from '@sugarhouse/core/maps/wording';
 import type { Line, Pin } from '@sugarhouse/core/records/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,7 +25,15 @@ import { AreaFigureRow, Figure, FigureRow, LineFigureRow } from './Figures';
 
 const READING = 'reading…';
 
-function LineDetails({ line, isReading, onTypeHeights }: { line: Line; isReading: boolean; onTypeHeights?: () => void }): ReactElement {
+function LineDetails({
+  line,
+  isReading,
+  onTypeHeights,
+}: {
+  line: Line;
+  isReading: boolean;
+  onTypeHeights?: () => void;
+}): ReactElement {
   const units = useUnits();
   const isFromTerrain = line.heightSource === 'terrain' && lineFigures(line).fall !== null;
   return (
@@ -31,7 +45,11 @@ function LineDetails({ line, isReading, onTypeHeights }: { line: Line; isReading
       {isFromTerrain || !onTypeHeights ? (
         <Text variant="caption">{heightsNote(line, units)}</Text>
       ) : (
-        <Banner tone="neutral" message={heightsNote(line, units)} action={{ label: 'Type heights', onPress: onTypeHeights }} />
+        <Banner
+          tone="neutral"
+          message={heightsNote(line, units)}
+          action={{ label: 'Type heights', onPress: onTypeHeights }}
+        />
       )}
     </>
   );
@@ -42,7 +60,11 @@ function PinDetails({ pin, isReading }: { pin: Pin; isReading: boolean }): React
   return (
     <>
       <FigureRow>
-        <Figure label="Elevation" value={pin.elevM === null ? null : formatHeight(pin.elevM, units)} missing={isReading ? READING : undefined} />
+        <Figure
+          label="Elevation"
+          value={pin.elevM === null ? null : formatHeight(pin.elevM, units)}
+          missing={isReading ? READING : undefined}
+        />
         <Figure label="Position" value={formatPosition([pin.lat, pin.lon])} />
       </FigureRow>
       {pin.note ? <Text>{pin.note}</Text> : null}
@@ -78,11 +100,25 @@ export function FeaturePanel({ editor, feature, onEdit, onTypeHeights }: Props):
           <Text variant="caption">{describeFeature(feature, units)}</Text>
         </View>
         {canEdit && <IconButton icon={Pencil} label={`Edit ${feature.kind}`} look="quiet" onPress={onEdit} />}
-        {canEdit && <IconButton icon={Trash} label={`Delete ${feature.kind}`} look="quiet" color={tones.danger.text} onPress={remove} />}
+        {canEdit && (
+          <IconButton
+            icon={Trash}
+            label={`Delete ${feature.kind}`}
+            look="quiet"
+            color={tones.danger.text}
+            onPress={remove}
+          />
+        )}
         <IconButton icon={X} label="Close sheet" look="quiet" onPress={() => editor.select(null)} />
       </View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
-        {feature.kind === 'line' && <LineDetails line={feature} isReading={isReading} onTypeHeights={canEdit ? onTypeHeights : undefined} />}
+        {feature.kind === 'line' && (
+          <LineDetails
+            line={feature}
+            isReading={isReading}
+            onTypeHeights={canEdit ? onTypeHeights : undefined}
+          />
+        )}
         {feature.kind === 'pin' && <PinDetails pin={feature} isReading={isReading} />}
         {feature.kind === 'area' && <AreaFigureRow area={feature} />}
       </ScrollView>

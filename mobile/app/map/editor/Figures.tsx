@@ -1,6 +1,14 @@
 import { areaFigures } from '@sugarhouse/core/maps/areaFigures';
 import { lineFigures, type Fall, type MeasuredLine } from '@sugarhouse/core/maps/lineFigures';
-import { compassName, formatAcres, formatGrade, formatHeight, formatLength, NO_ELEVATION, TAPS_PER_ACRE } from '@sugarhouse/core/maps/wording';
+import {
+  compassName,
+  formatAcres,
+  formatGrade,
+  formatHeight,
+  formatLength,
+  NO_ELEVATION,
+  TAPS_PER_ACRE,
+} from '@sugarhouse/core/maps/wording';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import type { Area } from '@sugarhouse/core/records/map';
 import { formatNumber } from '@sugarhouse/core/units/format';
@@ -39,7 +47,8 @@ export function FigureRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 function FlowFigure({ fall, missing }: { fall: Fall | null; missing?: string }): ReactElement {
-  if (!fall || fall.flow === 'level') return <Figure label="Flow" value={fall && 'Level'} missing={missing} />;
+  if (!fall || fall.flow === 'level')
+    return <Figure label="Flow" value={fall && 'Level'} missing={missing} />;
   const arrow = (
     <View testID="flow-arrow" style={{ transform: [{ rotate: `${Math.round(fall.bearing)}deg` }] }}>
       <ArrowUp size={22} strokeWidth={3} color={colors.primary} />
@@ -74,7 +83,10 @@ export function AreaFigureRow({ area }: { area: Pick<Area, 'polygon' | 'tapsPerA
     <FigureRow>
       <Figure label="Area" value={formatAcres(acres, units)} />
       <Figure label="Estimated taps" value={formatNumber(estTaps)} />
-      <Figure label={`Taps ${TAPS_PER_ACRE[units].symbol}`} value={formatNumber(toShown(area.tapsPerAcre, TAPS_PER_ACRE[units]), TAPS_PER_ACRE[units].decimals)} />
+      <Figure
+        label={`Taps ${TAPS_PER_ACRE[units].symbol}`}
+        value={formatNumber(toShown(area.tapsPerAcre, TAPS_PER_ACRE[units]), TAPS_PER_ACRE[units].decimals)}
+      />
     </FigureRow>
   );
 }

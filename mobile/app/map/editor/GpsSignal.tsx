@@ -15,7 +15,13 @@ export function GpsSignal({ fix }: { fix: Fix | null }): ReactElement {
     <View accessible testID="gps-signal" style={[styles.chip, { backgroundColor: ground }]}>
       <View style={styles.bars}>
         {[1, 2, 3, 4].map((bar) => (
-          <View key={bar} style={[styles.bar, { height: 2 + bar * 3, borderColor: text, backgroundColor: bar <= bars ? text : colors.card }]} />
+          <View
+            key={bar}
+            style={[
+              styles.bar,
+              { height: 2 + bar * 3, borderColor: text, backgroundColor: bar <= bars ? text : colors.card },
+            ]}
+          />
         ))}
       </View>
       <Text variant="label" color={text}>
@@ -26,7 +32,14 @@ export function GpsSignal({ fix }: { fix: Fix | null }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: 10, paddingVertical: 6, borderRadius: radii.chip },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.chip,
+  },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
   bar: { width: 4, borderRadius: 1, borderWidth: 1 },
 });

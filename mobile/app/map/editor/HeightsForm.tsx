@@ -14,7 +14,15 @@ function problemOf({ value }: NumberField): string | undefined {
   return pinSchema.shape.elevM.safeParse(value).success ? undefined : 'No ground is that high or low.';
 }
 
-export function HeightsForm({ editor, line, onClose }: { editor: MapEditor; line: Line; onClose: () => void }): ReactElement {
+export function HeightsForm({
+  editor,
+  line,
+  onClose,
+}: {
+  editor: MapEditor;
+  line: Line;
+  onClose: () => void;
+}): ReactElement {
   // Heights from GPS or terrain are not offered, since saving one beside a typed one would mix two sources.
   const [firstM, lastM] = line.heightSource === 'typed' ? endHeights(line) : [null, null];
   const first = useNumberField(firstM, HEIGHT);
@@ -29,11 +37,31 @@ export function HeightsForm({ editor, line, onClose }: { editor: MapEditor; line
   }
 
   return (
-    <EditSheet title="Type heights" editor={editor} isDirty={first.isTouched || last.isTouched} save={save} onClose={onClose}>
-      <Text>Only the difference counts. If you know just the drop, give the low end 0 and the high end the drop.</Text>
+    <EditSheet
+      title="Type heights"
+      editor={editor}
+      isDirty={first.isTouched || last.isTouched}
+      save={save}
+      onClose={onClose}
+    >
+      <Text>
+        Only the difference counts. If you know just the drop, give the low end 0 and the high end the drop.
+      </Text>
       <FieldRow>
-        <NumberInput grow large label={firstName} field={first} error={wasTried ? problemOf(first) : undefined} />
-        <NumberInput grow large label={lastName} field={last} error={wasTried ? problemOf(last) : undefined} />
+        <NumberInput
+          grow
+          large
+          label={firstName}
+          field={first}
+          error={wasTried ? problemOf(first) : undefined}
+        />
+        <NumberInput
+          grow
+          large
+          label={lastName}
+          field={last}
+          error={wasTried ? problemOf(last) : undefined}
+        />
       </FieldRow>
     </EditSheet>
   );

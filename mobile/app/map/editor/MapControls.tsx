@@ -1,26 +1,39 @@
 import { FIT_PADDING, type Padding } from '@sugarhouse/client/maps/viewport';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Maximize from 'lucide-react-native/icons/maximize';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { space, TOUCH_TARGET } from '@/constants/theme';
+import { cardShadow, colors, space, TOUCH_TARGET } from '@/constants/theme';
 
 export const CONTROLS_PADDING: Padding = { ...FIT_PADDING, right: TOUCH_TARGET + space.gutter };
 
-type Props = Record<'onList' | 'onSearch' | 'onFit' | 'onLocate', () => void> & {
-  /** A sheet has taken much of the map's room, so only the button for the producer's own place stays. */
+interface Props {
+  /** A sheet has taken much of the map's room, so only the buttons that move the view stay. */
   isCompact: boolean;
-};
+  onList: () => void;
+  onSearch: () => void;
+  onZoom: (by: number) => void;
+  onLocate: () => void;
+}
 
-export function MapControls({ isCompact, onList, onSearch, onFit, onLocate }: Props): ReactElement {
+/** Zoom has buttons because a pinch needs two bare fingers. */
+export function MapControls({ isCompact, onList, onSearch, onZoom, onLocate }: Props): ReactElement {
   return (
     <View style={styles.column}>
-      {!isCompact && <IconButton icon={Search} label="Go to a place" onPress={onSearch} />}
-      {!isCompact && <IconButton icon={List} label="List lines, pins and areas" onPress={onList} />}
-      {!isCompact && <IconButton icon={Maximize} label="Show the whole map" onPress={onFit} />}
+      {!isCompact && (
+        <View style={styles.pair}>
+          <IconButton icon={Search} label="Go to a place" look="quiet" onPress={onSearch} />
+          <IconButton icon={List} label="List lines, pins and areas" look="quiet" onPress={onList} />
+        </View>
+      )}
+      <View style={styles.pair}>
+        <IconButton icon={Plus} label="Zoom in" look="quiet" onPress={() => onZoom(1)} />
+        <IconButton icon={Minus} label="Zoom out" look="quiet" onPress={() => onZoom(-1)} />
+      </View>
       <IconButton icon={LocateFixed} label="My location" look="primary" onPress={onLocate} />
     </View>
   );
@@ -28,4 +41,12 @@ export function MapControls({ isCompact, onList, onSearch, onFit, onLocate }: Pr
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', right: space.md, bottom: space.md, gap: space.sm },
+  pair: {
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.card,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
+    ...cardShadow,
+  },
 });

@@ -23,25 +23,52 @@ function MeasureRow({ points }: { points: LinePoint[] }): ReactElement {
   return (
     <FigureRow>
       <Figure label="Distance" value={formatLength(lengthM, units)} />
-      <Figure label="Elevation" value={elevM === null ? null : formatHeight(elevM, units)} missing={points.length === 0 ? NOT_YET : undefined} />
-      <Figure label={fall?.flow === 'backward' ? 'Rise' : 'Drop'} value={fall && formatHeight(fall.dropM, units)} missing={missing} />
+      <Figure
+        label="Elevation"
+        value={elevM === null ? null : formatHeight(elevM, units)}
+        missing={points.length === 0 ? NOT_YET : undefined}
+      />
+      <Figure
+        label={fall?.flow === 'backward' ? 'Rise' : 'Drop'}
+        value={fall && formatHeight(fall.dropM, units)}
+        missing={missing}
+      />
       <Figure label="Grade" value={fall && formatGrade(fall.gradePct)} missing={missing} />
     </FigureRow>
   );
 }
 
 /** The running figures of a line, area or measurement while it is tapped out. */
-export function SketchPanel({ editor, state, tool }: EditorView & { tool: keyof typeof HINTS }): ReactElement {
+export function SketchPanel({
+  editor,
+  state,
+  tool,
+}: EditorView & { tool: keyof typeof HINTS }): ReactElement {
   const { sketch } = state;
   return (
     <>
       <Text variant="caption">{HINTS[tool]}</Text>
-      {tool === 'line' && <LineFigureRow line={{ points: sketch, heightSource: 'terrain' }} missing={sketch.length < 2 ? NOT_YET : undefined} />}
-      {tool === 'area' && <AreaFigureRow area={{ polygon: sketch.map(([lat, lon]) => [lat, lon]), tapsPerAcre: DEFAULT_TAPS_PER_ACRE }} />}
+      {tool === 'line' && (
+        <LineFigureRow
+          line={{ points: sketch, heightSource: 'terrain' }}
+          missing={sketch.length < 2 ? NOT_YET : undefined}
+        />
+      )}
+      {tool === 'area' && (
+        <AreaFigureRow
+          area={{ polygon: sketch.map(([lat, lon]) => [lat, lon]), tapsPerAcre: DEFAULT_TAPS_PER_ACRE }}
+        />
+      )}
       {tool === 'measure' && <MeasureRow points={sketch} />}
       <ButtonRow>
         {tool !== 'measure' && <Button label="Cancel" look="outline" onPress={() => editor.select(null)} />}
-        <Button label="Undo" spokenLabel="Undo point" look="outline" disabled={sketch.length === 0} onPress={() => void editor.undo()} />
+        <Button
+          label="Undo"
+          spokenLabel="Undo point"
+          look="outline"
+          disabled={sketch.length === 0}
+          onPress={() => void editor.undo()}
+        />
         {tool === 'measure' ? (
           <Button label="Done" grow={1} onPress={() => editor.select(null)} />
         ) : (

@@ -34,6 +34,11 @@ export function Toolbar({ onChoose }: { onChoose: (tool: Tool | 'walk') => void 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: space.xs, borderRadius: radii.row, backgroundColor: colors.primary },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.row,
+    backgroundColor: colors.primary,
+  },
   tool: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: 10 },
 });

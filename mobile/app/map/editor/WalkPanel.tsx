@@ -35,7 +35,12 @@ export function WalkPanel({ walk, fieldwork }: { walk: Walk; fieldwork: Fieldwor
   const stopping = useAction(fieldwork.stop);
 
   async function discard(): Promise<void> {
-    const question = { title: 'Discard this walk?', message: 'Its points will be lost.', confirmLabel: 'Discard', danger: true };
+    const question = {
+      title: 'Discard this walk?',
+      message: 'Its points will be lost.',
+      confirmLabel: 'Discard',
+      danger: true,
+    };
     if (points.length < 2 || (await confirm(question))) await fieldwork.discard();
   }
 
@@ -50,10 +55,20 @@ export function WalkPanel({ walk, fieldwork }: { walk: Walk; fieldwork: Fieldwor
         <Figure label="Points" value={formatNumber(points.length)} />
         <Figure label="Gaps" value={formatNumber(gaps.length)} />
       </FigureRow>
-      {isRecording ? <RecordingStatus walk={walk} fix={fix} /> : <Banner message="Every point was kept. Go back to its end and resume, or finish it as it is." />}
+      {isRecording ? (
+        <RecordingStatus walk={walk} fix={fix} />
+      ) : (
+        <Banner message="Every point was kept. Go back to its end and resume, or finish it as it is." />
+      )}
       <ButtonRow>
         <Button label="Discard" look="outline" onPress={discard} />
-        <Button label={isRecording ? 'Stop' : 'Finish'} look={isRecording ? 'primary' : 'outline'} grow={1} busy={stopping.isBusy} onPress={stopping.run} />
+        <Button
+          label={isRecording ? 'Stop' : 'Finish'}
+          look={isRecording ? 'primary' : 'outline'}
+          grow={1}
+          busy={stopping.isBusy}
+          onPress={stopping.run}
+        />
         {!isRecording && <Button label="Resume" grow={1} onPress={fieldwork.record} />}
       </ButtonRow>
     </>

@@ -52,10 +52,13 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
   }
   const fieldwork = useFieldwork(editor, goTo, setFocus);
   const importing = useMapImport((added) => {
-close();
-setFocus(openingBounds(added));
-}, map.id);
-  const overlay = useMemo(() => withFieldwork(surface.overlay, fieldwork.walk, fieldwork.fix), [surface.overlay, fieldwork.walk, fieldwork.fix]);
+    close();
+    setFocus(openingBounds(added));
+  }, map.id);
+  const overlay = useMemo(
+    () => withFieldwork(surface.overlay, fieldwork.walk, fieldwork.fix),
+    [surface.overlay, fieldwork.walk, fieldwork.fix],
+  );
 
   // A sheet that opens takes room from the map, and must not hide what it describes.
   const reveal = useEffectEvent(() => {
@@ -81,7 +84,9 @@ setFocus(openingBounds(added));
   const canUndo = (state.canUndo || state.sketch.length > 0) && !fieldwork.walk;
   const actions = (
     <>
-      {!editor.isReadOnly && <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={() => void editor.undo()} />}
+      {!editor.isReadOnly && (
+        <IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={() => void editor.undo()} />
+      )}
       <IconButton icon={Ellipsis} label="Map menu" onPress={() => setSheet('menu')} />
     </>
   );
@@ -99,18 +104,30 @@ setFocus(openingBounds(added));
           isCompact={selected !== null || state.tool !== 'select' || fieldwork.walk !== null}
           onList={() => setSheet('contents')}
           onSearch={() => setSheet('search')}
-          onFit={() => setFocus(openingBounds(document))}
+          onZoom={(by) => viewport && setFocus({ zoom: Math.round(viewport.zoom) + by })}
           onLocate={fieldwork.locate}
         />
       </MapCanvas>
-      <Dock view={view} fieldwork={fieldwork} onEdit={() => setSheet('details')} onTypeHeights={() => setSheet('heights')} onDuplicate={duplicating.run} />
+      <Dock
+        view={view}
+        fieldwork={fieldwork}
+        onEdit={() => setSheet('details')}
+        onTypeHeights={() => setSheet('heights')}
+        onDuplicate={duplicating.run}
+      />
 
       {sheet === 'details' && selected && <DetailsForm editor={editor} feature={selected} onClose={close} />}
-      {sheet === 'heights' && selected?.kind === 'line' && <HeightsForm editor={editor} line={selected} onClose={close} />}
+      {sheet === 'heights' && selected?.kind === 'line' && (
+        <HeightsForm editor={editor} line={selected} onClose={close} />
+      )}
       {sheet === 'contents' && (
         <ContentsSheet
           document={document}
           onClose={close}
+          onShowAll={() => {
+            close();
+            setFocus(openingBounds(document));
+          }}
           onPick={async (feature) => {
             close();
             await editor.chooseTool('select');
@@ -120,8 +137,20 @@ setFocus(openingBounds(added));
         />
       )}
       {sheet === 'menu' && !importing.sheet && (
-        <MapMenu document={document} onClose={close} onDeleted={() => navigation.popTo('Tabs', { screen: 'Map' })}>
-          {!editor.isReadOnly && <Row flat icon={FileUp} title="Add from a file" subtitle="GPX, KML or GeoJSON" onPress={importing.start} />}
+        <MapMenu
+          document={document}
+          onClose={close}
+          onDeleted={() => navigation.popTo('Tabs', { screen: 'Map' })}
+        >
+          {!editor.isReadOnly && (
+            <Row
+              flat
+              icon={FileUp}
+              title="Add from a file"
+              subtitle="GPX, KML or GeoJSON"
+              onPress={importing.start}
+            />
+          )}
         </MapMenu>
       )}
       {importing.sheet}

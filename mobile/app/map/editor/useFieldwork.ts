@@ -27,7 +27,11 @@ export interface Fieldwork {
 }
 
 /** Where the producer is, and the line being walked. */
-export function useFieldwork(editor: MapEditor, fit: (bounds: Bounds) => void, pan: (center: Position) => void): Fieldwork {
+export function useFieldwork(
+  editor: MapEditor,
+  fit: (bounds: Bounds) => void,
+  pan: (center: Position) => void,
+): Fieldwork {
   const { storage, newId } = useRuntime();
   const { owner } = useOwnRecordStore();
   const recorder = useMemo(() => new WalkRecorder(storage, owner, editor.mapId), [storage, owner, editor]);
@@ -45,7 +49,8 @@ export function useFieldwork(editor: MapEditor, fit: (bounds: Bounds) => void, p
     onFix(next) {
       if (isRecording) void recorder.add(next);
       const { viewport } = editor.state;
-      const center = isRecording && viewport && isAccurate(next) && centerToReveal([positionOfFix(next)], viewport);
+      const center =
+        isRecording && viewport && isAccurate(next) && centerToReveal([positionOfFix(next)], viewport);
       if (goesToNextFix.current) goTo(next);
       else if (center) pan(center);
       goesToNextFix.current = false;
