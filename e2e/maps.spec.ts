@@ -8,6 +8,7 @@ import {
   metresPerPixel,
   onMap,
   openFeature,
+  PIXEL_ASPECT,
   plane,
   startMap,
   tapMap,
@@ -33,7 +34,7 @@ async function rename(page, name) {
 test('acceptance 6: a 100 m line with a 3 m drop shows 3.0 % and an arrow downhill', async ({ page }) => {
   await startMap(page);
   await zoomIn(page, 2);
-  const pixels = 100 / (await metresPerPixel(page));
+  const pixels = 100 / (await metresPerPixel(page)) / PIXEL_ASPECT;
   await draw(page, 'Draw line', [120, 90], [120, 90 + pixels]);
   await expect(figure(page, 'Length')).toContainText(/32[789] ft/);
   for (const label of ['Drop', 'Grade', 'Flow'])
@@ -62,7 +63,7 @@ test('acceptance 7: ten acres at 60 taps an acre is 600 taps', async ({ page }) 
   await startMap(page);
   await zoomIn(page);
   // Of the rectangles that whole pixels allow, the one nearest to ten acres.
-  const pixels = 40_468.56 / (await metresPerPixel(page)) ** 2;
+  const pixels = 40_468.56 / (await metresPerPixel(page)) ** 2 / PIXEL_ASPECT;
   const [width, height] = Array.from({ length: 60 }, (_, more) => [
     200 + more,
     Math.round(pixels / (200 + more)),

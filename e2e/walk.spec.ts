@@ -1,5 +1,5 @@
 import { expectAccessible, press, shown } from './support/app';
-import { draw, figure, openFeature, plane, startMap, tapMap } from './support/map';
+import { draw, figure, plane, startMap } from './support/map';
 import { expect, test } from './support/test';
 
 /** A phone's GPS. Playwright's own setting has no altitude. */

@@ -20,6 +20,10 @@ export async function startMap(page: Page, name = 'North woods', [lat, lon]: rea
   await expect(page.getByTestId('map-editor').getByTestId('scale-bar')).toBeVisible();
 }
 
+const [eastM, northM] = plane.toXY([WOODS[0] + Math.cos((WOODS[0] * Math.PI) / 180), WOODS[1] + 1]);
+/** Web maps take the earth for a sphere, so a pixel is a little less tall than it is wide. */
+export const PIXEL_ASPECT = northM / eastM;
+
 /** Read from the scale bar, as a user would. */
 export async function metresPerPixel(page: Page) {
   const [count, unit] = (await scaleBar(page).locator('..').innerText()).replace(',', '').trim().split(' ');
@@ -58,10 +62,4 @@ export async function draw(page: Page, tool: 'Draw line' | 'Area', ...spots: (re
 export async function openFeature(page: Page, name: string) {
   await press(page, 'List lines, pins and areas');
   await page.getByRole('dialog').getByText(name, { exact: true }).click();
-}
-
-/** Switches the device to metric before the app opens. */
-export async function chooseMetric(page: Page) {
-  await page.goto('/calculators');
-  await page.getByRole('radio', { name: 'Metric' }).click();
 }

@@ -33,7 +33,7 @@ export class WalkRecorder extends Observable<WalkState> {
       const stored = (await this.storage.read(this.keys)).find((value) => value !== null);
       this.set({ walk: stored ? walkSchema.parse(JSON.parse(stored)) : null, error: null });
     } catch {
-      this.set({ error: 'An earlier walk on this map could not be read. Try again, or discard it.' });
+      this.set({ error: 'An earlier walk on this map could not be read. Tap Walk line to try again.' });
     }
   }
 
@@ -43,30 +43,42 @@ export class WalkRecorder extends Observable<WalkState> {
     if (this.state.walk === null) this.set({ walk: startWalk(lineId) });
   }
 
-  async add(fix: Fix): Promise<void> {
-    const walk = this.state.walk && addFix(this.state.walk, fix);
-    if (!walk || walk === this.state.walk) return;
-    this.set({ walk });
-    await this.write(() => this.storage.write([[this.keys[0], JSON.stringify(walk)]]));
+  /** A point is shown once it is stored. If storage fails, the walk goes on in memory and says so. */
+  add(fix: Fix): Promise<void> {
+    return this.inTurn(async () => {
+      const walk = this.state.walk && addFix(this.state.walk, fix);
+      if (!walk || walk === this.state.walk) return;
+      this.set({ walk, error: await problemOf(this.storage.write([[this.keys[0], JSON.stringify(walk)]])) });
+    });
   }
 
-  /** Saves the line, and only then forgets the walk. */
-  async finish(editor: MapEditor): Promise<void> {
-    const { walk } = this.state;
-    if (walk && (await editor.addLine({ id: walk.lineId, ...walkedLine(walk) }, SNAP_M)))
-      await this.discard();
+  /** Saves the line, and only then forgets the walk. Resolves to false if there was too little of it for a line. */
+  finish(editor: MapEditor): Promise<boolean> {
+    return this.inTurn(async () => {
+      const { walk } = this.state;
+      if (!walk) return true;
+      const line = walkedLine(walk);
+      const isLine = line.points.length > 1;
+      if (!isLine || (await editor.addLine({ id: walk.lineId, ...line }, SNAP_M))) await this.forget();
+      return isLine;
+    });
   }
 
-  async discard(): Promise<void> {
-    this.set({ walk: null });
-    await this.write(() => this.storage.remove(this.keys));
+  discard(): Promise<void> {
+    return this.inTurn(() => this.forget());
   }
 
-  private async write(job: () => Promise<void>): Promise<void> {
-    const error = await this.storage.exclusive(this.keys[0], job).then(
-      () => null,
-      () => 'This device’s storage is full or failing, so the walk would be lost if the app closed.',
-    );
-    if (error !== this.state.error) this.set({ error });
+  private async forget(): Promise<void> {
+    this.set({ walk: null, error: await problemOf(this.storage.remove(this.keys)) });
+  }
+
+  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.storage.exclusive(this.keys[0], job);
   }
 }
+
+const problemOf = (writing: Promise<void>): Promise<string | null> =>
+  writing.then(
+    () => null,
+    () => 'This device’s storage is full or failing, so the walk would be lost if the app closed.',
+  );

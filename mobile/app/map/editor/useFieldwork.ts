@@ -5,7 +5,7 @@ import { WalkRecorder } from '@sugarhouse/client/maps/walkRecorder';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { boundsAround, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
-import { isAccurate, positionOfFix, walkedFixes, type Fix, type Walk } from '@sugarhouse/core/maps/walk';
+import { isAccurate, positionOfFix, type Fix, type Walk } from '@sugarhouse/core/maps/walk';
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { LOCATION_PROBLEMS, useGps } from './useGps';
 
@@ -69,11 +69,6 @@ export function useFieldwork(
     else goesToNextFix.current = true;
   }
 
-  async function discard(): Promise<void> {
-    setRecording(false);
-    await recorder.discard();
-  }
-
   return {
     fix,
     isSearching: isOn && !fix,
@@ -92,13 +87,14 @@ export function useFieldwork(
       if (fix && Date.now() - fix.at < 10_000) await recorder.add(fix);
     },
     async stop() {
-      const walked = recorder.state.walk;
       setRecording(false);
-      if (walked && walkedFixes(walked).length > 1) return recorder.finish(editor);
-      setProblem('No line was made: it needs two good GPS fixes some steps apart.');
-      await discard();
+      if (!(await recorder.finish(editor)))
+        setProblem('No line was made: it needs two good GPS fixes some steps apart.');
     },
-    discard,
+    async discard() {
+      setRecording(false);
+      await recorder.discard();
+    },
     problem: problem ?? error,
     dismissProblem: () => setProblem(null),
   };
