@@ -23,7 +23,6 @@ export interface TankPicture {
   /** How much of the height is curved: none, the bottom, or all of a cylinder on its side. */
   curve: number;
   closed: boolean;
-  upright: boolean;
   depth: number;
   widthText: string;
   depthText: string;

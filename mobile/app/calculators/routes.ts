@@ -7,5 +7,9 @@ declare module '@/navigation/routes' {
 }
 
 export const calculatorsRoutes: Route[] = [
-  { name: 'Calculator', path: 'calculators/:id', load: () => import('./CalculatorScreen') },
+  {
+    name: 'Calculator',
+    path: 'calculators/:id',
+    load: async () => ({ default: (await import('./CalculatorsScreen')).CalculatorScreen }),
+  },
 ];

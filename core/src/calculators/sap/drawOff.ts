@@ -1,12 +1,25 @@
-import { FAHRENHEIT, FEET } from '../../units/measures';
+import { FAHRENHEIT, FEET, HECTOPASCALS_PER_INHG } from '../../units/measures';
 import { stationPressure, waterBoilingPointF } from '../atmosphere';
 import { ELEVATION, STATION_PRESSURE, TARGET_DENSITY } from '../commonFields';
-import { defineCalculator } from '../declaration';
+import { defineCalculator, type Values } from '../declaration';
 import type { TargetBrix } from '../jonesRule';
 import { AIR_PRESSURE, DEGREES_RISE, SYRUP_BRIX } from '../measures';
 
 const RISE_F: Record<TargetBrix, number> = { 66: 7.1, 66.9: 7.5 };
 const REPORTED = { pressureKind: ['seaLevel'] } as const;
+
+const READING_LASTS_MS = 10 * 60 * 1000;
+
+const isPlausible = (stationInHg: number): boolean =>
+  stationInHg >= STATION_PRESSURE.min && stationInHg <= STATION_PRESSURE.max;
+
+/** A phone's barometer gives station pressure, so elevation is never applied. An old or wild reading gives nothing. */
+export function barometerInputs(hectopascals: number, ageMs: number): Values | undefined {
+  const pressureInHg = hectopascals / HECTOPASCALS_PER_INHG;
+  return ageMs <= READING_LASTS_MS && isPlausible(pressureInHg)
+    ? { pressureKind: 'station', pressureInHg }
+    : undefined;
+}
 
 export const drawOff = defineCalculator({
   id: 'drawOff',
@@ -62,7 +75,7 @@ export const drawOff = defineCalculator({
   compute({ pressureKind, pressureInHg, elevationFt, waterBoilF: measuredF, targetBrix }, { round, exact }) {
     const isReported = pressureKind === 'seaLevel';
     const stationInHg = isReported ? stationPressure(elevationFt, pressureInHg) : pressureInHg;
-    if (isReported && (stationInHg < STATION_PRESSURE.min || stationInHg > STATION_PRESSURE.max)) {
+    if (isReported && !isPlausible(stationInHg)) {
       const message = `That gives ${round(stationInHg, AIR_PRESSURE)} on site, which is out of range. Check both figures.`;
       return { field: 'elevationFt', message };
     }

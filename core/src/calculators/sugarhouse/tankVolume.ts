@@ -112,7 +112,6 @@ export const tankVolume = defineCalculator({
           height: height ?? Math.max(depthIn * 1.2, width * 0.6),
           curve,
           closed,
-          upright,
           depth: depthIn,
           widthText: exact(width, INCHES),
           depthText: exact(depthIn, INCHES),
