@@ -1,4 +1,6 @@
 import type { Line } from '../../records/map';
+import { formatCount } from '../../units/format';
+import { groupBy } from '../arithmetic';
 import type { Place } from '../place';
 
 /** A `problem` keeps sap from arriving, a `caution` may make the list wrong, and a `need` is a size to buy. */
@@ -30,3 +32,24 @@ export interface Finding {
 }
 
 export const severityOf = ({ kind }: Finding): Severity => SEVERITIES[kind];
+
+const SEVERITY_TITLES: Record<Severity, string> = {
+  problem: 'Problems',
+  caution: 'Worth a look',
+  need: 'Pump and tank',
+};
+
+export const bySeverity = (findings: readonly Finding[]): { title: string; findings: Finding[] }[] =>
+  [...groupBy(findings, severityOf)].map(([severity, its]) => ({
+    title: SEVERITY_TITLES[severity],
+    findings: its,
+  }));
+
+/** The check in two words: its problems if there are any, else its cautions. */
+export function verdictOf(findings: readonly Finding[]): { severity: Severity | null; text: string } {
+  for (const severity of ['problem', 'caution'] as const) {
+    const count = findings.filter((finding) => severityOf(finding) === severity).length;
+    if (count > 0) return { severity, text: formatCount(count, severity) };
+  }
+  return { severity: null, text: 'No problems' };
+}

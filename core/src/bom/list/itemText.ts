@@ -25,7 +25,7 @@ export const amountText = (item: Item, amount: number, system: UnitSystem): stri
 export const isSoldSingly = ({ byLength, pack }: Item): boolean => !byLength && pack.size === 1;
 
 /** `6 rolls`, or `480` for what is sold singly. */
-export const packsText = (item: Item): string =>
+const packsText = (item: Item): string =>
   isSoldSingly(item) ? formatNumber(item.packs) : formatCount(item.packs, item.pack.name);
 
 /** `6 rolls of 500 ft` */
@@ -90,9 +90,13 @@ export const costLineText = ({ cents }: CostLine): string => (cents === null ? N
 export const titleOf = ({ purpose }: Materials): string =>
   purpose === 'build' ? 'Bill of materials' : 'Yearly re-order';
 
+export const mainlineFeet = ({ items }: Materials): number =>
+  sumOf(items, ({ kind, amount }) => (kind === 'pipe' ? amount : 0));
+
 /** `600 taps · 10 acres · 2,988 ft of mainline` */
-export function scopeText({ items, taps, acres, system }: Materials): string {
-  const mainlineFt = sumOf(items, ({ kind, amount }) => (kind === 'pipe' ? amount : 0));
+export function scopeText(materials: Materials): string {
+  const { taps, acres, system } = materials;
+  const mainlineFt = mainlineFeet(materials);
   return [
     formatCount(taps, 'tap'),
     ...(acres > 0 ? [formatMeasure(acres, ACRES, system)] : []),

@@ -77,6 +77,17 @@ const standardPackSize = ([kind, size = 0]: ItemSpec) => CATALOGUE[kind].pack?.s
 const packSize = (spec: ItemSpec, { packSizes }: Purchasing) =>
   packSizes.get(itemKey(spec)) ?? standardPackSize(spec);
 
+type Need = Omit<Item, 'onHand' | 'pack' | 'packs' | 'priceCents' | 'costCents'> & {
+  pack: Omit<Item['pack'], 'size'>;
+};
+
+/** Meets a need in whole packs. */
+export function withPurchase(need: Need, size: number, onHand: number, priceCents: number | null): Item {
+  const packs = roundUp((need.needed - onHand) / size);
+  const costCents = priceCents === null && packs > 0 ? null : packs * (priceCents ?? 0);
+  return { ...need, pack: { ...need.pack, size }, onHand, packs, priceCents, costCents };
+}
+
 function toItem({ key, spec, basis, parts }: TallyRow, purchasing: Purchasing, words: Wording): Item {
   const [kind, ...sizes] = spec;
   const { group, byLength = false, allowancePct, pack, name, rule } = CATALOGUE[kind];
@@ -85,11 +96,7 @@ function toItem({ key, spec, basis, parts }: TallyRow, purchasing: Purchasing, w
   const wireEndsFt = kind === 'wire' ? 2 * basis.pipes * words.settings.wirePerEndFt : 0;
   const allowance = whole((amount * (allowancePct ? words.settings[allowancePct] : 0)) / 100 + wireEndsFt);
   const needed = whole(amount + allowance);
-  const onHand = purchasing.onHand.get(key) ?? 0;
-  const size = packSize(spec, purchasing);
-  const packs = roundUp((needed - onHand) / size);
-  const priceCents = purchasing.pricesCents.get(key) ?? null;
-  return {
+  const need = {
     key,
     kind,
     sizes,
@@ -99,14 +106,12 @@ function toItem({ key, spec, basis, parts }: TallyRow, purchasing: Purchasing, w
     amount,
     allowance,
     needed,
-    onHand,
-    pack: { name: pack?.name ?? 'bag', size, standardSize: standardPackSize(spec) },
-    packs,
-    priceCents,
-    costCents: priceCents === null && packs > 0 ? null : packs * (priceCents ?? 0),
+    pack: { name: pack?.name ?? 'bag', standardSize: standardPackSize(spec) },
     rule: rule(basis, words, sizes[0] ?? 0),
     parts,
   };
+  const { onHand, pricesCents } = purchasing;
+  return withPurchase(need, packSize(spec, purchasing), onHand.get(key) ?? 0, pricesCents.get(key) ?? null);
 }
 
 const fromCustom = ({ id, name, quantity, priceCents, equipment }: BomCustomItem): Item => ({

@@ -1,10 +1,12 @@
 import type { Feature } from '../../maps/document';
 import { diameterName, featureName, PIN_TYPE_NAMES, STATUS_NAMES } from '../../maps/names';
+import type { UnitSystem } from '../../units/measures';
 import { groupBy, sumOf } from '../arithmetic';
 import { tapsCarried, type Network } from '../network/network';
 import type { Place } from '../place';
 import { tapsText, wordingFor } from '../wording';
 import { GROUP_NAMES } from './catalogue';
+import { amountText } from './itemText';
 import type { Item, Materials } from './materials';
 import type { Part } from './tally';
 
@@ -34,6 +36,9 @@ export const sharesOf = (item: Item): ItemShare[] =>
     amount: sumOf(parts, ({ amount }) => amount),
     parts,
   }));
+
+export const shareText = ({ item, amount }: ItemShare, system: UnitSystem): string =>
+  amountText(item, amount, system);
 
 export interface LineSection {
   feature: Feature;
@@ -83,4 +88,12 @@ export function placeOf(parts: readonly Part[], { plane }: Network): Place {
     featureIds: [...new Set(parts.map(({ source }) => source.feature.id))],
     spots: [...spots].map(plane.toLatLon),
   };
+}
+
+/** The next item from the map that still needs a price, going round to the top of the list. */
+export function nextUnpriced({ items }: Materials, after: Item): Item | undefined {
+  const at = items.indexOf(after);
+  return [...items.slice(at + 1), ...items.slice(0, at)].find(
+    ({ kind, costCents }) => kind !== 'custom' && costCents === null,
+  );
 }
