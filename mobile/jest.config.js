@@ -14,7 +14,11 @@ module.exports = {
         ...preset.transform,
         '\\.[jt]sx?$': [
           'babel-jest',
-          { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['./test/dynamicImport.js'] },
+          {
+            caller: { name: 'metro', bundler: 'metro', platform },
+            configFile: require.resolve('./babel.config.js'),
+            plugins: [require.resolve('./test/dynamicImport.js')],
+          },
         ],
       },
       // Many dependencies ship only as ES modules, so all are compiled but the few that are large and need nothing.

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { AlertListener } from '@/components/alerts/AlertListener';
 import { FeedbackSender } from '@/components/feedback/FeedbackSender';
@@ -11,7 +12,7 @@ import type { ParamList } from './routes';
 import { SCREENS } from './screens';
 
 // In browsers this takes hidden tabs out of the layout, and so out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<ParamList>();
 

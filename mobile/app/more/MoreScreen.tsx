@@ -23,7 +23,11 @@ export default function MoreScreen(): ReactElement {
   return (
     <Screen title="More">
       <View style={styles.identity}>
-        <Image source={require('@/public/icon-192.png')} alt="" style={styles.logo} />
+        <Image
+          source={require('@/public/icon-192.png')}
+          accessibilityLabel="The Sugarhouse icon"
+          style={styles.logo}
+        />
         <View style={styles.words}>
           <Text variant="heading" color={colors.onPrimary}>
             Sugarhouse
