@@ -5,7 +5,7 @@ import { seasonIdOf } from '../../records/season';
 import { POUNDS, toStored, type UnitSystem } from '../../units/measures';
 import { measureAsTyped } from '../../units/typedMeasure';
 import { checkEntry, readNumber, type EntryReading, type ReadNumber } from '../entry';
-import { brixWarning, colorWarning } from './advice';
+import { brixWarning, colorWarning, drumKey } from './advice';
 import { barrelValueCents, netLb, syrupGallons } from './figures';
 import { PRICE_PER_POUND, readPrice } from './price';
 import { whereaboutsErrors } from './status';
@@ -46,7 +46,7 @@ export interface BarrelReading extends EntryReading<Draft<Barrel>, keyof BarrelE
   warnings: { brix: string | null; grade: string | null };
 }
 
-export const weightAsTyped = (lb: number, system: UnitSystem): string => measureAsTyped(lb, POUNDS[system]);
+const weightAsTyped = (lb: number, system: UnitSystem): string => measureAsTyped(lb, POUNDS[system]);
 
 const priceAsTyped = (pricePerLb: number | null, system: UnitSystem): string =>
   pricePerLb === null ? '' : measureAsTyped(pricePerLb, PRICE_PER_POUND[system]).replace(/\.\d$/, '$&0');
@@ -89,6 +89,21 @@ export function withLight(entry: BarrelEntry, light: string): BarrelEntry {
   const { value } = readLight(light);
   const suggests = value !== null && value >= 0 && value <= 100 && entry.grade !== 'processing';
   return { ...entry, light, grade: suggests ? colorClassOf(value) : entry.grade };
+}
+
+/** A known drum brings its tare, and takes it away again as the number changes. A typed tare is never replaced. */
+export function withDrumNumber(
+  entry: BarrelEntry,
+  drumNumber: string,
+  lastFills: ReadonlyMap<string, Barrel>,
+  system: UnitSystem,
+): BarrelEntry {
+  const tareOf = (number: string): string => {
+    const lastFill = lastFills.get(drumKey(number));
+    return lastFill ? weightAsTyped(lastFill.tareLb, system) : '';
+  };
+  const isTyped = entry.tare !== '' && entry.tare !== tareOf(entry.drumNumber);
+  return { ...entry, drumNumber, tare: isTyped ? entry.tare : tareOf(drumNumber) };
 }
 
 function readWeight(

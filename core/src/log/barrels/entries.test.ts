@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { blankBarrelEntry, entryOfBarrel, readBarrelEntry, withLight, type BarrelEntry } from './barrelEntry';
+import { lastFillByDrum } from './advice';
+import {
+  blankBarrelEntry,
+  entryOfBarrel,
+  readBarrelEntry,
+  withDrumNumber,
+  withLight,
+  type BarrelEntry,
+} from './barrelEntry';
 import { readShipmentEntry } from './shipmentEntry';
 import { withStatus } from './status';
 import { aBarrel } from '../fixtures/barrels';
@@ -41,6 +49,18 @@ describe('the barrel form', () => {
     const grades = ['75', '74.95', '25', '24.9', '101'].map((light) => withLight(blank, light).grade);
     expect(grades).toEqual(['golden', 'amber', 'dark', 'veryDark', null]);
     expect(withLight({ ...blank, grade: 'processing' }, '80').grade).toBe('processing');
+  });
+
+  test('a drum number brings its remembered tare, and leaves a typed one alone', () => {
+    const drums = lastFillByDrum([
+      aBarrel({ drumNumber: '1', tareLb: 40 }),
+      aBarrel({ drumNumber: '17', tareLb: 42.5 }),
+    ]);
+    const type = (start: BarrelEntry, ...texts: string[]) =>
+      texts.reduce((entry, text) => withDrumNumber(entry, text, drums, 'us'), start).tare;
+    expect(type(blank, '1', '17')).toBe('42.5');
+    expect(type(blank, '1', '17', '170')).toBe('');
+    expect(type({ ...blank, tare: '39' }, '1', '17')).toBe('39');
   });
 
   test('keeps dates in order and asks where a shipped barrel went', () => {

@@ -5,7 +5,7 @@ const STYLE = `
 @page { size: 4in 6in; margin: 0 }
 body { margin: 0; font-family: Helvetica, Arial, sans-serif; -webkit-text-size-adjust: none }
 svg { display: block }
-body > svg { width: 100%; break-inside: avoid }
+body > svg { width: 100%; max-width: 4in; break-inside: avoid }
 body > svg + svg { break-before: page }`;
 
 const place = ({ left, top, width, height }: Box): string =>

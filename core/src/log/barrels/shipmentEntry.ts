@@ -16,6 +16,12 @@ export interface ShipmentReading extends EntryReading<Barrel[], keyof ShipmentEn
   totals: SyrupTotals;
 }
 
+/** Barrels that were all set aside for one buyer start with that buyer. */
+export function blankShipmentEntry(barrels: readonly Barrel[], today: string): ShipmentEntry {
+  const [buyer = '', ...others] = new Set(barrels.map(({ destination }) => destination));
+  return { destination: others.length === 0 ? buyer : '', shippedOn: today, price: '' };
+}
+
 const FORM_FIELDS = { destination: 'destination', shippedOn: 'shippedOn', pricePerLb: 'price' } as const;
 
 /** All the barrels ship, or none does. */
