@@ -2,11 +2,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { ROOT } from './run.mjs';
 
-const root = path.resolve(import.meta.dirname, '..');
-const source = path.join(root, 'backend/src');
-const outdir = path.join(root, 'dist/server');
-const { dependencies } = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));
+const source = path.join(ROOT, 'backend/src');
+const outdir = path.join(ROOT, 'dist/server');
+const { dependencies } = JSON.parse(fs.readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
 const workers = fs.readdirSync(source, { recursive: true }).filter((file) => file.endsWith('.worker.ts'));
 
 fs.rmSync(outdir, { recursive: true, force: true });

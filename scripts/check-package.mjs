@@ -8,11 +8,11 @@ import os from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { tsImport } from 'tsx/esm/api';
+import { ROOT } from './run.mjs';
 
 const { bearerOf, signUp } = await tsImport('../backend/src/testing/signUp.ts', import.meta.url);
 const { aLoad, aSupplier } = await tsImport('../core/src/log/fixtures/records.ts', import.meta.url);
 
-const root = path.resolve(import.meta.dirname, '..');
 const NOT_FOR_THE_SERVER = ['expo', 'react', 'react-native', 'vite', 'typescript', 'tsx', 'esbuild'];
 
 const npm = (cwd, ...words) =>
@@ -20,11 +20,11 @@ const npm = (cwd, ...words) =>
 
 const SOURCES = {
   pack(folder) {
-    const [{ filename, size }] = JSON.parse(npm(root, 'pack', '--json', '--pack-destination', folder));
+    const [{ filename, size }] = JSON.parse(npm(ROOT, 'pack', '--json', '--pack-destination', folder));
     console.log(`pack: ${filename} is ${(size / 1e6).toFixed(1)} MB`);
     return path.join(folder, filename);
   },
-  git: () => `git+${pathToFileURL(root)}`,
+  git: () => `git+${pathToFileURL(ROOT)}`,
 };
 
 async function addressOf(server) {

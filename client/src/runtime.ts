@@ -1,7 +1,8 @@
+import type { TokenReply } from '@sugarhouse/core/accounts/oauth';
 import type { Session } from '@sugarhouse/core/accounts/session';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { ApiClient, ApiError } from './api/apiClient';
-import { SessionKeeper, type SessionOptions, type TokenReply } from './session/sessionKeeper';
+import { SessionKeeper, type SessionOptions } from './session/sessionKeeper';
 import {
   connectionChanged,
   createAppState,
@@ -112,18 +113,22 @@ export class Runtime {
     await adoptGuestRecords(this.storeOf(GUEST), this.storeOf(reply.session.accountId));
   }
 
+  /** The changes that exist on this device alone, or null if its records cannot be read. */
+  countUnsent(): Promise<number | null> {
+    const store = this.storeOf(this.session?.accountId ?? GUEST);
+    return store.load().then(
+      () => store.unsent.queued.size + store.unsent.refused.size,
+      () => null,
+    );
+  }
+
   /** Hides the account's records. They stay on the device, and what is pending goes up at its next sign-in. */
   async signOut(): Promise<void> {
-    const store = this.storeOf(this.session?.accountId ?? GUEST);
-    const hasNothingUnsent = await store.load().then(
-      () => store.unsent.queued.size + store.unsent.refused.size === 0,
-      () => false,
-    );
-    await this.keeper.end({ freePlace: hasNothingUnsent });
+    await this.keeper.end({ freePlace: (await this.countUnsent()) === 0 });
     this.use(null, 0);
   }
 
-  /** After the server has deleted the account: erases its records, and every other value whose key holds its id. */
+  /** Erases an account's records from this device, and every other value whose key holds its id. */
   async eraseAccount(accountId: string): Promise<void> {
     await this.options.secrets.write(null);
     this.use(null, 0);
@@ -150,7 +155,7 @@ export class Runtime {
     if (!session) return;
 
     const store = this.storeOf(session.accountId);
-    const countUnsent = (): void => {
+    const reportUnsent = (): void => {
       this.state.dispatch(
         syncChanged({ pending: store.unsent.queued.size, refused: store.unsent.refused.size }),
       );
@@ -165,13 +170,13 @@ export class Runtime {
         if (status.lastSyncedAt) this.state.dispatch(signInNeeded(false));
       },
     });
-    const unsubscribe = store.subscribe(countUnsent);
+    const unsubscribe = store.subscribe(reportUnsent);
     this.engine = engine;
     this.stopSyncing = () => {
       unsubscribe();
       engine.stop();
     };
-    countUnsent();
+    reportUnsent();
     engine.start(syncDelayMs);
   }
 }

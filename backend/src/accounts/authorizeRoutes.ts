@@ -32,7 +32,7 @@ const authorizationSchema = z.object({
 });
 type Authorization = z.infer<typeof authorizationSchema>;
 
-const formSchema = z.object({ email: z.string(), password: z.string() });
+const formSchema = z.object({ email: z.string(), password: z.string(), repeated: z.string().optional() });
 type Form = z.infer<typeof formSchema>;
 
 type Outcome = { accountId: string } | { status: number; problems: FormProblems };
@@ -71,10 +71,14 @@ export const authorizeRoutes: Routes = async (app, services) => {
   async function submit(request: FastifyRequest, isCreating: boolean, form: Form): Promise<Outcome> {
     const email = emailSchema.safeParse(form.email);
     const password = (isCreating ? newPasswordSchema : typedPasswordSchema).safeParse(form.password);
-    if (email.success && password.success)
+    const repeated =
+      (form.repeated ?? form.password) === form.password
+        ? undefined
+        : 'The two passwords differ. Type both again.';
+    if (email.success && password.success && !repeated)
       return (isCreating ? signUp : signIn)(request, { email: email.data, password: password.data });
     const problems = { email: email.error?.issues[0]?.message, password: password.error?.issues[0]?.message };
-    return { status: 400, problems };
+    return { status: 400, problems: { ...problems, repeated } };
   }
 
   // Browsers apply form-action to the redirect that follows the form too.

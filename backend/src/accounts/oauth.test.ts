@@ -82,10 +82,11 @@ describe('the code flow', () => {
 
   test('keeps typed text as text, and names each problem', async () => {
     const url = authorizeUrl(server.url, newSecret(), { mode: 'create' });
-    const page = await (await postForm(url, { email: '"><b>', password: 'short' })).text();
+    const page = await (await postForm(url, { email: '"><b>', password: 'short', repeated: 'shirt' })).text();
     expect(page).toContain('value="&quot;&gt;&lt;b&gt;"');
     expect(page).toContain('Enter an email address');
     expect(page).toContain('Use at least 8 characters.');
+    expect(page).toContain('The two passwords differ.');
   });
 
   test('an address has one account', async () => {

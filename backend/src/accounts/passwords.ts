@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { formatCount } from '@sugarhouse/core/units/format';
 import type { Services } from '../http/routes';
 import { accountLockout, addressLockout, countAttempt, forgetAttempts, lockedForMs } from './lockout';
 
@@ -90,13 +91,11 @@ export async function checkPassword(
   return attemptsLeft > 0 ? { outcome: 'wrong', attemptsLeft } : locked();
 }
 
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export const describeAttemptsLeft = (attemptsLeft: number): string =>
-  `${counted(attemptsLeft, 'attempt')} left.`;
+  `${formatCount(attemptsLeft, 'attempt')} left.`;
 
 export function describeLock(waitMs: number): string {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
-  const wait = seconds < 60 ? counted(seconds, 'second') : counted(Math.ceil(seconds / 60), 'minute');
+  const wait = seconds < 60 ? formatCount(seconds, 'second') : formatCount(Math.ceil(seconds / 60), 'minute');
   return `Too many wrong passwords. Try again in ${wait}.`;
 }

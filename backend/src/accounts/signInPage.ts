@@ -8,6 +8,7 @@ type Mode = (typeof MODES)[number];
 export interface FormProblems {
   email?: string;
   password?: string;
+  repeated?: string;
   form?: string;
 }
 
@@ -21,7 +22,7 @@ export interface SignInForm {
 
 const WORDING = {
   'sign-in': { action: 'Sign in', heading: 'Welcome back' },
-  create: { action: 'Create account', heading: 'Start your sugarhouse log' },
+  create: { action: 'Create account', heading: 'Start your log' },
 };
 
 const SUGARHOUSE_DRAWING = html`<svg viewBox="0 0 210 124" aria-hidden="true">
@@ -63,8 +64,22 @@ const fieldNote = (id: string, error: string | undefined, hint?: string): Markup
     ? html`<p id="${id}" class="error" role="alert">${error}</p>`
     : html`<p id="${id}" class="hint">${hint}</p>`;
 
+// No mail is sent to reset a password, so a slip of the thumb must be caught here.
+const repeatField = (error: string | undefined): Markup =>
+  html`<label for="repeated">Type it again</label>
+    <input
+      id="repeated"
+      name="repeated"
+      type="password"
+      autocomplete="new-password"
+      required
+      aria-describedby="repeated-note"
+      aria-invalid="${String(Boolean(error))}"
+    />
+    ${fieldNote('repeated-note', error)}`;
+
 const FORGOTTEN_PASSWORD = html`<details>
-  <summary>Forgot it?</summary>
+  <summary>Forgot your password?</summary>
   Whoever runs this Sugarhouse server can give you a new one. Nothing saved on your device is lost meanwhile.
 </details>`;
 
@@ -111,6 +126,7 @@ export function renderSignInPage({ mode, query, email, problems }: SignInForm): 
           ${startsAtPassword && html`autofocus`}
         />
         ${fieldNote('password-note', problems.password, isCreating ? `At least ${MIN_PASSWORD_LENGTH} characters.` : '')}
+        ${isCreating && repeatField(problems.repeated)}
         <button>${WORDING[mode].action}</button>
       </form>
       ${isCreating ? html`<p class="hint footnote">Free, with no ads.</p>` : FORGOTTEN_PASSWORD}`,

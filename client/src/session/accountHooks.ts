@@ -1,9 +1,14 @@
 import type { PasswordChange } from '@sugarhouse/core/accounts/credentials';
 import type { Device } from '@sugarhouse/core/accounts/device';
+import { toLocalDate } from '@sugarhouse/core/units/dates';
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { ApiError, type ApiClient } from '../api/apiClient';
+import type { FileToSave } from '../files';
 import { useApi, useRuntime } from '../state/hooks';
 
 const DEVICES = ['account', 'devices'];
+// The file holds the account's uploads too.
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 type Mutation<Input> = UseMutationResult<unknown, Error, Input>;
 
@@ -20,19 +25,37 @@ export function useRemoveDevice(): Mutation<string> {
   });
 }
 
+/** A wrong password or a lockout belongs at the password's field, and any other failure above the form. */
+export function splitRefusal(error: Error | null): { ofPassword?: string; other?: string } {
+  const isAboutPassword = error instanceof ApiError && [403, 429].includes(error.status);
+  return isAboutPassword ? { ofPassword: error.message } : { other: error?.message };
+}
+
 export function useChangePassword(): Mutation<PasswordChange> {
   const api = useApi();
   return useMutation({ mutationFn: (change) => api.post('/api/account/password', change), gcTime: 0 });
 }
 
 /** Takes the password. The device's copy goes only once the server has confirmed. */
-export function useDeleteAccount(accountId: string): Mutation<string> {
+export function useDeleteAccount(accountId: string, onDeleted: () => void): Mutation<string> {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn(password) {
       await runtime.api.post('/api/account/delete', { password });
       await runtime.eraseAccount(accountId);
     },
+    onSuccess: onDeleted,
     gcTime: 0,
   });
+}
+
+export async function downloadAccountData(api: ApiClient): Promise<FileToSave> {
+  const bytes = await api.send('/api/account/export', { timeoutMs: DOWNLOAD_TIMEOUT_MS }, (response) =>
+    response.arrayBuffer(),
+  );
+  return {
+    name: `sugarhouse-${toLocalDate(new Date())}.zip`,
+    mimeType: 'application/zip',
+    content: new Uint8Array(bytes),
+  };
 }

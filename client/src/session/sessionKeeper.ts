@@ -17,8 +17,6 @@ export interface Tokens {
   session: Session;
 }
 
-export type { TokenReply };
-
 export interface SessionOptions {
   baseUrl: string;
   clientId: string;
