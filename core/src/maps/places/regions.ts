@@ -1,0 +1,31 @@
+/** The states and provinces that make maple syrup, by postal code. */
+export const REGIONS: Record<string, string> = {
+  VT: 'Vermont',
+  NY: 'New York',
+  ME: 'Maine',
+  NH: 'New Hampshire',
+  MA: 'Massachusetts',
+  CT: 'Connecticut',
+  RI: 'Rhode Island',
+  PA: 'Pennsylvania',
+  NJ: 'New Jersey',
+  MD: 'Maryland',
+  VA: 'Virginia',
+  WV: 'West Virginia',
+  KY: 'Kentucky',
+  OH: 'Ohio',
+  IN: 'Indiana',
+  IL: 'Illinois',
+  MI: 'Michigan',
+  WI: 'Wisconsin',
+  MN: 'Minnesota',
+  IA: 'Iowa',
+  MO: 'Missouri',
+  QC: 'Quebec',
+  ON: 'Ontario',
+  NB: 'New Brunswick',
+  NS: 'Nova Scotia',
+  PE: 'Prince Edward Island',
+};
+
+export const PLACES_CREDIT = 'Places: GeoNames.org (CC BY 4.0) and federalgovernmentzipcodes.us';
