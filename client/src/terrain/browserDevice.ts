@@ -26,7 +26,7 @@ async function changeBoth(change: (store: Store) => Promise<unknown>): Promise<v
   await Promise.all([...STORES.map((name) => change(transaction.objectStore(name))), transaction.done]);
 }
 
-export const browserTileCache: TileCache = {
+const cache: TileCache = {
   stampOf: async (key) => (await (await connect()).get('stamps', key)) ?? null,
   read: async (key) => (await connect()).get('tiles', key),
   write: (key, stamp, bytes) =>
@@ -36,7 +36,7 @@ export const browserTileCache: TileCache = {
 };
 
 // Unlike fetch, XMLHttpRequest tells how much has been sent.
-export const sendFileFromBrowser: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, signal }) =>
+const sendFile: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, signal }) =>
   new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('POST', url);
@@ -47,3 +47,5 @@ export const sendFileFromBrowser: TerrainDevice['sendFile'] = ({ url, blob, head
     signal?.addEventListener('abort', () => request.abort());
     request.send(blob);
   });
+
+export const browserDevice: TerrainDevice = { cache, sendFile };

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { browserTileCache, sendFileFromBrowser } from './browserDevice';
+import { browserDevice } from './browserDevice';
 
 /** Tiles kept on the device, apart from its records. A stamp says what a tile was made from. */
 export interface TileCache {
@@ -26,10 +26,7 @@ export interface TerrainDevice {
 }
 
 /** Browsers need no provider. */
-export const TerrainDeviceContext = createContext<TerrainDevice>({
-  cache: browserTileCache,
-  sendFile: sendFileFromBrowser,
-});
+export const TerrainDeviceContext = createContext<TerrainDevice>(browserDevice);
 
 export const OWN_TERRAIN_PATH = '/api/terrain';
 

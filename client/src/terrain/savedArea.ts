@@ -15,8 +15,6 @@ import type { TileKind } from './terrain';
 
 export interface AreaPlan {
   tiles: [kind: TileKind, tile: Tile][];
-  /** A large area is saved without its closest views. */
-  deepestZoom: number;
 }
 
 const MAX_TILES = 4000;
@@ -27,7 +25,7 @@ const MARGIN_TILES = 2;
 /** Pictures and heights of 1 m lidar both come to about this. */
 export const TYPICAL_TILE_BYTES = 35_000;
 
-/** The tiles that show and measure `bounds` with no signal, or null if they are too many. */
+/** The tiles that show and measure `bounds` with no signal. A large area goes without its closest views, and a vast one gives null. */
 export function planArea(bounds: Bounds, coverage: Coverage): AreaPlan | null {
   const tiles: AreaPlan['tiles'] = [];
   function add(kind: TileKind, zoom: number): boolean {
@@ -44,5 +42,5 @@ export function planArea(bounds: Bounds, coverage: Coverage): AreaPlan | null {
   if (!add('heights', HEIGHT_ZOOM)) return null;
   let zoom = MIN_TERRAIN_ZOOM;
   while (zoom <= MAX_TERRAIN_ZOOM && add('pictures', zoom)) zoom++;
-  return zoom >= HEIGHT_ZOOM ? { tiles, deepestZoom: zoom - 1 } : null;
+  return zoom >= HEIGHT_ZOOM ? { tiles } : null;
 }

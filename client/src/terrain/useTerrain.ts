@@ -24,7 +24,7 @@ export function useCoverage(map: MapOnTerrain): {
   const viewer = useSession()?.accountId ?? 'guest';
   const [kept, keep] = usePreference<Coverage | null>(`coverage/${viewer}${path}`, null);
   const [guests] = usePreference<Coverage | null>(`coverage/guest${path}`, null);
-  const query = useQuery({
+  const query = useQuery<Coverage>({
     queryKey: [...COVERAGE_QUERY, viewer, path],
     enabled: map.terrain === 'server',
     staleTime: 5000,

@@ -4,12 +4,12 @@ import { METRES, type UnitSystem } from '@sugarhouse/core/units/measures';
 
 /** Where producers get a free file. They are named, not linked: the app calls no outside service. */
 export const TERRAIN_SOURCES = [
-  { region: 'United States', where: 'USGS 3DEP 1 m DEM, from apps.nationalmap.gov/downloader' },
+  { region: 'the United States', where: 'USGS 3DEP 1 m DEM, from apps.nationalmap.gov/downloader' },
   {
     region: 'Quebec',
     where: 'The lidar terrain model (MNT) of the Ministère des Ressources naturelles et des Forêts',
   },
-  { region: 'Rest of Canada', where: 'The HRDEM terrain model (DTM) of Natural Resources Canada' },
+  { region: 'the rest of Canada', where: 'The HRDEM terrain model (DTM) of Natural Resources Canada' },
 ];
 
 export const formatMegabytes = (bytes: number): string => `${formatNumber(Math.max(1, bytes / 1e6))} MB`;

@@ -1,0 +1,1 @@
+export { browserDevice as terrainDevice } from '@sugarhouse/client/terrain/browserDevice';
