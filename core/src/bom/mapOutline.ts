@@ -18,6 +18,10 @@ const PIPE = '#0F4A2F';
 const FADED = '#6B7280';
 /** Past this many, names would hide the lines. */
 const MAX_LABELS = 14;
+const MAX_LETTERS = 30;
+const LETTER_WIDTH = 5.6;
+const LINE_HEIGHT = 12;
+const LABEL_GAP = 9;
 /** A map of one pin still gets a sensible scale. */
 const LEAST_SPAN_M = 50;
 
@@ -35,6 +39,38 @@ function scaleBar(pixelsPerM: number, width: number, height: number, system: Uni
   const length = power * ([5, 2].find((step) => step * power <= room) ?? 1);
   const pixels = ((length / factor) * pixelsPerM).toFixed(1);
   return `<path d="M10 ${height - 13}v4h${pixels}v-4" fill="none" stroke="${INK}"/><text x="14" y="${height - 14}">${formatNumber(length)} ${symbol}</text>`;
+}
+
+/** Writes each label on the side away from the middle, else on the other, and leaves out one that would cover another. */
+function labeller(width: number): (at: [number, number], text: string) => string {
+  const taken: { left: number; right: number; y: number }[] = [];
+  return ([x, y], text) => {
+    const letters = [...text];
+    const short = letters.length > MAX_LETTERS ? `${letters.slice(0, MAX_LETTERS - 1).join('')}…` : text;
+    const length = Math.min(letters.length, MAX_LETTERS) * LETTER_WIDTH;
+    const sides = [
+      {
+        left: x - LABEL_GAP - length,
+        right: x - LABEL_GAP,
+        y,
+        anchor: `x="${x - LABEL_GAP}" text-anchor="end"`,
+      },
+      { left: x + LABEL_GAP, right: x + LABEL_GAP + length, y, anchor: `x="${x + LABEL_GAP}"` },
+    ];
+    const side = (x <= width / 2 ? sides : sides.reverse()).find(
+      ({ left, right }) =>
+        left >= 0 &&
+        right <= width &&
+        taken.every(
+          (other) => right < other.left || left > other.right || Math.abs(y - other.y) > LINE_HEIGHT,
+        ),
+    );
+    if (!side) return '';
+    taken.push(side);
+    // Drawn twice, since not every SVG renderer can paint a stroke behind its fill.
+    const write = (paint: string) => `<text ${side.anchor} y="${y + 4}" ${paint}>${escape(short)}</text>`;
+    return write('stroke="#fff" stroke-width="3"') + write('');
+  };
 }
 
 /** A map as a small self-contained SVG, north up, that prints well in grey. Existing lines are dashed. */
@@ -59,11 +95,7 @@ export function mapOutline(
     ];
   };
   const points = (positions: readonly Position[]) => positions.map(place).join(' ');
-  const label = ([x, y]: [number, number], text: string) => {
-    const short = [...text].length > 30 ? `${[...text].slice(0, 29).join('')}…` : text;
-    const left = x < width / 2 - 1;
-    return `<text x="${x + (left ? -9 : 9)}" y="${y + 4}" text-anchor="${left ? 'end' : 'start'}" stroke="#fff" stroke-width="3" paint-order="stroke">${escape(short)}</text>`;
-  };
+  const label = labeller(width);
 
   const { areas, lines, pins } = drawing;
   const mainlines = lines.filter(({ lineKind, status }) => lineKind === 'mainline' && status !== 'notTubing');
@@ -83,11 +115,11 @@ export function mapOutline(
         const [x, y] = place([pin.lat, pin.lon]);
         return `<circle cx="${x}" cy="${y}" r="${outlets.includes(pin) ? 5 : 2.5}" stroke="#fff"/>`;
       }),
-      ...(mainlines.length > MAX_LABELS ? [] : mainlines).map((line) =>
-        label(place(middleOf(line)), `${diameterName(line.diameterIn)} · ${featureName(line)}`),
-      ),
       ...(outlets.length > MAX_LABELS ? [] : outlets).map((pin) =>
         label(place([pin.lat, pin.lon]), featureName(pin)),
+      ),
+      ...(mainlines.length > MAX_LABELS ? [] : mainlines).map((line) =>
+        label(place(middleOf(line)), `${diameterName(line.diameterIn)} · ${featureName(line)}`),
       ),
       scaleBar(pixelsPerM, width, height, system),
       `<path d="M${width - 16} 8l5 14l-5-3l-5 3z"/><text x="${width - 16}" y="34" text-anchor="middle">N</text>`,

@@ -38,7 +38,6 @@ export function BomSheets({ bom, sheet, onChange, onOpenMap }: Props): ReactElem
   const next = nextUnpriced(bom.materials, item);
   return (
     <ItemSheet
-      key={item.key}
       bom={bom}
       item={item}
       featureId={sheet.featureId}

@@ -18,7 +18,7 @@ export function FirstSteps(): ReactElement {
       <Row
         icon={MapPin}
         title="1. Pin the tank or pump house"
-        subtitle="At the low point, where the sap will end up."
+        subtitle="At the low point, where sap ends up."
       />
       <Row
         icon={Spline}

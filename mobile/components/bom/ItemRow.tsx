@@ -1,4 +1,4 @@
-import { costText, isSoldSingly, needText } from '@sugarhouse/core/bom/list/itemText';
+import { costText, isPlainCount, isSoldSingly, needText } from '@sugarhouse/core/bom/list/itemText';
 import type { Item } from '@sugarhouse/core/bom/list/materials';
 import { formatNumber } from '@sugarhouse/core/units/format';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
@@ -19,12 +19,11 @@ export function ItemRow({
   system: UnitSystem;
   onPress?: () => void;
 }): ReactElement {
-  const isPlain = isSoldSingly(item) && item.needed === item.packs && item.allowance === 0;
   return (
     <Row
       testID={`item-${item.key}`}
       title={item.name}
-      subtitle={isPlain ? undefined : needText(item, system)}
+      subtitle={isPlainCount(item) ? undefined : needText(item, system)}
       leading={
         <View style={styles.packs}>
           <Text variant="figure" color={colors.primary}>

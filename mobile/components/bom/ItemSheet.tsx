@@ -99,6 +99,7 @@ export function ItemSheet({
           label={`Price ${priceUnitText(preview)}`}
           field={fields.price}
           error={errors.price}
+          submitBehavior="submit"
           onSubmitEditing={() => save.run(onNext ?? onClose)}
         />
         {!isReadOnly && (

@@ -27,13 +27,13 @@ function Hero({ materials }: Pick<Bom, 'materials'>): ReactElement {
         testID="bom-total"
         label="To order"
         figure={count}
-        caption="No prices yet. Tap an item to enter yours."
+        caption="Tap an item to enter its price."
       />
     );
   }
   const facts = costLines(materials)
     .filter(({ key }) => key !== 'total' && key !== 'tubing')
-    .map((line) => ({ label: line.label, value: costLineText(line) }));
+    .map((line) => ({ label: line.label.replace('Tubing per', 'Per'), value: costLineText(line) }));
   return (
     <HeroCard
       testID="bom-total"
@@ -77,7 +77,7 @@ export function OrderSummary({
             tone={severity ? SEVERITY_TONES[severity] : 'success'}
             value={text}
             label="Design check"
-            caption={severity ? 'See before you order' : undefined}
+            caption={severity ? 'Tap to review' : undefined}
             onPress={onCheck}
           />
         </StatGrid>

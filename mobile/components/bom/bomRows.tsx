@@ -50,7 +50,7 @@ export function findingRows({ findings }: Bom, onShow: (finding: Finding) => voi
   const passed = (
     <Banner
       tone="success"
-      message="No problems found: every line reaches a tank or pump house, falls enough and is large enough."
+      message="No problems found: every mainline reaches a tank or pump house, falls enough and is large enough."
     />
   );
   return [

@@ -8,6 +8,7 @@ import {
   costLineText,
   costText,
   incompleteText,
+  isPlainCount,
   needText,
   orderText,
   scopeText,
@@ -46,7 +47,7 @@ aside { border: 1pt solid #92400E; padding: 4pt 8pt }`;
 export function orderSheetHtml({ document, materials, findings, producer, date }: OrderSheet): string {
   const { system } = materials;
   const row = (item: Item) =>
-    `<tr><td>☐</td><td class="buy">${orderText(item, system)}</td><td>${escape(item.name)}</td><td class="muted">${needText(item, system)}</td><td class="number">${item.priceCents === null ? '' : formatCents(item.priceCents)}</td><td class="number${item.costCents === null ? ' muted' : ''}">${costText(item)}</td></tr>`;
+    `<tr><td>☐</td><td class="buy">${orderText(item, system)}</td><td>${escape(item.name)}</td><td class="muted">${isPlainCount(item) ? '' : needText(item, system)}</td><td class="number">${item.priceCents === null ? '' : formatCents(item.priceCents)}</td><td class="number${item.costCents === null ? ' muted' : ''}">${costText(item)}</td></tr>`;
   const sections = byItem({ ...materials, items: materials.items.filter(({ packs }) => packs > 0) }).map(
     ({ title, items }) => `<tr class="group"><th colspan="6">${title}</th></tr>${items.map(row).join('')}`,
   );

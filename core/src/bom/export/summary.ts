@@ -1,4 +1,3 @@
-import { roundTo } from '../arithmetic';
 import { severityOf, type Finding, type Severity } from '../check/finding';
 import type { Item, Materials } from '../list/materials';
 
@@ -27,7 +26,7 @@ export const summarise = (
 ): MaterialsSummary => ({
   taps,
   existingTaps,
-  acres: roundTo(acres, 2),
+  acres,
   mainlineFt: Object.fromEntries(
     items.filter(({ kind }) => kind === 'pipe').map(({ sizes, amount }) => [String(sizes[0]), amount]),
   ),

@@ -42,6 +42,10 @@ export function needText(item: Item, system: UnitSystem): string {
   ].join(' ');
 }
 
+/** Counted, sold singly and with no allowance or stock: the number to buy says it all. */
+export const isPlainCount = (item: Item): boolean =>
+  isSoldSingly(item) && item.allowance === 0 && item.onHand === 0;
+
 /** `per roll`, `each` */
 export const priceUnitText = (item: Item): string => (isSoldSingly(item) ? 'each' : `per ${item.pack.name}`);
 

@@ -168,7 +168,8 @@ export function listMaterials(
   ].sort((one, other) => compareNumbers(rank(one), rank(other)) || one.name.localeCompare(other.name));
 
   const taps = sumOf(groups, (group) => group.taps);
-  const acres = taps > 0 ? (sumOf(network.stands, (stand) => stand.acres) * taps) / network.taps : 0;
+  const acres =
+    taps > 0 ? roundTo((sumOf(network.stands, (stand) => stand.acres) * taps) / network.taps, 2) : 0;
   const tubing = subtotal(items.filter(({ group }) => group !== 'equipment'));
   const costPer = (divisor: number) => (divisor > 0 && tubing.priced > 0 ? tubing.cents / divisor : null);
   return {
