@@ -19,6 +19,7 @@ export const TARGET_DENSITY = {
     { value: 66.9, label: '66.9 Brix' },
   ],
   default: 66,
+  kept: true,
 } as const;
 
 export const LEGAL_MINIMUM = {
@@ -27,6 +28,7 @@ export const LEGAL_MINIMUM = {
   measure: SYRUP_BRIX,
   ...LEGAL_BRIX,
   default: LEGAL_BRIX.min,
+  kept: true,
   presets: [
     { label: 'USDA', value: LEGAL_BRIX.min },
     { label: 'Vermont', value: 66.9 },

@@ -15,6 +15,8 @@ interface FieldBase {
   section?: string;
   /** The field exists only under this condition, and is otherwise ignored. */
   when?: Condition;
+  /** Survives "Clear": it belongs to the sugarhouse, not to one sum. */
+  kept?: boolean;
 }
 
 export interface NumberField extends FieldBase {
@@ -25,8 +27,6 @@ export interface NumberField extends FieldBase {
   default?: number;
   optional?: boolean;
   presets?: readonly { label: string; value: number }[];
-  /** Survives "Clear", as a benchmark must. */
-  kept?: boolean;
   /** Goes out of date within hours, so a remembered value shows its age. */
   perishable?: boolean;
   variants?: readonly ({ when: Condition } & Partial<

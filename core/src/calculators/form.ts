@@ -129,10 +129,10 @@ export function readForm(
 export const exampleEntries = ({ example }: Calculator): Entries =>
   Object.fromEntries(Object.entries(example).map(([name, value]) => [name, { value: value as ChoiceValue }]));
 
-/** What is left after "Clear": the user's own benchmark, but never an example's. */
+/** What is left after "Clear": the user's own benchmark and settings, but never an example's. */
 export const keptEntries = ({ fields }: Calculator, entries: Entries): Entries =>
   Object.fromEntries(
     Object.entries(entries).filter(
-      ([name, { at }]) => at !== undefined && (fields[name] as NumberField | undefined)?.kept,
+      ([name, { at }]) => at !== undefined && fields[name]?.kept,
     ),
   );

@@ -13,7 +13,8 @@ import { space } from '@/constants/theme';
 
 const TYPING_PAUSE_MS = 700;
 const PERISHES_AFTER_MS = 2 * 60 * 60 * 1000;
-const HALF_WIDTH_LABEL = 18;
+/** The most characters with which a field still shares its line on a small phone. */
+const HALF_WIDTH = { label: 18, hint: 28 };
 const TRACK_OPTIONS = 3;
 
 type Props<Declared> = Omit<FormField, 'field'> & { field: Declared; state: CalculatorState; now: number };
@@ -59,7 +60,7 @@ function Quantity({
   const isAtRest = useIsAtRest(text);
   const isOld =
     field.perishable && text !== '' && enteredAt !== undefined && now - enteredAt > PERISHES_AFTER_MS;
-  const isNarrow = !field.hint && !field.presets && field.label.length <= HALF_WIDTH_LABEL;
+  const isNarrow = !field.presets && field.label.length <= HALF_WIDTH.label && (field.hint?.length ?? 0) <= HALF_WIDTH.hint;
   return (
     <View style={isNarrow ? styles.half : styles.whole}>
       <NumberInput

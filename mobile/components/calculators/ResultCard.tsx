@@ -14,7 +14,7 @@ function promptFor({ missing, fields }: Form): string {
   return wrong ? `Check “${wrong.field.label}” below.` : `Fill in “${missing[0]}” below.`;
 }
 
-function Shown({ figure, isHeadline }: { figure: Figure; isHeadline?: boolean }): ReactElement {
+function Shown({ figure, isHeadline, isGood }: { figure: Figure; isHeadline?: boolean; isGood?: boolean }): ReactElement {
   return (
     <View accessible style={isHeadline ? styles.headline : styles.beside}>
       <Text
@@ -27,7 +27,7 @@ function Shown({ figure, isHeadline }: { figure: Figure; isHeadline?: boolean })
       </Text>
       <Text
         variant={isHeadline ? 'heroFigure' : 'figure'}
-        color={isHeadline ? colors.onPrimary : colors.accent}
+        color={isGood ? colors.accent : colors.onPrimary}
         maxFontSizeMultiplier={1.2}
         style={isHeadline && figure.text.length > LONG_FIGURE && styles.long}
       >
@@ -51,7 +51,7 @@ export function ResultCard({ form, label, withAdvice }: Props): ReactElement {
     <View aria-live="polite" style={styles.card} testID="result">
       <View style={styles.figures}>
         <Shown isHeadline figure={result?.headline ?? { name: '', label, text: '–' }} />
-        {result?.beside && <Shown figure={result.beside} />}
+        {result?.beside && <Shown figure={result.beside} isGood={result.tone === 'good'} />}
       </View>
       {withAdvice && (
         <View style={styles.advice}>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.md,
     paddingHorizontal: space.sm,
-    paddingTop: 6,
+    paddingVertical: 6,
   },
   headline: { flexShrink: 1 },
   long: { fontSize: 32 },

@@ -24,8 +24,8 @@ export function barometerInputs(hectopascals: number, ageMs: number): Values | u
 export const drawOff = defineCalculator({
   id: 'drawOff',
   title: 'Draw-off temperature',
-  summary: 'From today’s air pressure or boiling point',
-  keywords: 'barometer barometric thermometer finish boil weather elevation altitude drawoff',
+  summary: 'From today’s air pressure',
+  keywords: 'barometer barometric thermometer finish boiling point weather elevation altitude drawoff',
   fields: {
     // No default: mistaking one kind of pressure for the other is the largest error this calculator can make.
     pressureKind: {

@@ -21,7 +21,7 @@ const sign = (correction: number): string => (correction < 0 ? '−' : '+');
 export const hydrometer = defineCalculator({
   id: 'hydrometer',
   title: 'Hydrometer correction',
-  summary: 'True density of syrup or sap at any temperature',
+  summary: 'Syrup or sap at any temperature',
   keywords: 'brix baume baumé hot cold test red line',
   fields: {
     liquid: {
@@ -48,7 +48,7 @@ export const hydrometer = defineCalculator({
     },
     readingBaume: { label: 'Reading', when: { scale: ['baume'] }, measure: BAUME, min: 28, max: 40 },
     sampleF: {
-      label: 'Temperature in the cup',
+      label: 'Cup temperature',
       measure: FAHRENHEIT,
       min: 50,
       max: 212,

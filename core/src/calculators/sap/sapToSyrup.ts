@@ -1,3 +1,4 @@
+import { formatNumber } from '../../units/format';
 import { BRIX, GALLONS, PERCENT, POUNDS } from '../../units/measures';
 import { SAP_SUGAR, SAP_VOLUME, TARGET_DENSITY } from '../commonFields';
 import { defineCalculator, MORE_OPTIONS } from '../declaration';
@@ -24,7 +25,7 @@ export const sapToSyrup = defineCalculator({
     },
   },
   outputs: {
-    ratio: { label: 'Sap to syrup', measure: RATIO },
+    ratio: { label: 'Ratio by the Jones rule', measure: RATIO },
     exactRatio: { label: 'Corrected for concentrate', measure: RATIO },
     syrupGal: { label: 'Syrup', measure: GALLONS },
     exactSyrupGal: { label: 'Syrup, corrected for concentrate', measure: GALLONS },
@@ -57,7 +58,7 @@ export const sapToSyrup = defineCalculator({
       beside: isConcentrate ? 'exactRatio' : 'syrupGal',
       advice: sapGal
         ? `Have containers ready for about ${round(yieldAt(best), GALLONS)} of syrup.`
-        : `Gather about ${round(best, NUMBER)} parts of this sap for each part of syrup you want.`,
+        : `Gather about ${formatNumber(best, 1)} parts of this sap for each part of syrup you want.`,
       cautions: [
         isConcentrate && 'The Jones rule is made for raw sap. Above 4 Brix, plan on the corrected figures.',
       ],

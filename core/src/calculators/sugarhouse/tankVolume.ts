@@ -16,7 +16,7 @@ export const tankVolume = defineCalculator({
       options: [
         { value: 'roundBottom', label: 'Round bottom' },
         { value: 'rectangular', label: 'Rectangular' },
-        { value: 'horizontalCylinder', label: 'Cylinder on its side' },
+        { value: 'horizontalCylinder', label: 'Lying cylinder' },
         { value: 'verticalCylinder', label: 'Upright cylinder' },
       ],
       default: 'roundBottom',
@@ -35,7 +35,7 @@ export const tankVolume = defineCalculator({
     heightIn: {
       ...SIZE,
       label: 'Height of the tank',
-      hint: 'For its capacity and the room left.',
+      hint: 'For the room left.',
       when: { shape: ['rectangular', 'roundBottom', 'verticalCylinder'] },
       optional: true,
     },

@@ -28,8 +28,8 @@ export const lineTightness = defineCalculator({
   summary: 'Leak rate from a timed fall in vacuum',
   keywords: 'leaks leak-down test gauge cfm',
   fields: {
-    startInHg: { ...GAUGE, label: 'Vacuum at the start', min: 1 },
-    endInHg: { ...GAUGE, label: 'Vacuum at the end' },
+    startInHg: { ...GAUGE, label: 'Starting vacuum', min: 1 },
+    endInHg: { ...GAUGE, label: 'Ending vacuum' },
     minutes: { label: 'Time between them', measure: MINUTES, min: 0.05, max: 600 },
     stationInHg: {
       ...STATION_PRESSURE,

@@ -24,7 +24,7 @@ export const pipeVolume = defineCalculator({
   summary: 'What a line holds when full',
   keywords: 'tubing mainline lateral flush wash rinse bore',
   fields: {
-    boreIn: { ...PIPE_BORE, hint: 'Pick a size, or type the bore that you measured.' },
+    boreIn: { ...PIPE_BORE, hint: 'Type the bore that you measured, or pick a size.' },
     lengthFt: { label: 'Length', measure: FEET, min: 1, max: 100_000 },
   },
   outputs: {
