@@ -70,6 +70,8 @@ export interface Answer<Name extends string = string> {
   outputs: Partial<Record<Name, OutputValue>>;
   /** Replaces an output's declared measure, where these inputs call for other digits. */
   measures?: Partial<Record<Name, Measure>>;
+  /** Outputs that the screen leaves out, since here they would only repeat another figure. */
+  unshown?: Name[];
   /** An output that stands beside the headline. */
   beside?: Name;
   /** One plain sentence on what to do. */

@@ -132,7 +132,5 @@ export const exampleEntries = ({ example }: Calculator): Entries =>
 /** What is left after "Clear": the user's own benchmark and settings, but never an example's. */
 export const keptEntries = ({ fields }: Calculator, entries: Entries): Entries =>
   Object.fromEntries(
-    Object.entries(entries).filter(
-      ([name, { at }]) => at !== undefined && fields[name]?.kept,
-    ),
+    Object.entries(entries).filter(([name, { at }]) => at !== undefined && fields[name]?.kept),
   );

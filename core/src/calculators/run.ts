@@ -118,7 +118,8 @@ function present(calculator: Calculator, answer: Answer, system: UnitSystem): Re
   const entries = Object.entries(answer.outputs).filter(
     (entry): entry is [string, OutputValue] => entry[1] !== undefined,
   );
-  const figures = entries.map(([name, value]) => {
+  const shown = entries.filter(([name]) => !answer.unshown?.includes(name));
+  const figures = shown.map(([name, value]) => {
     const { label, words, measure: declared } = calculator.outputs[name] as Output;
     const measure = answer.measures?.[name] ?? declared;
     const quantity = measure && typeof value === 'number' ? round(value, measure) : String(value);

@@ -60,7 +60,8 @@ function Quantity({
   const isAtRest = useIsAtRest(text);
   const isOld =
     field.perishable && text !== '' && enteredAt !== undefined && now - enteredAt > PERISHES_AFTER_MS;
-  const isNarrow = !field.presets && field.label.length <= HALF_WIDTH.label && (field.hint?.length ?? 0) <= HALF_WIDTH.hint;
+  const isNarrow =
+    !field.presets && field.label.length <= HALF_WIDTH.label && (field.hint?.length ?? 0) <= HALF_WIDTH.hint;
   return (
     <View style={isNarrow ? styles.half : styles.whole}>
       <NumberInput

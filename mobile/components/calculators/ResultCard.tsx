@@ -11,10 +11,18 @@ const LONG_FIGURE = 11;
 
 function promptFor({ missing, fields }: Form): string {
   const wrong = fields.find(({ error }) => error);
-  return wrong ? `Check “${wrong.field.label}” below.` : `Fill in “${missing[0]}” below.`;
+  return wrong ? `Check “${wrong.field.label}” below.` : `“${missing[0]}” is needed below.`;
 }
 
-function Shown({ figure, isHeadline, isGood }: { figure: Figure; isHeadline?: boolean; isGood?: boolean }): ReactElement {
+function Shown({
+  figure,
+  isHeadline,
+  isGood,
+}: {
+  figure: Figure;
+  isHeadline?: boolean;
+  isGood?: boolean;
+}): ReactElement {
   return (
     <View accessible style={isHeadline ? styles.headline : styles.beside}>
       <Text
@@ -29,7 +37,7 @@ function Shown({ figure, isHeadline, isGood }: { figure: Figure; isHeadline?: bo
         variant={isHeadline ? 'heroFigure' : 'figure'}
         color={isGood ? colors.accent : colors.onPrimary}
         maxFontSizeMultiplier={1.2}
-        style={isHeadline && figure.text.length > LONG_FIGURE && styles.long}
+        style={isHeadline ? figure.text.length > LONG_FIGURE && styles.long : styles.right}
       >
         {figure.text}
       </Text>

@@ -29,7 +29,7 @@ export const drawOff = defineCalculator({
   fields: {
     // No default: mistaking one kind of pressure for the other is the largest error this calculator can make.
     pressureKind: {
-      label: 'What do you have?',
+      label: 'Kind of reading',
       options: [
         { value: 'station', label: 'Local pressure' },
         { value: 'seaLevel', label: 'Weather report' },
@@ -82,7 +82,8 @@ export const drawOff = defineCalculator({
     const waterBoilF = pressureKind === 'measured' ? measuredF : waterBoilingPointF(stationInHg);
     const drawOffF = waterBoilF + RISE_F[targetBrix];
     return {
-      outputs: { drawOffF, waterBoilF, stationInHg: isReported ? stationInHg : undefined },
+      outputs: { drawOffF, waterBoilF, stationInHg },
+      unshown: isReported ? [] : ['stationInHg'],
       beside: 'waterBoilF',
       advice: `Draw off at ${round(drawOffF, FAHRENHEIT)}, then confirm ${round(targetBrix, SYRUP_BRIX)} with a hydrometer.`,
       working: [

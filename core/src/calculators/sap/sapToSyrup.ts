@@ -47,14 +47,15 @@ export const sapToSyrup = defineCalculator({
     return {
       outputs: {
         ratio,
-        exactRatio: isConcentrate ? balance : undefined,
+        exactRatio: balance,
         ...(sapGal && {
           syrupGal: yieldAt(ratio),
-          exactSyrupGal: isConcentrate ? yieldAt(balance) : undefined,
+          exactSyrupGal: yieldAt(balance),
           waterGal: sapGal - sapGal / best,
           syrupLb: yieldAt(best) * poundsPerGallon(targetBrix),
         }),
       },
+      unshown: isConcentrate ? [] : ['exactRatio', 'exactSyrupGal'],
       beside: isConcentrate ? 'exactRatio' : 'syrupGal',
       advice: sapGal
         ? `Have containers ready for about ${round(yieldAt(best), GALLONS)} of syrup.`

@@ -24,9 +24,9 @@ function clockTime(hours: number): string {
 
 export const evaporator = defineCalculator({
   id: 'evaporator',
-  title: 'Evaporator time and fuel',
+  title: 'Evaporator',
   summary: 'How long a boil takes and what it burns',
-  keywords: 'boiling hours wood cords oil propane gas pan arch',
+  keywords: 'boiling time fuel hours wood cords oil propane gas pan arch',
   fields: {
     sapGal: SAP_VOLUME,
     sapBrix: SAP_SUGAR,

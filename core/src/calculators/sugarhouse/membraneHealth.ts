@@ -17,7 +17,7 @@ const FACTOR = {
   min: 0.1,
   max: 10,
 } as const;
-const BENCHMARK = { section: 'Benchmark: new or freshly washed', kept: true } as const;
+const BENCHMARK = { section: 'Benchmark', kept: true } as const;
 const TODAY = { section: 'Today' } as const;
 
 /** FilmTec's flow at this temperature, as a share of the flow at 25 °C. */
@@ -50,7 +50,7 @@ export const membraneHealth = defineCalculator({
       ...FLOW,
       ...BENCHMARK,
       label: 'Benchmark flow',
-      hint: 'The benchmark stays when you clear the form.',
+      hint: 'New or freshly washed. It stays when you clear the form.',
     },
     benchmarkF: { ...TEMPERATURE, ...BENCHMARK, label: 'Benchmark temperature' },
     benchmarkPsi: { ...PRESSURE, ...BENCHMARK, label: 'Benchmark pressure' },
@@ -69,8 +69,8 @@ export const membraneHealth = defineCalculator({
   },
   outputs: {
     healthPct: { label: 'Flow against the benchmark', measure: PERCENT },
-    correctedGpm: { label: 'Today’s flow, corrected for temperature', measure: GALLONS_PER_MINUTE },
-    expectedGpm: { label: 'A clean membrane would give today', measure: GALLONS_PER_MINUTE },
+    correctedGpm: { label: 'Corrected flow today', measure: GALLONS_PER_MINUTE },
+    expectedGpm: { label: 'If clean, today', measure: GALLONS_PER_MINUTE },
   },
   example: { benchmarkGpm: 10, benchmarkF: 55, benchmarkPsi: 225, todayGpm: 8.4, todayF: 50, todayPsi: 225 },
   guide: {

@@ -54,7 +54,7 @@ export const payback = defineCalculator({
     yearlyCost: { ...MONEY, ...YEARLY, label: 'Added running cost', default: 0 },
   },
   outputs: {
-    years: { label: 'Pays back in', measure: YEARS, words: { null: 'Does not pay back' } },
+    years: { label: 'Payback time', measure: YEARS, words: { null: 'Does not pay back' } },
     netGain: { label: 'Net gain a year', measure: WHOLE_DOLLARS },
     netCost: { label: 'Cost to you', measure: WHOLE_DOLLARS },
   },
