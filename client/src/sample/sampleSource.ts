@@ -1,5 +1,5 @@
 import { REPLAYED_DAY, replayedAt, sampleUtcOffset } from '@sugarhouse/core/sample/calendar';
-import { SAMPLE_YEAR } from '@sugarhouse/core/sample/identity';
+import { SAMPLE_SOURCE_ID, SAMPLE_YEAR } from '@sugarhouse/core/sample/identity';
 import { formatDay } from '@sugarhouse/core/units/dates';
 import { deviceClock, type SiteSource } from '../monitoring/siteSource';
 
@@ -11,7 +11,7 @@ function now(): number {
 }
 
 export const sampleSource: SiteSource = {
-  id: 'sample',
+  id: SAMPLE_SOURCE_ID,
   badge: 'Simulated',
   liveNote: `Live replays ${formatDay(`${SAMPLE_YEAR}-${REPLAYED_DAY}`, 'MMMM d')}, a good run day`,
   clock: { now, utcOffsetAt: sampleUtcOffset },

@@ -1,3 +1,20 @@
 import type { Route } from '@/navigation/routes';
 
-export const monitorRoutes: Route[] = [];
+type SiteAddress = { sourceId: string; siteId: string };
+
+declare module '@/navigation/routes' {
+  interface RouteParams {
+    /** Opens on a sensor's chart, at a time in milliseconds, or with a guide, if given one. */
+    Site: SiteAddress & { sensorId?: string; at?: string; guide?: 'leak' | 'moments' };
+    AlertSettings: SiteAddress;
+  }
+}
+
+export const monitorRoutes: Route[] = [
+  { name: 'Site', path: 'monitor/:sourceId/:siteId', load: () => import('./SiteScreen') },
+  {
+    name: 'AlertSettings',
+    path: 'monitor/:sourceId/:siteId/alerts',
+    load: () => import('./AlertSettingsScreen'),
+  },
+];

@@ -1,6 +1,20 @@
+import { useSampleStore } from '@sugarhouse/client/sample/useSampleStore';
+import { SAMPLE_NAME, SAMPLE_YEAR } from '@sugarhouse/core/sample/identity';
 import type { ReactElement } from 'react';
+import { SampleHome } from '@/components/sample/SampleHome';
 import { Screen } from '@/components/ui/Screen';
+import { QueryLoading } from '@/components/ui/States';
+import { ReadOnlyStack } from '@/navigation/ReadOnlyStack';
+
+const NOTICE = 'Simulated demo, rates included. Read-only.';
 
 export default function SampleScreen(): ReactElement {
-  return <Screen title="Sample">{null}</Screen>;
+  const query = useSampleStore();
+  if (query.data)
+    return <ReadOnlyStack store={query.data} start={SampleHome} notice={NOTICE} seasonYear={SAMPLE_YEAR} />;
+  return (
+    <Screen title={SAMPLE_NAME}>
+      <QueryLoading query={query} />
+    </Screen>
+  );
 }

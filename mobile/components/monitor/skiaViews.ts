@@ -1,1 +1,2 @@
-export {};
+export { DraggableCanvas } from './DraggableCanvas';
+export { PathCanvas } from './PathCanvas';

@@ -1,0 +1,59 @@
+import type { LiveSite, SiteSource } from '@sugarhouse/client/monitoring/siteSource';
+import { useLiveStatus } from '@sugarhouse/client/monitoring/useLiveStatus';
+import { useUnits } from '@sugarhouse/client/state/hooks';
+import { allStatuses } from '@sugarhouse/core/monitoring/siteStatus';
+import { formatFreshness, formatReading } from '@sugarhouse/core/monitoring/wording';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, space } from '@/constants/theme';
+import { useNav } from '@/navigation/hooks';
+import { SensorTiles } from './SensorTiles';
+import { VerdictChip } from './VerdictChip';
+
+/** A site in the list: how it stands now, and the way in. */
+export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite }): ReactElement {
+  const navigation = useNav();
+  const system = useUnits();
+  const { status } = useLiveStatus(site, source.clock);
+  const [main] = allStatuses(status);
+  const address = { sourceId: source.id, siteId: site.id };
+  return (
+    <View style={styles.site} testID="site-card">
+      <Touchable onPress={() => navigation.navigate('Site', address)}>
+        <HeroCard
+          label={site.name}
+          figure={main ? formatReading(main.value, main.sensor.kind, system) : 'No sensors'}
+          caption={main && `${main.sensor.name} · ${formatFreshness(main)}`}
+        >
+          <View style={styles.chips}>
+            <VerdictChip status={status} />
+            {source.badge && <Chip label={source.badge} tone="warning" />}
+          </View>
+          {source.liveNote && (
+            <Text variant="caption" color={colors.onPrimaryMuted}>
+              {source.liveNote}
+            </Text>
+          )}
+          <View style={styles.chevron}>
+            <ChevronRight size={24} color={colors.accent} />
+          </View>
+        </HeroCard>
+      </Touchable>
+      <SensorTiles
+        statuses={[...status.temperatures, ...status.tanks]}
+        onOpen={({ id }) => navigation.navigate('Site', { ...address, sensorId: id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  site: { gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  chevron: { position: 'absolute', top: 50, right: space.lg },
+});
