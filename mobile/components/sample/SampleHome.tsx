@@ -1,11 +1,12 @@
 import { useBalances } from '@sugarhouse/client/log/useBalances';
-import { saveCopy, summaryOf } from '@sugarhouse/client/maps/mapActions';
+import { saveCopy } from '@sugarhouse/client/maps/mapActions';
 import { useMapDocument } from '@sugarhouse/client/maps/useMapDocument';
 import { useRuntime, useUnits } from '@sugarhouse/client/state/hooks';
 import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { useOwnRecordStore, useRecord, useRecords } from '@sugarhouse/client/store/hooks';
 import { totalOwedCents } from '@sugarhouse/core/log/balances';
 import { seasonStats } from '@sugarhouse/core/log/stats/seasonStats';
+import { totalAcres } from '@sugarhouse/core/maps/areaFigures';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import { SAMPLE_MAP_ID, SAMPLE_NAME } from '@sugarhouse/core/sample/identity';
 import { formatCents, formatCount, formatMeasure, formatNumber } from '@sugarhouse/core/units/format';
@@ -105,7 +106,7 @@ function Contents({ document }: { document: MapDocument }): ReactElement {
   const navigation = useNav();
   const system = useUnits();
   const season = useRecord('season', useSeason().seasonId);
-  const acreage = formatMeasure(summaryOf(document).acres, ACRES, system, 0);
+  const acreage = formatMeasure(totalAcres(document.areas), ACRES, system, 0);
   return (
     <>
       <View style={styles.hero}>
