@@ -31,7 +31,10 @@ jest.mock('expo-location', () => ({
 
 const SLOW = { timeout: 60_000 };
 const plane = localPlane([44.5, -72.8]);
-const press = async (label) => fireEvent.press(await screen.findByLabelText(label, {}, SLOW));
+async function press(label) {
+  const button = await screen.findByLabelText(label, {}, SLOW);
+  await act(async () => fireEvent.press(button));
+}
 const expectFigure = (label, text) =>
   waitFor(() => expect(screen.getByTestId(`figure-${label}`)).toHaveTextContent(label + text), SLOW);
 
@@ -47,7 +50,11 @@ async function openNewMap() {
   const map = await screen.findByTestId('map-surface', {}, SLOW);
   fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
   fireEvent(map, 'mapReady');
-  fireEvent(map, 'regionChangeComplete', { ...coordinate(0, 0), latitudeDelta: 0.004, longitudeDelta: 0.004 });
+  fireEvent(map, 'regionChangeComplete', {
+    ...coordinate(0, 0),
+    latitudeDelta: 0.004,
+    longitudeDelta: 0.004,
+  });
   return map;
 }
 
@@ -56,11 +63,15 @@ test('a line is drawn and reshaped on Google Maps', async () => {
   expect(map.props.provider).toBe('google');
   await press('Draw line');
   await screen.findByLabelText('Finish');
-  for (const y of [0, 100]) await act(async () => fireEvent(map, 'press', { nativeEvent: { coordinate: coordinate(0, y) } }));
+  for (const y of [0, 100])
+    await act(async () => fireEvent(map, 'press', { nativeEvent: { coordinate: coordinate(0, y) } }));
   await press('Finish');
   const end = await screen.findByLabelText('Point 2', {}, SLOW);
   await expectFigure('Length', '328 ft');
-  expect(screen.getAllByTestId('polyline').at(-1).props.coordinates).toEqual([coordinate(0, 0), coordinate(0, 100)]);
+  expect(screen.getAllByTestId('polyline').at(-1).props.coordinates).toEqual([
+    coordinate(0, 0),
+    coordinate(0, 100),
+  ]);
 
   fireEvent(end, 'dragStart');
   fireEvent(end, 'drag', { nativeEvent: { coordinate: coordinate(0, 130) } });
@@ -80,8 +91,14 @@ test('a walk keeps the screen awake, skips a remembered fix and ends its watch',
 
   const report = Location.watchPositionAsync.mock.lastCall[1];
   const coords = { accuracy: 5, altitude: 0, altitudeAccuracy: -1 };
-  for (const [y, ageMs] of [[-90, 600_000], [0, 0], [10, 0]]) {
-    await act(async () => report({ coords: { ...coords, ...coordinate(0, y) }, timestamp: Date.now() - ageMs }));
+  for (const [y, ageMs] of [
+    [-90, 600_000],
+    [0, 0],
+    [10, 0],
+  ]) {
+    await act(async () =>
+      report({ coords: { ...coords, ...coordinate(0, y) }, timestamp: Date.now() - ageMs }),
+    );
   }
   await press('Stop');
   await screen.findByTestId('line-sheet', {}, SLOW);

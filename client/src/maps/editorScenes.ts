@@ -42,15 +42,10 @@ const labelled = (units: UnitSystem): SceneStyle => ({
 const marksOn = (features: readonly Feature[]): SceneMark[] =>
   features.flatMap((feature) => (feature.kind === 'line' ? uphillMarks(feature) : []));
 
-/** All but the selected feature, so that it stands still while that one is reshaped. */
-export function baseScene(
-  visible: readonly Feature[],
-  selectedId: string | undefined,
-  units: UnitSystem,
-): MapScene {
-  const features = visible.filter(({ id }) => id !== selectedId);
-  return { ...sceneOfFeatures(features, labelled(units)), marks: marksOn(features) };
-}
+export const backgroundScene = (features: readonly Feature[], units: UnitSystem): MapScene => ({
+  ...sceneOfFeatures(features, labelled(units)),
+  marks: marksOn(features),
+});
 
 const handleMark = (handle: Handle, position: Position, shape: SceneMark['shape']): SceneMark => ({
   id: handleId(handle),

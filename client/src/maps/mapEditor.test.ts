@@ -3,7 +3,7 @@ import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
 import { describe, expect, test, vi } from 'vitest';
 import { createMemoryStorage } from '../store/deviceStorage';
 import { RecordStore } from '../store/recordStore';
-import { baseScene, overlayScene } from './editorScenes';
+import { backgroundScene, overlayScene } from './editorScenes';
 import { MapEditor } from './mapEditor';
 import { placeMarkers } from './markers';
 import { viewportOf } from './viewport';
@@ -151,8 +151,9 @@ describe('heights', () => {
     editor.setTerrain(hillside);
     await draw('line', [100, 0], [-100, 0]);
     await vi.waitFor(() => expect(editor.state.selected.heightSource).toBe('terrain'));
+    editor.select(null);
     const { glyphs, labels } = placeMarkers(
-      baseScene(editor.state.visible, undefined, 'us'),
+      backgroundScene(editor.state.background, 'us'),
       editor.state.viewport,
     );
     expect(labels.map(({ text }) => text)).toEqual(['3.0 %']);

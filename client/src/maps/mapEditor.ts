@@ -41,8 +41,8 @@ export interface EditorState {
   activePoint: number | null;
   /** The selected feature as it would be if the dragged handle were dropped now. */
   held: { handle: Handle; feature: Feature } | null;
-  /** The features in and around the view. */
-  visible: readonly Feature[];
+  /** The other features in and around the view. It stays the same while only the selected one changes. */
+  background: readonly Feature[];
   viewport: Viewport | null;
   canUndo: boolean;
   /** Why the last edit was not saved. */
@@ -73,7 +73,7 @@ export class MapEditor extends Observable<EditorState> {
       selected: null,
       activePoint: null,
       held: null,
-      visible: [],
+      background: [],
       viewport: null,
       canUndo: false,
       error: null,
@@ -91,10 +91,16 @@ export class MapEditor extends Observable<EditorState> {
     const stop = followFeatures(this.store, this.mapId, (changed) => {
       this.index.update(changed);
       this.heights.offer(changed);
-      const { selected: before, activePoint, viewport } = this.state;
+      const { selected: before, activePoint, viewport, background } = this.state;
       const selected = (before && this.index.get(before.id)) ?? null;
       const keepsPoints = selected && before && positionsOf(selected).length === positionsOf(before).length;
-      this.set({ selected, activePoint: keepsPoints ? activePoint : null, visible: this.around(viewport) });
+      this.set({
+        selected,
+        activePoint: keepsPoints ? activePoint : null,
+        background: changed.every(({ id }) => id === selected?.id)
+          ? background
+          : this.around(viewport, selected),
+      });
     });
     return () => {
       stop();
@@ -113,18 +119,21 @@ export class MapEditor extends Observable<EditorState> {
     return this.heights.isReading(id);
   }
 
-  setViewport = (viewport: Viewport): void => this.set({ viewport, visible: this.around(viewport) });
+  setViewport = (viewport: Viewport): void =>
+    this.set({ viewport, background: this.around(viewport, this.state.selected) });
 
   /** Changing tools keeps what was drawn with the last one. */
   async chooseTool(tool: Tool): Promise<void> {
     if (this.isReadOnly && tool !== 'measure' && tool !== 'select') return;
     if (this.canFinish && !(await this.finish())) return;
-    this.set({ tool, sketch: [], selected: null, activePoint: null, error: null });
+    this.select(null);
+    this.set({ tool });
   }
 
   select(id: string | null): void {
     const selected = id === null ? null : (this.index.get(id) ?? null);
-    this.set({ tool: 'select', sketch: [], selected, activePoint: null, error: null });
+    const background = this.around(this.state.viewport, selected);
+    this.set({ tool: 'select', sketch: [], selected, background, activePoint: null, error: null });
   }
 
   async tap(position: LatLon): Promise<void> {
@@ -260,7 +269,11 @@ export class MapEditor extends Observable<EditorState> {
   }
 
   /** Reaches past the edges by half a screen, so that a pan shows no bare ground. */
-  private around(viewport: Viewport | null): Feature[] {
-    return viewport ? this.index.within(padBounds(viewport.bounds, viewport.metresPerPixel * 400)) : [];
+  private around(viewport: Viewport | null, selected: Feature | null): Feature[] {
+    return viewport
+      ? this.index
+          .within(padBounds(viewport.bounds, viewport.metresPerPixel * 400))
+          .filter((feature) => feature !== selected)
+      : [];
   }
 }

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useRuntime, useUnits } from '../state/hooks';
 import { useRecordStore } from '../store/hooks';
 import type { Terrain } from '../terrain/terrain';
-import { baseScene, handleOf, overlayScene } from './editorScenes';
+import { backgroundScene, handleOf, overlayScene } from './editorScenes';
 import { MapEditor, type EditorState } from './mapEditor';
 import type { MapScene } from './scene';
 import type { MapSurfaceProps } from './surface';
@@ -26,11 +26,7 @@ export function useMapEditor(mapId: string, terrain: Pick<Terrain, 'elevationsAt
   useEffect(() => editor.setTerrain((points) => terrain.elevationsAt(points)), [editor, terrain]);
 
   const state = useSyncExternalStore(editor.subscribe, editor.getState);
-  const selectedId = state.selected?.id;
-  const scene = useMemo(
-    () => baseScene(state.visible, selectedId, units),
-    [state.visible, selectedId, units],
-  );
+  const scene = useMemo(() => backgroundScene(state.background, units), [state.background, units]);
   const overlay = useMemo(() => overlayScene(state, !editor.isReadOnly, units), [state, editor, units]);
 
   function pressHandle(id: string): void {
