@@ -74,6 +74,16 @@ test('the download holds the account’s rows and files, and no secret or row of
   }
 });
 
+test('the download names a file that is too large for it', async () => {
+  const { tokens } = await fillAccount(server);
+  const huge = `${accountFolder(server.config, tokens.session.accountId)}/county.bin`;
+  fs.writeFileSync(huge, '');
+  fs.truncateSync(huge, 101e6);
+  const files = await download(tokens);
+  expect(Object.keys(files).filter((name) => name.startsWith('files/'))).toEqual(['files/uploads/note.txt']);
+  expect(files['left-out.txt']).toContain('files/county.bin');
+});
+
 test('the download of a table longer than a page has each row once', async () => {
   const tokens = await signUp(server.url);
   const loads = Array.from({ length: 5001 }, (_, index) => aLoad({ id: `load-${index}` }));

@@ -8,7 +8,11 @@ import { readAccountRows, tablesOfAccounts, type Row } from './accountTables';
 const SIGN_IN_TABLES = new Set(['tokens', 'authorization_codes']);
 const LEFT_OUT_COLUMN = /^account_id$|hash$/;
 /** Columns that hold a JSON document as text. */
-const JSON_COLUMN = /^(body|json)$/;
+const JSON_COLUMN = /^(body|facts)$/;
+/** A phone holds the download in memory, and an account's terrain can run to gigabytes. */
+const MAX_FILE_BYTES = 100e6;
+const LEFT_OUT_NOTE =
+  'These files are too large for this download. Whoever runs the server can copy them for you.';
 
 interface Entry {
   file: ZipPassThrough | ZipDeflate;
@@ -35,6 +39,19 @@ async function* asJsonArray(pages: AsyncIterable<Row[]>): AsyncGenerator<string>
   yield '\n]\n';
 }
 
+async function filesBySize(folder: string): Promise<{ name: string; source: string; size: number }[]> {
+  if (!fs.existsSync(folder)) return [];
+  const items = await fs.promises.readdir(folder, { recursive: true, withFileTypes: true });
+  const files = items
+    .filter((item) => item.isFile())
+    .map(async (item) => {
+      const source = path.join(item.parentPath, item.name);
+      const name = ['files', ...path.relative(folder, source).split(path.sep)].join('/');
+      return { name, source, size: (await fs.promises.stat(source)).size };
+    });
+  return (await Promise.all(files)).sort((first, second) => first.size - second.size);
+}
+
 async function* entriesOf({ db, config }: Services, accountId: string): AsyncGenerator<Entry> {
   const account = await db
     .selectFrom('accounts')
@@ -49,15 +66,16 @@ async function* entriesOf({ db, config }: Services, accountId: string): AsyncGen
     yield { file: new ZipDeflate(`${table}.json`, { level: 1 }), content };
   }
 
-  const folder = accountFolder(config, accountId);
-  if (!fs.existsSync(folder)) return;
-  for (const item of await fs.promises.readdir(folder, { recursive: true, withFileTypes: true })) {
-    if (!item.isFile()) continue;
-    const source = path.join(item.parentPath, item.name);
-    const name = ['files', ...path.relative(folder, source).split(path.sep)].join('/');
+  let bytesLeft = MAX_FILE_BYTES;
+  const leftOut: string[] = [];
+  for (const { name, source, size } of await filesBySize(accountFolder(config, accountId))) {
+    bytesLeft -= size;
+    if (bytesLeft < 0) leftOut.push(name);
     // Images and elevation files are compressed already.
-    yield { file: new ZipPassThrough(name), content: fs.createReadStream(source) };
+    else yield { file: new ZipPassThrough(name), content: fs.createReadStream(source) };
   }
+  if (leftOut.length > 0)
+    yield { file: new ZipDeflate('left-out.txt'), content: [[LEFT_OUT_NOTE, ...leftOut].join('\n')] };
 }
 
 /** All that the server holds of an account as a ZIP file, made only as fast as it is read. */

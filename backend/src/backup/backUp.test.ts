@@ -66,7 +66,7 @@ const idsOf = (records) => records.map(({ id }) => id).sort();
 test('a backup taken during writes restores, and a device sends its newer records again', async () => {
   const config = await configFor(path.join(scratch, 'live'));
   const live = await serve(config);
-  const tokens = await signUp(live.url);
+  const tokens = await signUp(live.url, { installId: 'phone' });
   const { accountId, email } = tokens.session;
   const phone = await deviceOf(live.url, tokens);
   await phone.log(aSupplier(), aLoad({ id: 'before', gallons: 100 }));
@@ -79,9 +79,9 @@ test('a backup taken during writes restores, and a device sends its newer record
   while (isBackingUp) await phone.log(aLoad({ id: randomUUID() }));
   const backup = JSON.parse((await backingUp).stdout);
   expect(backup).toMatchObject({ folder, files: 1 });
+  await phone.runtime.keeper.credentialsOf(() => accountId).renew(tokens.access_token);
   await phone.log(aLoad({ id: 'after' }), aLoad({ id: 'before', gallons: 150 }));
 
-  phone.runtime.stop();
   await live.app.close();
   fs.rmSync(config.dataDir, { recursive: true });
   const restoredConfig = await configFor(folder);
@@ -100,9 +100,13 @@ test('a backup taken during writes restores, and a device sends its newer record
     'heights',
   );
 
-  await phone.runtime.signIn(tokens);
-  // The first try may use a connection to the server that has stopped.
-  await vi.waitFor(() => phone.runtime.syncNow(), { timeout: 60_000 });
+  // The phone's tokens are newer than the backup. Its first try may use a connection to the stopped server.
+  await vi.waitFor(() => expect(phone.runtime.syncNow()).rejects.toMatchObject({ status: 401 }), {
+    timeout: 60_000,
+  });
+  await phone.runtime.signIn(await signIn(restored.url, { email, installId: 'phone' }));
+  expect(phone.runtime.session).toEqual(tokens.session);
+  await phone.runtime.syncNow();
   const tablet = await deviceOf(restored.url, await signIn(restored.url, { email }));
   await tablet.runtime.syncNow();
   const loads = await tablet.store.all('load');

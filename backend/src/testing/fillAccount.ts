@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import type { TokenReply } from '@sugarhouse/core/accounts/oauth';
@@ -49,9 +50,20 @@ export async function fillAccount(server: StandIn): Promise<FilledAccount> {
   // A sign-in left halfway keeps its code.
   await postForm(authorizeUrl(server.url, 'unused'), { email, password: TEST_PASSWORD });
 
+  const statement = await call<{ path: string }>('POST', `/api/suppliers/${aSupplier().id}/statement-link`);
+  const terrainId = randomUUID();
+  await server.db
+    .insertInto('terrainFiles')
+    .values({ id: terrainId, accountId, name: PRIVATE_TEXT, status: 'failed', progress: 0, updatedAt: 1 })
+    .execute();
+
   const folder = path.join(accountFolder(server.config, accountId), 'uploads');
   fs.mkdirSync(folder, { recursive: true });
   fs.writeFileSync(path.join(folder, 'note.txt'), PRIVATE_TEXT);
 
-  return { tokens, ids: [accountId, deviceId, ...RECORDS.map(({ id }) => id)], links: [] };
+  return {
+    tokens,
+    ids: [accountId, deviceId, terrainId, ...RECORDS.map(({ id }) => id)],
+    links: [server.url + statement.path],
+  };
 }
