@@ -33,17 +33,23 @@ export const deleteSupplier = (store: RecordStore, supplier: Supplier): Promise<
     return [{ ...supplier, deleted: true }];
   });
 
-/** Moves all of a supplier's loads and payments. Resolves to them as they were, which undoes the move when saved. */
+/** Moves all of a supplier's loads and payments. Resolves to what it changed as it was before, which undoes the move when saved. */
 export async function reassignHoldings(
   store: RecordStore,
-  fromId: string,
+  from: Supplier,
   toId: string,
-): Promise<(Load | Payment)[]> {
-  let before: (Load | Payment)[] = [];
+  { andDelete = false } = {},
+): Promise<Draft[]> {
+  const deleted = andDelete ? [from] : [];
+  let before: Draft[] = [];
   await store.save(async () => {
-    const [loads, payments] = await holdingsOf(store, fromId);
-    before = [...loads, ...payments];
-    return reassign(loads, payments, toId);
+    const [loads, payments] = await holdingsOf(store, from.id);
+    before = [...deleted, ...loads, ...payments];
+    // The deletion uploads last, or the server would see it as deleting a supplier who is still in use.
+    return [
+      ...reassign(loads, payments, toId),
+      ...deleted.map((supplier) => ({ ...supplier, deleted: true })),
+    ];
   });
   return before;
 }

@@ -66,8 +66,8 @@ describe('a new load', () => {
 
   test('doubts a Brix above 5, and guesses the missed point', () => {
     expect(add({ brix: '5' }).brixDoubt).toBeNull();
-    expect(add({ brix: '8' }).brixDoubt).toEqual({ perhaps: null });
-    expect(add({ brix: '21' }).brixDoubt).toEqual({ perhaps: 2.1 });
+    expect(add({ brix: '8' }).brixDoubt).toEqual({ typed: 8, perhaps: null });
+    expect(add({ brix: '21' }).brixDoubt).toEqual({ typed: 21, perhaps: 2.1 });
     expect(edit(aLoad({ brix: 12 }), { note: 'RO' }).brixDoubt).toBeNull();
   });
 

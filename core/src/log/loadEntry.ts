@@ -3,7 +3,8 @@ import type { Draft } from '../records/record';
 import { seasonIdOf } from '../records/season';
 import { OWN_WOODS_ID, type Rate, type Supplier } from '../records/supplier';
 import { formatMeasure } from '../units/format';
-import { GALLONS, toShown, toStored, type UnitSystem } from '../units/measures';
+import { GALLONS, toStored, type UnitSystem } from '../units/measures';
+import { measureAsTyped } from '../units/typedMeasure';
 import { describeArithmetic } from './arithmetic';
 import { checkEntry, readNumber, type EntryReading, type ReadNumber } from './entry';
 import { loadValueCents } from './loadValue';
@@ -33,21 +34,19 @@ export interface LoadContext {
 
 export type LoadField = Exclude<keyof LoadEntry, 'atCurrentRate'>;
 
+/** A newly typed Brix above 5. */
+export interface BrixDoubt {
+  typed: number;
+  /** The reading, if the decimal point was missed. */
+  perhaps: number | null;
+}
+
 export interface LoadReading extends EntryReading<Draft<Load>, LoadField> {
   /** Known as soon as the fields that it depends on are, whatever the others hold. */
   value: { cents: number | null; arithmetic: string } | null;
-  rate: Rate | null;
   /** The supplier's present rate, where this load kept a different one. */
   newerRate: Rate | null;
-  /** Set for a newly typed Brix above 5. `perhaps` is the reading if the decimal point was missed. */
-  brixDoubt: { perhaps: number | null } | null;
-}
-
-/** A volume typed in this unit comes back digit for digit; a converted one is rounded as the log shows it. */
-function volumeAsTyped(gallons: number, system: UnitSystem): string {
-  const shown = toShown(gallons, GALLONS[system]);
-  const typed = Number(shown.toFixed(3));
-  return String(Math.abs(typed - shown) < 1e-9 ? typed : Number(shown.toFixed(GALLONS[system].decimals)));
+  brixDoubt: BrixDoubt | null;
 }
 
 export const blankLoadEntry = (supplierId: string, at: string): LoadEntry => ({
@@ -61,13 +60,14 @@ export const blankLoadEntry = (supplierId: string, at: string): LoadEntry => ({
 
 export const entryOfLoad = (load: Load, system: UnitSystem): LoadEntry => ({
   ...blankLoadEntry(load.supplierId, load.at),
-  volume: volumeAsTyped(load.gallons, system),
+  volume: measureAsTyped(load.gallons, GALLONS[system]),
   brix: load.brix === null ? '' : String(load.brix),
   note: load.note,
 });
 
 function readGallons(volume: string, { original, system }: LoadContext): ReadNumber {
-  if (original && volume === volumeAsTyped(original.gallons, system)) return { value: original.gallons };
+  if (original && volume === measureAsTyped(original.gallons, GALLONS[system]))
+    return { value: original.gallons };
   const typed = readNumber(volume, `Enter the ${system === 'us' ? 'gallons' : 'litres'}.`);
   if (typed.value === null) return typed;
   const value = toStored(typed.value, GALLONS[system]);
@@ -78,10 +78,10 @@ function readGallons(volume: string, { original, system }: LoadContext): ReadNum
   };
 }
 
-function doubtBrix(brix: number | null, original?: Load): LoadReading['brixDoubt'] {
+function doubtBrix(brix: number | null, original?: Load): BrixDoubt | null {
   if (brix === null || brix <= USUAL_MAX_BRIX || brix > SAP_BRIX_RANGE.max || brix === original?.brix)
     return null;
-  return { perhaps: Number.isInteger(brix) && brix >= 10 ? brix / 10 : null };
+  return { typed: brix, perhaps: Number.isInteger(brix) && brix >= 10 ? brix / 10 : null };
 }
 
 /** Reads the form on every keystroke. A field that was not touched keeps its stored value exactly. */
@@ -110,10 +110,9 @@ export function readLoadEntry(entry: LoadEntry, context: LoadContext): LoadReadi
     ...sap,
     valueCents,
   };
-  if (original && hasOtherFigures(load, original)) load.corrected = true;
 
   const { draft, errors } = checkEntry<Draft<Load>, LoadField>(
-    load,
+    original ? asCorrection(load, original) : load,
     { supplierId: 'supplierId', gallons: 'volume', brix: 'brix', at: 'at', note: 'note' },
     { supplierId: hasSupplier ? undefined : 'Choose a supplier.', volume: gallons.error, brix: brix.error },
   );
@@ -122,12 +121,22 @@ export function readLoadEntry(entry: LoadEntry, context: LoadContext): LoadReadi
     draft,
     errors,
     value: isValued ? { cents: valueCents, arithmetic: describeArithmetic(sap) } : null,
-    rate,
     newerRate: isSameRate(rate, currentRate) ? null : currentRate,
     brixDoubt: doubtBrix(brix.value, original),
   };
 }
 
 const FIGURES = ['supplierId', 'at', 'gallons', 'brix', 'valueCents'] as const;
-const hasOtherFigures = (load: Draft<Load>, original: Load): boolean =>
-  FIGURES.some((figure) => load[figure] !== original[figure]);
+
+/** Marks a load as corrected where its figures differ from those of the version that it replaces. */
+export const asCorrection = (load: Draft<Load>, replaced: Draft<Load>): Draft<Load> =>
+  FIGURES.some((figure) => load[figure] !== replaced[figure]) ? { ...load, corrected: true } : load;
+
+/** Whose load the next one probably is: whoever was last chosen or last delivered, or the only choice there is. */
+export function likelySupplierId(
+  suppliers: readonly Supplier[],
+  candidates: readonly (string | undefined)[],
+): string {
+  const exists = (id?: string): boolean => id === OWN_WOODS_ID || suppliers.some((each) => each.id === id);
+  return candidates.find(exists) ?? (suppliers.length > 1 ? '' : (suppliers[0]?.id ?? OWN_WOODS_ID));
+}

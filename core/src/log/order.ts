@@ -11,3 +11,9 @@ const byTime = (a: Dated, b: Dated): number => compareText(a.at, b.at) || compar
 export const oldestFirst = <Item extends Dated>(items: readonly Item[]): Item[] => [...items].sort(byTime);
 export const newestFirst = <Item extends Dated>(items: readonly Item[]): Item[] =>
   [...items].sort((a, b) => byTime(b, a));
+
+export const latestOf = <Item extends Dated>(items: readonly Item[]): Item | undefined =>
+  items.reduce<Item | undefined>(
+    (latest, item) => (latest && byTime(latest, item) > 0 ? latest : item),
+    undefined,
+  );

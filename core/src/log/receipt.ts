@@ -15,10 +15,9 @@ export interface Receipt {
 /** A load's receipt as plain text, complete without a link. Its totals are as of now, and add up to its balance. */
 export function writeReceipt(load: Load, dealings: Dealings, system: UnitSystem): Receipt {
   const statement = buildStatement(dealings, yearOfSeasonId(load.seasonId));
-  const { year, sap, paidCents, balance, producerName, supplier } = statement;
+  const { year, sap, paidCents, balance, otherSeasonsCents, producerName, supplier } = statement;
   const seasonLoads = statement.entries.filter(({ record }) => record.kind === 'load');
   const loadNumber = seasonLoads.findIndex(({ record }) => record.id === load.id) + 1;
-  const otherSeasonsCents = balance.balanceCents - (sap.valueCents - paidCents);
   const heading = load.corrected ? 'Sap receipt (corrected)' : 'Sap receipt';
   // One × would turn a text message to a wider encoding, and more than double its parts.
   const arithmetic = describeArithmetic(load).replaceAll('×', 'x');

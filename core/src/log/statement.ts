@@ -35,6 +35,8 @@ export interface Statement {
   closingCents: number;
   /** Across all seasons, later ones too. */
   balance: Balance;
+  /** The part of that balance which this season does not explain. */
+  otherSeasonsCents: number;
   /** When any of these records last changed, in milliseconds. */
   updatedAt: number;
 }
@@ -79,6 +81,7 @@ export function buildStatement(dealings: Dealings, year: number): Statement {
     paidCents: balanceWhere(isInSeason).paidCents,
     closingCents: balanceCents,
     balance: balanceOf(supplier.id, loads, payments),
+    otherSeasonsCents: balanceWhere((record) => !isInSeason(record)).balanceCents,
     updatedAt: [...loads, ...payments].reduce(
       (last, each) => Math.max(last, each.updatedAt),
       supplier.updatedAt,

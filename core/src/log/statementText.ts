@@ -1,7 +1,8 @@
 import { formatDay, formatDayAndTime } from '../units/dates';
 import { formatCents, formatCount, formatMeasure } from '../units/format';
 import { GALLONS } from '../units/measures';
-import { describeArithmetic, describeSap, formatBrix, formatLoadValue } from './arithmetic';
+import { describeArithmetic, describeSap, formatAverageBrix, formatLoadValue } from './arithmetic';
+import type { Balance } from './balances';
 import { formatRate, systemOfRate } from './rates';
 import type { Statement, StatementEntry } from './statement';
 
@@ -34,7 +35,13 @@ export const formatRunningBalance = (cents: number): string =>
   cents < 0 ? `${formatCents(-cents)} credit` : formatCents(cents);
 
 export const describeUnvalued = (count: number): string | null =>
-  count === 0 ? null : `Leaves out ${formatCount(count, 'load')} not valued yet, for want of a Brix reading.`;
+  count === 0 ? null : `Leaves out ${formatCount(count, 'load')} with no Brix yet.`;
+
+/** A supplier's balance as the figure at the top of a page. */
+export const headlineOf = ({ balanceCents }: Balance): Pick<StatementText, 'balanceLabel' | 'balance'> => ({
+  balanceLabel: balanceCents < 0 ? 'Credit, paid ahead' : 'Balance owed',
+  balance: formatCents(Math.abs(balanceCents)),
+});
 
 /** Volumes are in the unit of the supplier's rate, which is the unit that they agreed to sell in. */
 export function wordStatement(statement: Statement): StatementText {
@@ -65,8 +72,7 @@ export function wordStatement(statement: Statement): StatementText {
   return {
     title: `Sap statement, ${statement.year} season`,
     parties: statement.producerName ? `Sap sold to ${statement.producerName}` : 'Sap delivered',
-    balanceLabel: balance.balanceCents < 0 ? 'Credit, paid ahead' : 'Balance owed',
-    balance: formatCents(Math.abs(balance.balanceCents)),
+    ...headlineOf(balance),
     rate: `Current rate ${formatRate(supplier.rate)}`,
     caveat: describeUnvalued(balance.unvaluedLoads),
     opening: formatRunningBalance(statement.openingCents),
@@ -74,7 +80,7 @@ export function wordStatement(statement: Statement): StatementText {
     closing: formatRunningBalance(statement.closingCents),
     totals: [
       [`Sap in ${formatCount(sap.loadCount, 'load')}`, formatMeasure(sap.gallons, GALLONS, system)],
-      ['Average Brix', sap.averageBrix === null ? 'none' : formatBrix(sap.averageBrix)],
+      ['Average Brix', formatAverageBrix(sap)],
       ['Season value', formatCents(sap.valueCents)],
       ['Season paid', formatCents(statement.paidCents)],
     ],

@@ -1,3 +1,4 @@
+import { nameKey } from '../maps/places/nameKey';
 import type { Load } from '../records/load';
 import type { Payment } from '../records/payment';
 import { OWN_WOODS_ID, type Rate, type Supplier } from '../records/supplier';
@@ -15,6 +16,11 @@ export function supplierNamer(suppliers: readonly Pick<Supplier, 'id' | 'name'>[
 
 export const sortedByName = <Named extends { name: string }>(items: readonly Named[]): Named[] =>
   [...items].sort((a, b) => a.name.localeCompare(b.name));
+
+export const matchingName = <Named extends { name: string }>(
+  items: readonly Named[],
+  typed: string,
+): Named[] => items.filter(({ name }) => nameKey(name).includes(nameKey(typed)));
 
 export const ofSupplier = <Item extends { supplierId: string }>(items: readonly Item[], id: string): Item[] =>
   items.filter((item) => item.supplierId === id);

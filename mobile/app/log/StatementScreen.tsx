@@ -1,0 +1,85 @@
+import { useDealings } from '@sugarhouse/client/log/useSuppliers';
+import { useSeason } from '@sugarhouse/client/state/useSeason';
+import { useIsReadOnly } from '@sugarhouse/client/store/hooks';
+import { buildStatement, type Dealings } from '@sugarhouse/core/log/statement';
+import { renderStatementPage } from '@sugarhouse/core/log/statementPage';
+import { wordStatement } from '@sugarhouse/core/log/statementText';
+import Link from 'lucide-react-native/icons/link';
+import Printer from 'lucide-react-native/icons/printer';
+import { useMemo, useState, type ReactElement } from 'react';
+import { AccountGate } from '@/components/log/AccountGate';
+import { SeasonPicker } from '@/components/log/SeasonPicker';
+import { StatementLineRow } from '@/components/log/StatementLineRow';
+import { StatementLinkSheet } from '@/components/log/StatementLinkSheet';
+import { Unopened } from '@/components/log/Unopened';
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Card, SectionTitle } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { ListScreen } from '@/components/ui/Screen';
+import { useAction } from '@/hooks/useAction';
+import { useParams } from '@/navigation/hooks';
+import { printHtml } from '@/services/print';
+
+export default function StatementScreen(): ReactElement {
+  return (
+    <AccountGate title="Statement">
+      <OpenedStatement />
+    </AccountGate>
+  );
+}
+
+function OpenedStatement(): ReactElement {
+  const dealings = useDealings(useParams<'Statement'>().supplierId);
+  return dealings ? <Statement dealings={dealings} /> : <Unopened title="Statement" record={dealings} />;
+}
+
+/** The supplier's web page, word for word, from this device's records. */
+function Statement({ dealings }: { dealings: Dealings }): ReactElement {
+  const isReadOnly = useIsReadOnly();
+  const { year } = useSeason();
+  const statement = useMemo(() => buildStatement(dealings, year), [dealings, year]);
+  const text = useMemo(() => wordStatement(statement), [statement]);
+  const [isSharing, setSharing] = useState(false);
+  const print = useAction(() => printHtml(renderStatementPage(statement)));
+
+  return (
+    <ListScreen
+      testID="statement"
+      title="Statement"
+      eyebrow={dealings.supplier.name}
+      actions={<SeasonPicker />}
+      items={text.lines}
+      keyOf={({ id }) => id}
+      renderItem={({ item }) => <StatementLineRow line={item} />}
+      footer={
+        isReadOnly ? undefined : (
+          <ButtonRow>
+            <Button
+              label="Print"
+              icon={Printer}
+              look="outline"
+              grow={1}
+              busy={print.isBusy}
+              onPress={print.run}
+            />
+            <Button label="Share link" icon={Link} grow={2} onPress={() => setSharing(true)} />
+          </ButtonRow>
+        )
+      }
+    >
+      <HeroCard label={text.balanceLabel} figure={text.balance} caption={`${text.parties}\n${text.rate}`} />
+      {text.caveat && <Banner tone="warning" message={text.caveat} />}
+      <Card title={text.title}>
+        <Fact label="Opening balance" value={text.opening} />
+        {text.totals.map(([label, value]) => (
+          <Fact key={label} label={label} value={value} />
+        ))}
+        <Fact label="Closing balance" value={text.closing} />
+      </Card>
+      {text.lines.length > 0 && <SectionTitle title="Loads and payments" />}
+      {isSharing && <StatementLinkSheet statement={statement} onClose={() => setSharing(false)} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useReceiptOffer } from '@sugarhouse/client/log/loadMemory';
+import { useNow } from '@sugarhouse/client/log/useNow';
+import { useRecord } from '@sugarhouse/client/store/hooks';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { useNav } from '@/navigation/hooks';
+
+const OFFER_MS = 10 * 60_000;
+
+/** Offers the receipt for the load just saved. It outlasts a toast, since the hose is put away first. */
+export function ReceiptOfferBar(): ReactElement | null {
+  const navigation = useNav();
+  const [offer, setOffer] = useReceiptOffer();
+  const isFresh = useNow().getTime() - (offer?.savedAt ?? 0) < OFFER_MS;
+  const load = useRecord('load', isFresh ? offer?.loadId : undefined);
+  const supplier = useRecord('supplier', load?.supplierId);
+  if (!load || !supplier) return null;
+  return (
+    <Row
+      flat
+      icon={ReceiptText}
+      title="Send receipt"
+      subtitle={`to ${supplier.name}`}
+      action={<IconButton icon={X} label="No receipt" look="quiet" onPress={() => setOffer(null)} />}
+      onPress={() => {
+        setOffer(null);
+        navigation.navigate('Receipt', { loadId: load.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { StatementLine } from '@sugarhouse/core/log/statementText';
+import type { ReactElement } from 'react';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+
+export function StatementLineRow({ line }: { line: StatementLine }): ReactElement {
+  return (
+    <Row
+      testID="statement-line"
+      title={line.title}
+      subtitle={`${line.when}\n${line.detail}`.trim()}
+      value={line.amount}
+      trailing={<Text variant="caption" style={{ textAlign: 'right' }}>{`Balance\n${line.balance}`}</Text>}
+    />
+  );
+}
