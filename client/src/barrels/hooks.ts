@@ -10,15 +10,6 @@ export function useAllBarrels(): readonly Barrel[] | undefined {
   return useMemo(() => seasons?.flat(), [seasons]);
 }
 
-/** Those of `ids` that still exist, in that order. */
-export function useBarrels(ids: readonly string[]): Barrel[] | undefined {
-  const all = useAllBarrels();
-  return useMemo(() => {
-    const byId = new Map(all?.map((barrel) => [barrel.id, barrel]));
-    return all && ids.flatMap((id) => byId.get(id) ?? []);
-  }, [all, ids]);
-}
-
 export const useLotLetter = (): string | null => useSession()?.lotLetter ?? null;
 
 /** For showing only: the code is issued at the save, which also reports any failure. */

@@ -1,7 +1,10 @@
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
 import { colorClassOf } from '../../calculators/colorClass';
 import type { Barrel, BarrelGrade, BarrelStatus } from '../../records/barrel';
 import type { Draft } from '../../records/record';
-import { seasonIdOf } from '../../records/season';
+import { seasonIdOf, seasonYearOf } from '../../records/season';
+import { toLocalDate } from '../../units/dates';
 import { POUNDS, toStored, type UnitSystem } from '../../units/measures';
 import { measureAsTyped } from '../../units/typedMeasure';
 import { checkEntry, readNumber, type EntryReading, type ReadNumber } from '../entry';
@@ -50,6 +53,10 @@ const weightAsTyped = (lb: number, system: UnitSystem): string => measureAsTyped
 
 const priceAsTyped = (pricePerLb: number | null, system: UnitSystem): string =>
   pricePerLb === null ? '' : measureAsTyped(pricePerLb, PRICE_PER_POUND[system]).replace(/\.\d$/, '$&0');
+
+/** Today, or the same day of the season being viewed, so that a barrel lands in the list that it was added from. */
+export const usualFillDay = (today: string, viewedYear: number): string =>
+  toLocalDate(addYears(parseISO(today), viewedYear - seasonYearOf(today)));
 
 /** `sameBatch` is a barrel just packed: the next one off the same pan has its grade, Brix and date. */
 export const blankBarrelEntry = (today: string, sameBatch?: Barrel): BarrelEntry => ({
