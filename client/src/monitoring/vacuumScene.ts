@@ -1,8 +1,9 @@
+import { midpoint } from '@sugarhouse/core/maps/geodesy';
 import type { LineCondition, SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
 import { formatFigure } from '@sugarhouse/core/monitoring/wording';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
 import { INK } from '../maps/inks';
-import type { MapScene, SceneLine } from '../maps/scene';
+import type { MapScene, SceneLine, SceneMark } from '../maps/scene';
 import { tones, type Tone } from '../theme/tokens';
 
 export const CONDITION_TONES: Record<LineCondition, Tone> = {
@@ -21,35 +22,43 @@ const WEAK_INK = '#B45F06';
 export const conditionInk = (condition: LineCondition): string =>
   condition === 'weak' ? WEAK_INK : tones[CONDITION_TONES[condition]].text;
 
+const NAMED_CONDITIONS: LineCondition[] = ['leak', 'weak', 'stale'];
+
 /**
- * A map's scene with each watched line coloured and labelled by its vacuum. The worst line comes first, so that its
- * label wins a crowded spot. Width and dashes repeat what colour says.
+ * A map's scene with each watched line coloured and labelled by its vacuum. A line in trouble is also marked and
+ * named, under the line so that the label does not hide it. Width and dashes repeat what colour says.
  */
 export function vacuumScene(plain: MapScene, status: SiteStatus, system: UnitSystem): MapScene {
   const unwatched = new Map(plain.lines.map((line) => [line.id, line]));
-  const watched = status.lines.flatMap(({ sensor, value, condition }): SceneLine[] => {
+  const watched: SceneLine[] = [];
+  const marks: SceneMark[] = [];
+  for (const { sensor, value, condition } of status.lines) {
     const line = unwatched.get(sensor.lineId ?? '');
-    if (!line) return [];
-    unwatched.delete(line.id);
-    const label = `${sensor.name} ${condition === 'stale' ? 'stale' : formatFigure(value, 'vacuum', system)}`;
+    if (!line) continue;
+    const { id, points } = line;
+    const color = conditionInk(condition);
+    const figure = condition === 'stale' ? 'stale' : formatFigure(value, 'vacuum', system);
+    const isNamed = NAMED_CONDITIONS.includes(condition);
     const width = condition === 'leak' ? 8 : 5;
-    return [
-      {
-        id: line.id,
-        points: line.points,
-        color: conditionInk(condition),
-        width,
-        dashed: condition === 'stale',
-        label,
-      },
-    ];
-  });
+    unwatched.delete(id);
+    watched.push({
+      id,
+      points,
+      color,
+      width,
+      dashed: condition === 'stale',
+      label: isNamed ? undefined : figure,
+    });
+    if (isNamed) {
+      const position = midpoint(points[(points.length - 1) >> 1]!, points[points.length >> 1]!);
+      marks.push({ id: `${id}:mark`, position, shape: 'warning', color, label: `${sensor.name} ${figure}` });
+    }
+  }
   const others = [...unwatched.values()].map((line) => ({ ...line, color: INK.existing }));
-  const pins = plain.pins.filter(({ type }) => type === 'pumpHouse' || type === 'tank');
   return {
     ...plain,
     lines: [...watched, ...others],
-    pins: pins.map((pin) => ({ ...pin, label: undefined })),
-    areas: [],
+    marks,
+    pins: plain.pins.map((pin) => ({ ...pin, label: undefined })),
   };
 }

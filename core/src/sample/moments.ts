@@ -36,8 +36,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
   const untroubled = simulateSeason({ ...THIS_SEASON, leak: undefined, pumpOutage: undefined }, season.taps);
   const lostIn = (span: Span): number => totalSap(untroubled, span) - totalSap(season, span);
   const [lostToLeak, lostToOutage] = [lostIn(leak), lostIn(pumpOutage)];
-  const roughly = (gallons: number, system: UnitSystem): string =>
-    `about ${formatMeasure(gallons, GALLONS, system, 0)}`;
+  const volume = (gallons: number, system: UnitSystem): string => formatMeasure(gallons, GALLONS, system, 0);
 
   const run = firstRun(season);
   const runGal = totalSap(season, run);
@@ -56,7 +55,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
       view: 'charts',
       zoom: 'day',
       explain: (system) =>
-        `The air climbs past freezing and the tank starts to fill, slowly while the trunks thaw. The day brings ${roughly(runGal, system)}.`,
+        `The air climbs past freezing, the trunks thaw, and ${volume(runGal, system)} of sap runs before the night freezes it off. Each drop is the tank being pumped out.`,
     },
     {
       id: 'hard-freeze',
@@ -92,7 +91,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
       view: 'charts',
       zoom: 'week',
       explain: (system) =>
-        `The chewed piece is cut out, and ${nameOf(leak.branch)} is back beside the pump in minutes. Leaving it for two days cost ${roughly(lostToLeak, system)} of sap.`,
+        `The chewed piece is cut out, and ${nameOf(leak.branch)} is back beside the pump in minutes. Leaving it for two days cost ${volume(lostToLeak, system)} of sap.`,
     },
     {
       id: 'full-tank',
@@ -104,7 +103,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
       view: 'charts',
       zoom: 'week',
       explain: () =>
-        'Sap runs all night and mud keeps the truck away. Each step up is a transfer from the pump house; each drop to empty is a load in the log.',
+        'Sap runs all night and mud keeps the truck away. Each step up is a transfer from the releaser tank; each drop to empty is a load in the log.',
     },
     {
       id: 'pump-outage',
@@ -116,7 +115,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
       view: 'readings',
       zoom: 'day',
       explain: (system) =>
-        `Every line falls at once, and so does the pump: go to the pump house, not the woods. A broken belt costs ${roughly(lostToOutage, system)} of sap in one afternoon.`,
+        `Every line falls at once, and so does the pump: go to the pump house, not the woods. A broken belt costs ${volume(lostToOutage, system)} of sap in one afternoon.`,
     },
     {
       id: 'dead-sensor',
@@ -125,7 +124,7 @@ export function momentsOf(season: SimulatedSeason): Moment[] {
       at: hoursAfter(deadSensor.from, 5),
       span: deadSensor,
       sensorId: sensorIdOf(deadSensor.branch),
-      view: 'readings',
+      view: 'charts',
       zoom: 'week',
       explain: () =>
         `The battery on ${nameOf(deadSensor.branch)} is flat. Its last figure looks healthy, but after 15 minutes it is marked stale, and its chart shows a gap instead of a guess.`,

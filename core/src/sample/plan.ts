@@ -40,7 +40,7 @@ export const BRANCHES: readonly BranchPlan[] = [
 export const UNDERSIZED_BRANCH = 'long-bench';
 
 export const TANKS = {
-  pumpHouse: { key: 'pump-house-tank', name: 'Pump house tank', gallons: 2200 },
+  pumpHouse: { key: 'releaser-tank', name: 'Releaser tank', gallons: 2200 },
   roadside: { key: 'roadside-tank', name: 'Roadside tank', gallons: 4000 },
 } as const;
 

@@ -1,4 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { checkDesign } from '../bom/check/checkDesign';
+import { severityOf } from '../bom/check/finding';
+import { readNetwork } from '../bom/network/network';
 import { jonesRatio } from '../calculators/jonesRule';
 import { seasonStats } from '../log/stats/seasonStats';
 import { areaFigures } from '../maps/areaFigures';
@@ -31,6 +34,19 @@ describe('the woods', () => {
     expect(map.lines).toHaveLength(11);
     expect(new Set(map.pins.map(({ type }) => type))).toEqual(
       new Set(['pumpHouse', 'tank', 'gateway', 'node', 'sensor']),
+    );
+  });
+
+  it('pass the design check but for one undersized line, and pass whole once it is resized', () => {
+    const faultsOf = (lines: typeof map.lines) =>
+      checkDesign(readNetwork({ ...map, lines })).filter((finding) => severityOf(finding) !== 'need');
+    const faults = faultsOf(map.lines);
+    expect(faults.map(({ kind, resize }) => [kind, resize?.line.name])).toEqual([
+      ['undersized', 'Long Bench'],
+    ]);
+    const { line, diameterIn } = faults[0]!.resize!;
+    expect(faultsOf(map.lines.map((each) => (each.id === line.id ? { ...each, diameterIn } : each)))).toEqual(
+      [],
     );
   });
 
@@ -100,7 +116,7 @@ describe('the sensors', () => {
   it('show each load as a drop of the roadside tank, and no tank spills', () => {
     const roadside = series[sensorIdOf('roadside-tank')]!;
     for (const { at } of season.tanks.hauls) expect(lastReadingAt(roadside, at)!.value).toBe(0);
-    expect(Math.max(...roadside.max, ...series[sensorIdOf('pump-house-tank')]!.max)).toBe(96);
+    expect(Math.max(...roadside.max, ...series[sensorIdOf('releaser-tank')]!.max)).toBe(96);
   });
 
   it('read less vacuum further from the pump', () => {

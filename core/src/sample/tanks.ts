@@ -23,7 +23,7 @@ export interface TankSeason {
 }
 
 /**
- * Sap falls into the pump house tank, a float switch pumps it out to the road, and the truck empties the roadside
+ * Sap falls into the tank at the pump house, a float switch pumps it out to the road, and the truck empties the roadside
  * tank on its rounds. What is left goes on the last evening.
  */
 export function simulateTanks(

@@ -44,7 +44,8 @@ function AlertSettings({ source, site }: SiteProps): ReactElement {
                 .map((rule) => (
                   <ToggleRow
                     key={rule.id}
-                    label={`${sensor.name}: ${describeRule(rule, sensor.kind, system)}`}
+                    label={describeRule(rule, sensor.kind, system)}
+                    hint={sensor.name}
                     value={rule.enabled}
                     disabled={!source.rules || save.isBusy}
                     onChange={(enabled) => save.run({ ...rule, enabled })}

@@ -7,7 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChartsView } from '@/components/monitor/ChartsView';
 import { GuideNote, MomentList, MomentNote } from '@/components/monitor/Moments';
-import { ReadingsView } from '@/components/monitor/ReadingsView';
+import { LinesView, ReadingsView } from '@/components/monitor/ReadingsView';
 import { TimelineDeck } from '@/components/monitor/TimelineDeck';
 import { useSiteViews, type SiteTab } from '@/components/monitor/useSiteViews';
 import { VacuumMap } from '@/components/monitor/VacuumMap';
@@ -37,6 +37,7 @@ function SiteDetail({ source, site }: SiteProps): ReactElement {
     { value: 'charts', label: 'Charts' },
     ...(moments.length > 0 ? [{ value: 'moments', label: 'Moments' } as const] : []),
   ];
+  const Readings = hunt === 'searching' ? LinesView : ReadingsView;
   const goLive = (): void => {
     move({ type: 'live' });
     if (moment) closeNote();
@@ -77,7 +78,7 @@ function SiteDetail({ source, site }: SiteProps): ReactElement {
             onClose={closeNote}
           />
         )}
-        {tab === 'readings' && <ReadingsView status={view.status} onOpen={openSensor} />}
+        {tab === 'readings' && <Readings status={view.status} onOpen={openSensor} />}
         {tab === 'map' && <VacuumMap source={source} site={site} status={view.status} onOpen={openSensor} />}
         {tab === 'charts' && <ChartsView view={view} utcOffsetAt={utcOffsetAt} focus={sensor} />}
         {tab === 'moments' && (

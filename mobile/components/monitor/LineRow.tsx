@@ -57,7 +57,7 @@ export function LineRow({ line, pumpInHg, system, onPress }: Props): ReactElemen
       </View>
       <View style={styles.top}>
         <Text variant="caption" style={styles.shrink}>
-          {lossInHg === null ? '' : formatLoss(lossInHg, system)}
+          {lossInHg === null || condition === 'noVacuum' ? '' : formatLoss(lossInHg, system)}
         </Text>
         <Text variant="caption">{formatFreshness(line)}</Text>
       </View>

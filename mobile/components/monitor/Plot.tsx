@@ -1,7 +1,7 @@
 import { bandsPath, tracePath } from '@sugarhouse/client/monitoring/chartPaths';
 import type { Trace } from '@sugarhouse/core/monitoring/series';
 import { fractionOf, isWithin, type Span, type UtcOffset } from '@sugarhouse/core/monitoring/time';
-import { ticksOf } from '@sugarhouse/core/monitoring/timeline';
+import { ticksOf, type Tick } from '@sugarhouse/core/monitoring/timeline';
 import { formatTick } from '@sugarhouse/core/monitoring/wording';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -86,15 +86,19 @@ interface AxisProps {
 }
 
 export const TimeAxis = memo(function TimeAxis({ window, width, utcOffsetAt }: AxisProps): ReactElement {
+  const isClearOfEdges = ({ at }: Tick): boolean =>
+    Math.abs(fractionOf(at, window) - 0.5) * width < width / 2 - TICK_WIDTH / 4;
   return (
     <View style={styles.axis}>
-      {ticksOf(window, width / TICK_WIDTH, utcOffsetAt).map((tick) => (
-        <AtTime key={tick.at} at={tick.at} window={window}>
-          <Text variant="chip" color={colors.muted} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-            {formatTick(tick, utcOffsetAt)}
-          </Text>
-        </AtTime>
-      ))}
+      {ticksOf(window, width / TICK_WIDTH, utcOffsetAt)
+        .filter(isClearOfEdges)
+        .map((tick) => (
+          <AtTime key={tick.at} at={tick.at} window={window}>
+            <Text variant="chip" color={colors.muted} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {formatTick(tick, utcOffsetAt)}
+            </Text>
+          </AtTime>
+        ))}
     </View>
   );
 });

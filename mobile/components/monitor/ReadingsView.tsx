@@ -16,6 +16,31 @@ interface Props {
   onOpen: (sensor: Sensor) => void;
 }
 
+function LinesCard({ status, onOpen, note }: Props & { note: string }): ReactElement {
+  const system = useUnits();
+  return (
+    <Card title="Vacuum by line" action={<Text variant="label">{note}</Text>}>
+      {status.lines.map((line) => (
+        <LineRow
+          key={line.sensor.id}
+          line={line}
+          pumpInHg={freshValue(status.pump)}
+          system={system}
+          onPress={() => onOpen(line.sensor)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** Only the lines and the pump, for someone who is to find the leak without being told. */
+export function LinesView(props: Props): ReactElement {
+  const system = useUnits();
+  return (
+    <LinesCard {...props} note={`Pump ${formatReading(freshValue(props.status.pump), 'vacuum', system)}`} />
+  );
+}
+
 export function ReadingsView({ status, onOpen }: Props): ReactElement {
   const system = useUnits();
   const { pump, lines, tanks, temperatures } = status;
@@ -35,19 +60,7 @@ export function ReadingsView({ status, onOpen }: Props): ReactElement {
         <VerdictChip status={status} />
       )}
       <SensorTiles statuses={[...temperatures, ...tanks]} onOpen={onOpen} />
-      {lines.length > 0 && (
-        <Card title="Vacuum by line" action={<Text variant="caption">Worst first</Text>}>
-          {lines.map((line) => (
-            <LineRow
-              key={line.sensor.id}
-              line={line}
-              pumpInHg={freshValue(pump)}
-              system={system}
-              onPress={() => onOpen(line.sensor)}
-            />
-          ))}
-        </Card>
-      )}
+      {lines.length > 0 && <LinesCard status={status} onOpen={onOpen} note="Worst first" />}
     </>
   );
 }

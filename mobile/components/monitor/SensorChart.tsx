@@ -55,7 +55,7 @@ export function SensorChart({ sensor, reference, value, view, utcOffsetAt }: Pro
     const behind = traceOf(seriesOf(history, referenceId), window);
     const [low, high] = LEAST_RANGES[kind];
     const { min, max } = rangeOf([own, behind]) ?? { min: low, max: high };
-    const axis = roundAxis([toShown(Math.min(min, low), unit), toShown(Math.max(max, high), unit)], 3);
+    const axis = roundAxis([toShown(Math.min(min, low), unit), toShown(Math.max(max, high), unit)]);
     const rowOf = linearScale(axis.domain, [HEIGHT - MARGIN, MARGIN]);
     return {
       traces: [

@@ -21,7 +21,7 @@ const LEGEND = KEYED_CONDITIONS.map((condition) => ({
   label: CONDITION_NAMES[condition],
   color: conditionInk(condition),
 }));
-const PADDING = { top: 12, right: 12, bottom: 12, left: 12 };
+const PADDING = { top: 16, right: 20, bottom: 20, left: 20 };
 
 interface Props {
   source: SiteSource;
@@ -34,7 +34,13 @@ export function VacuumMap({ source, site, status, onOpen }: Props): ReactElement
   const system = useUnits();
   const query = useSiteMap(source, site.id);
   const document = query.data;
-  const plain = useMemo(() => (document ? sceneOf({ ...document, areas: [] }) : EMPTY_SCENE), [document]);
+  const plain = useMemo(
+    () =>
+      document
+        ? sceneOf({ ...document, areas: [], pins: document.pins.filter(({ type }) => type === 'pumpHouse') })
+        : EMPTY_SCENE,
+    [document],
+  );
   const scene = useMemo(() => vacuumScene(plain, status, system), [plain, status, system]);
 
   if (document === undefined) return <QueryLoading query={query} />;
