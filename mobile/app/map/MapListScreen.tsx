@@ -14,6 +14,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement } from 'react';
 import { MapThumbnail } from '@/components/map/MapThumbnail';
+import { PlaceSearch } from '@/components/places/PlaceSearch';
 import { SampleOffer } from '@/components/sample/SampleOffer';
 import { SharedChip } from '@/components/sharing/SharedChip';
 import { SharedWithMe } from '@/components/sharing/SharedWithMe';
@@ -84,6 +85,11 @@ export default function MapListScreen(): ReactElement {
       actions={!isGuest && <SyncBadge />}
       footer={<Button label="New map" icon={Plus} onPress={() => setNaming(true)} />}
     >
+      <PlaceSearch
+        onPick={({ position: [lat, lon], kind, name }) =>
+          navigation.navigate('MapPlace', { lat: `${lat}`, lon: `${lon}`, ...(kind === 'town' && { name }) })
+        }
+      />
       <ButtonRow>
         <Button
           label="Import via QR"

@@ -2,17 +2,19 @@ import { INK } from '@sugarhouse/client/maps/inks';
 import { EMPTY_SCENE, type MapScene } from '@sugarhouse/client/maps/scene';
 import { PLACE_RADIUS_M, type Viewport } from '@sugarhouse/client/maps/viewport';
 import { boundsAround, centerOf } from '@sugarhouse/core/maps/geodesy';
+import { newMap, unsaved } from '@sugarhouse/core/maps/makers';
 import { formatPosition } from '@sugarhouse/core/maps/wording';
 import { mapSchema } from '@sugarhouse/core/records/map';
 import { useMemo, useState, type ReactElement } from 'react';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { TerrainNotice } from '@/components/terrain/TerrainNotice';
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenFrame } from '@/components/ui/Screen';
 import { ErrorState } from '@/components/ui/States';
 import { useNav, useParams } from '@/navigation/hooks';
 import { NewMapSheet } from './NameSheet';
 
-const ON_SERVER_TERRAIN = { terrain: 'server' } as const;
+const UNSTARTED = { map: unsaved(newMap({ id: 'unstarted', name: '' })), lines: [], pins: [], areas: [] };
 
 /** Where a search lands. Looking around makes no map until one is started. */
 export default function MapPlaceScreen(): ReactElement {
@@ -46,7 +48,12 @@ export default function MapPlaceScreen(): ReactElement {
       eyebrow="Move the map to your woods"
       footer={<Button label="Start a map here" onPress={() => setNaming(true)} />}
     >
-      <MapCanvas map={ON_SERVER_TERRAIN} scene={scene} onViewportChange={setViewport} />
+      <MapCanvas
+        map={UNSTARTED.map}
+        notice={<TerrainNotice document={UNSTARTED} viewport={viewport} />}
+        scene={scene}
+        onViewportChange={setViewport}
+      />
       {isNaming && (
         <NewMapSheet
           name={name ?? 'My woods'}

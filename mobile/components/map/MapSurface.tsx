@@ -2,15 +2,16 @@ import { hitTest, useFraming, type MapSurfaceProps } from '@sugarhouse/client/ma
 import {
   FIT_PADDING,
   MAPLE_COUNTRY,
-  MAX_ZOOM,
   MIN_ZOOM,
   roomyBounds,
   viewportOf,
 } from '@sugarhouse/client/maps/viewport';
 import { centerOf, type Bounds, type Position } from '@sugarhouse/core/maps/geodesy';
+import { MAX_TERRAIN_ZOOM } from '@sugarhouse/core/terrain/tiles';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Region } from 'react-native-maps';
+import { TerrainTiles } from '@/components/terrain/TerrainTiles';
 import { coordinateOf, latLonOf, NativeScene } from './NativeScene';
 
 function regionOf(bounds: Bounds): Region {
@@ -62,7 +63,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       style={StyleSheet.absoluteFill}
       initialRegion={initialRegion}
       minZoomLevel={MIN_ZOOM}
-      maxZoomLevel={MAX_ZOOM}
+      maxZoomLevel={MAX_TERRAIN_ZOOM}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -74,6 +75,7 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
         nativeEvent.action !== 'marker-press' && press(latLonOf(nativeEvent.coordinate))
       }
     >
+      <TerrainTiles map={props.map} viewport={viewport} />
       {viewport && <NativeScene scene={scene} viewport={viewport} depth={1} onPress={press} />}
       {viewport && overlay && (
         <NativeScene {...handlers} scene={overlay} viewport={viewport} depth={10} onPress={press} />

@@ -2,22 +2,28 @@ import { withFieldwork } from '@sugarhouse/client/maps/editorScenes';
 import { changeMap, saveCopy } from '@sugarhouse/client/maps/mapActions';
 import type { Focus } from '@sugarhouse/client/maps/surface';
 import { useMapEditor } from '@sugarhouse/client/maps/useMapEditor';
-import { centerToReveal, openingBounds } from '@sugarhouse/client/maps/viewport';
+import { centerToReveal, openingBounds, PLACE_RADIUS_M } from '@sugarhouse/client/maps/viewport';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { useTerrain } from '@sugarhouse/client/terrain/useTerrain';
 import { featuresOf, positionsOf } from '@sugarhouse/core/maps/document';
-import { boundsOf, centerOf, type Bounds } from '@sugarhouse/core/maps/geodesy';
+import { boundsAround, boundsOf, centerOf, type Bounds } from '@sugarhouse/core/maps/geodesy';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { PlaceSearch } from '@/components/places/PlaceSearch';
+import { TerrainNotice } from '@/components/terrain/TerrainNotice';
+import { TerrainSheet } from '@/components/terrain/TerrainSheet';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { showError, showToast } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { ScreenFrame } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useNav } from '@/navigation/hooks';
 import { MapMenu } from '../MapMenu';
@@ -29,14 +35,18 @@ import { HeightsForm } from './HeightsForm';
 import { CONTROLS_PADDING, MapControls } from './MapControls';
 import { useFieldwork } from './useFieldwork';
 
-type OpenSheet = 'details' | 'heights' | 'contents' | 'menu' | 'search';
+/** Further out than this, nothing can be drawn where it belongs. */
+const TOWN_ZOOM = 11;
+
+type OpenSheet = 'details' | 'heights' | 'contents' | 'menu' | 'search' | 'terrain';
 
 export function Workspace({ document }: { document: MapDocument }): ReactElement {
   const { map } = document;
   const navigation = useNav();
   const ownStore = useOwnRecordStore();
   const { newId } = useRuntime();
-  const view = useMapEditor(map.id, useTerrain(map));
+  const terrain = useTerrain(map);
+  const view = useMapEditor(map.id, terrain);
   const { editor, state, surface } = view;
   const { selected, viewport } = state;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
@@ -50,6 +60,10 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
       changeMap(ownStore, map.id, { center: centerOf(bounds) }).catch(showError);
     }
   }
+  // A map with no place yet opens on the server's terrain, if it has any.
+  const ground = terrain.coverage?.at(-1)?.bounds;
+  if (!focus && ground && state.tool === 'select') setFocus(ground);
+
   const fieldwork = useFieldwork(editor, goTo, setFocus);
   const importing = useMapImport((added) => {
     close();
@@ -81,6 +95,16 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
     showToast({ message: 'This copy is yours to edit.' });
   });
 
+  const isNowhere = (viewport?.zoom ?? Infinity) < TOWN_ZOOM && openingBounds(document) === null;
+  const notice = isNowhere ? (
+    <Banner
+      icon={Search}
+      message="Where are your woods?"
+      action={{ label: 'Find them', onPress: () => setSheet('search') }}
+    />
+  ) : (
+    <TerrainNotice document={document} viewport={viewport} />
+  );
   const canUndo = (state.canUndo || state.sketch.length > 0) && !fieldwork.walk;
   const actions = (
     <>
@@ -98,12 +122,14 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
         overlay={overlay}
         focus={focus}
         padding={CONTROLS_PADDING}
+        notice={notice}
         onSelect={fieldwork.walk ? undefined : surface.onSelect}
       >
         <MapControls
           isCompact={selected !== null || state.tool !== 'select' || fieldwork.walk !== null}
           onList={() => setSheet('contents')}
           onSearch={() => setSheet('search')}
+          onTerrain={() => setSheet('terrain')}
           onZoom={(by) => viewport && setFocus({ zoom: Math.round(viewport.zoom) + by })}
           onLocate={fieldwork.locate}
         />
@@ -152,6 +178,18 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
             />
           )}
         </MapMenu>
+      )}
+      {sheet === 'terrain' && <TerrainSheet document={document} viewport={viewport} onClose={close} />}
+      {sheet === 'search' && (
+        <Sheet title="Go to a place" onClose={close}>
+          <PlaceSearch
+            autoFocus
+            onPick={({ position }) => {
+              close();
+              goTo(boundsAround(position, PLACE_RADIUS_M));
+            }}
+          />
+        </Sheet>
       )}
       {importing.sheet}
     </ScreenFrame>
