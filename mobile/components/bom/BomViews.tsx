@@ -6,7 +6,6 @@ import { byLine } from '@sugarhouse/core/bom/list/views';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -52,14 +51,20 @@ export function BomViews({ title, bom, view, onView, onOpenMap }: Props): ReactE
     if (kind !== 'custom') return () => setSheet({ of: 'item', key });
     return isReadOnly ? undefined : () => setSheet({ of: 'custom', key });
   };
-  const addOwn = (
-    <Button label="Add your own item" look="outline" icon={Plus} onPress={() => setSheet({ of: 'custom' })} />
+  const actions = (
+    <>
+      {view === 'items' && !isReadOnly && (
+        <IconButton icon={Plus} label="Add your own item" onPress={() => setSheet({ of: 'custom' })} />
+      )}
+      <IconButton
+        icon={SlidersHorizontal}
+        label="Your numbers"
+        onPress={() => navigation.navigate('BomNumbers')}
+      />
+    </>
   );
   const rowsOf: Record<BomView, () => BomRow[]> = {
-    items: () => [
-      ...(hasItems ? itemRows(bom, opener) : [note(NOTHING_PLANNED)]),
-      ...(isReadOnly ? [] : [{ key: 'add', element: addOwn }]),
-    ],
+    items: () => (hasItems ? itemRows(bom, opener) : [note(NOTHING_PLANNED)]),
     lines: () => [
       note(
         sections.length > 0
@@ -97,13 +102,7 @@ export function BomViews({ title, bom, view, onView, onOpenMap }: Props): ReactE
         testID="bom-screen"
         title={title}
         eyebrow={bom.document.map.name}
-        actions={
-          <IconButton
-            icon={SlidersHorizontal}
-            label="Your numbers"
-            onPress={() => navigation.navigate('BomNumbers')}
-          />
-        }
+        actions={actions}
         footer={hasItems && view !== 'check' && <ExportBar bom={bom} />}
         items={rowsOf[view]()}
         keyOf={({ key }) => key}
