@@ -23,3 +23,6 @@ export const wordingFor = (settings: Settings, system: UnitSystem): Wording => (
 
 export const tapsText = (taps: number): string => formatCount(taps, 'tap');
 export const gradeText = (gradePct: number): string => `${formatNumber(gradePct, 2, 1)} %`;
+
+/** Puts Line 9 before Line 10. */
+export const compareNames = new Intl.Collator('en', { numeric: true }).compare;

@@ -1,6 +1,6 @@
 import type { UnitSystem } from '../../units/measures';
 import type { Network } from '../network/network';
-import { wordingFor } from '../wording';
+import { compareNames, wordingFor } from '../wording';
 import { SEVERITIES, type Finding } from './finding';
 import { LAYOUT_CHECKS } from './layoutChecks';
 import { checkGrade, checkSize } from './mainlineChecks';
@@ -16,5 +16,8 @@ export function checkDesign(network: Network, system: UnitSystem = 'us'): Findin
       ...checkGrade(line, network, words),
     ]),
     ...LAYOUT_CHECKS.flatMap((check) => check(network, words)),
-  ].sort((one, other) => ORDER.indexOf(one.kind) - ORDER.indexOf(other.kind));
+  ].sort(
+    (one, other) =>
+      ORDER.indexOf(one.kind) - ORDER.indexOf(other.kind) || compareNames(one.title, other.title),
+  );
 }

@@ -4,7 +4,7 @@ import type { UnitSystem } from '../../units/measures';
 import { groupBy, sumOf } from '../arithmetic';
 import { tapsCarried, type Network } from '../network/network';
 import type { Place } from '../place';
-import { tapsText, wordingFor } from '../wording';
+import { compareNames, tapsText, wordingFor } from '../wording';
 import { GROUP_NAMES } from './catalogue';
 import { amountText } from './itemText';
 import type { Item, Materials } from './materials';
@@ -67,7 +67,6 @@ export function byLine(materials: Materials, network: Network): LineSection[] {
       `carries ${tapsText(tapsCarried(mainline))}${outlet ? ` to ${featureName(outlet.pin)}` : ''}`,
     ].join(' · ');
   };
-  const collator = new Intl.Collator('en', { numeric: true });
   return [...groupBy(materials.items.flatMap(sharesOf), ({ feature }) => feature)]
     .map(([feature, shares]) => ({
       feature,
@@ -78,7 +77,7 @@ export function byLine(materials: Materials, network: Network): LineSection[] {
     .sort(
       (one, other) =>
         KIND_ORDER.indexOf(one.feature.kind) - KIND_ORDER.indexOf(other.feature.kind) ||
-        collator.compare(one.title, other.title),
+        compareNames(one.title, other.title),
     );
 }
 
