@@ -1,5 +1,5 @@
-import { GALLONS, VACUUM_INHG } from '../../units/measures';
-import { SAP_SUGAR } from '../commonFields';
+import { GALLONS } from '../../units/measures';
+import { GAUGE, SAP_SUGAR } from '../commonFields';
 import { defineCalculator } from '../declaration';
 import { exactRatio } from '../jonesRule';
 import { PRICE_PER_GALLON, WHOLE_DOLLARS, YEARS } from '../measures';
@@ -10,7 +10,6 @@ const MONEY = { measure: WHOLE_DOLLARS, min: 0, max: 100_000_000 } as const;
 const YEARLY = { section: 'Each year' } as const;
 const VACUUM = { ...YEARLY, when: { gainFrom: ['vacuum'] } } as const;
 const RO = { ...YEARLY, when: { gainFrom: ['ro'] } } as const;
-const GAUGE = { measure: VACUUM_INHG, min: 0, max: 29.9 } as const;
 
 /** The gain is linear on the gravity yield, so present vacuum is taken out first. */
 const extraSyrupGal = (syrupGal: number, fromInHg: number, toInHg: number): number =>

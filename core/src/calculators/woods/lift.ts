@@ -1,5 +1,6 @@
 import { VACUUM_INHG } from '../../units/measures';
 import { INHG_PER_FOOT } from '../atmosphere';
+import { GAUGE } from '../commonFields';
 import { defineCalculator, type Answer } from '../declaration';
 import { FINE_FEET, VACUUM_PER_HEIGHT } from '../measures';
 
@@ -19,7 +20,7 @@ export const lift = defineCalculator({
       min: 0,
       max: 35,
     },
-    vacuumInHg: { label: 'Vacuum at the top', measure: VACUUM_INHG, min: 0, max: 29.9 },
+    vacuumInHg: { label: 'Vacuum at the top', ...GAUGE },
   },
   outputs: {
     leftInHg: { label: 'Vacuum left below', measure: VACUUM_INHG },

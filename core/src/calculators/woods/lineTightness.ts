@@ -1,6 +1,6 @@
 import { formatNumber } from '../../units/format';
 import { FEET, VACUUM_INHG } from '../../units/measures';
-import { STATION_PRESSURE, TAP_COUNT } from '../commonFields';
+import { GAUGE, STATION_PRESSURE, TAP_COUNT } from '../commonFields';
 import { defineCalculator, type Answer } from '../declaration';
 import { CFM, CUBIC_FEET, CUBIC_INCHES_PER_CUBIC_FOOT, FINE_CFM, MINUTES } from '../measures';
 import { pipeCubicInches } from '../pipeSizes';
@@ -10,7 +10,6 @@ import { PIPE_BORE } from './pipeVolume';
 
 const LARGE_FALL_INHG = 5;
 
-const GAUGE = { measure: VACUUM_INHG, min: 0, max: 29.9 } as const;
 const SECTION = { section: 'The closed-off section' } as const;
 const TUBING = { ...SECTION, when: { volumeFrom: ['tubing'] } } as const;
 

@@ -1,6 +1,6 @@
 import { FEET, VACUUM_INHG } from '../../units/measures';
 import { INHG_PER_FOOT, stationPressure } from '../atmosphere';
-import { ELEVATION, STATION_PRESSURE } from '../commonFields';
+import { ELEVATION, GAUGE, STATION_PRESSURE } from '../commonFields';
 import { defineCalculator, MORE_OPTIONS } from '../declaration';
 import { FINE_FEET, VACUUM_PER_HEIGHT } from '../measures';
 
@@ -18,7 +18,7 @@ export const naturalVacuum = defineCalculator({
       max: 500,
     },
     elevationFt: { ...ELEVATION, default: 0 },
-    pumpInHg: { label: 'Pump vacuum at the outlet', measure: VACUUM_INHG, min: 0, max: 29.9, optional: true },
+    pumpInHg: { label: 'Pump vacuum at the outlet', ...GAUGE, optional: true },
     stationInHg: {
       ...STATION_PRESSURE,
       hint: 'Measured here. It takes the place of elevation.',
