@@ -1,6 +1,7 @@
 import { CALCULATORS } from '@sugarhouse/core/calculators/catalog';
 import { CITATIONS } from '@sugarhouse/core/calculators/citations';
 import { runCalculator } from '@sugarhouse/core/calculators/run';
+import { signedIn } from './support/account';
 import { expectAccessible, field, goOffline, openTab, press, shown } from './support/app';
 import { expect, test } from './support/test';
 
@@ -110,4 +111,23 @@ test('search finds a calculator, and its star, inputs and benchmark are remember
   await page.getByTestId('Favorites').getByText('Membrane health').click();
   await expect(field(page, 'Permeate flow today')).toHaveValue('9');
   await expect(field(page, 'Benchmark flow')).toHaveValue('11');
+});
+
+test('sap value hands its rate to a supplier, and asks a guest to sign in first', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/calculators/sapValue');
+  await field(page, 'Sap sugar').fill('2');
+  await field(page, 'Bulk syrup price').fill('2.50');
+  await press(page, 'Use as a supplier’s rate');
+  await expect(shown(page, 'Sign in to keep your log')).toBeVisible();
+
+  await signedIn(page, server);
+  await page.goto('/calculators/sapValue');
+  await press(page, 'Use as a supplier’s rate');
+  await expect(shown(page, '$0.158 per gal per Brix')).toBeVisible();
+  await press(page, 'New supplier');
+  await expect(field(page, 'Rate')).toHaveValue(/^0\.1580?$/);
+  await expect(page.getByRole('radio', { name: 'By volume × Brix' })).toBeChecked();
 });

@@ -34,10 +34,10 @@ test('draw-off takes the barometer as station pressure, shows its age and drops 
   await find(/too old or out of range/);
   expect(screen.queryByText('214.1 °F')).toBeNull();
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 11.2 * 60_000);
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3 * 60 * 60_000);
   report(917.7);
   clock.mockRestore();
-  await find('Local pressure, read 11 minutes ago');
+  await find('Local pressure, read 3 hours ago');
   expect(screen.queryByText('214.1 °F')).toBeNull();
 
   fireEvent.press(screen.getByText('By hand'));

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import type { BarometerState } from './useBarometer';
 
-const JUST_NOW_MS = 10_000;
+const JUST_NOW_MS = 60_000;
 const SOURCES = [
   { value: true, label: 'Phone’s barometer' },
   { value: false, label: 'By hand' },

@@ -1,7 +1,8 @@
 import { useCalculator } from '@sugarhouse/client/calculators/useCalculator';
+import { useNow } from '@sugarhouse/client/log/useNow';
 import type { Calculator } from '@sugarhouse/core/calculators/declaration';
 import { barometerInputs } from '@sugarhouse/core/calculators/sap/drawOff';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
@@ -17,23 +18,13 @@ import { ResultCard } from './ResultCard';
 import { ResultDetails, Working } from './ResultDetails';
 import { useBarometer } from './useBarometer';
 
-const CLOCK_TICK_MS = 5000;
 /** With less height than this, as over a keyboard, the advice leaves the pinned card to make room for fields. */
 const ROOMY_HEIGHT = 400;
-
-function useNow(): number {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
 
 /** Any calculator, from its declaration. */
 export function CalculatorView({ calculator }: { calculator: Calculator }): ReactElement {
   const { id, title, outputs, guide } = calculator;
-  const now = useNow();
+  const now = useNow().getTime();
   const barometer = useBarometer(id === 'drawOff');
   const sensed =
     barometer.reading && barometerInputs(barometer.reading.hectopascals, now - barometer.reading.at);
