@@ -7,7 +7,7 @@ import type { Load } from '@sugarhouse/core/records/load';
 import type { Supplier } from '@sugarhouse/core/records/supplier';
 import { formatDay, formatTime } from '@sugarhouse/core/units/dates';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { FieldRow } from '@/components/ui/Field';
@@ -30,7 +30,6 @@ const FIGURE = {
   large: true,
   keyboardType: 'decimal-pad',
   autoComplete: 'off',
-  selectTextOnFocus: true,
 } as const;
 
 export function LoadFields({ form, system, suppliers, earlierLoads, onSubmit }: Props): ReactElement {
@@ -40,16 +39,17 @@ export function LoadFields({ form, system, suppliers, earlierLoads, onSubmit }: 
     () => latestOf(ofSupplier(earlierLoads ?? [], entry.supplierId)),
     [earlierLoads, entry.supplierId],
   );
+  // Picking a supplier takes the keypad away. This brings it back once the picker has closed.
+  const resumeTyping = useEffectEvent(() => entry.volume === '' && form.focus('volume'));
+  useEffect(() => void resumeTyping(), [entry.supplierId]);
+
   return (
     <>
       <Card form>
         <SupplierField
           suppliers={suppliers}
           value={entry.supplierId}
-          onChange={(supplierId) => {
-            form.change({ supplierId });
-            if (entry.volume === '') form.focus('volume');
-          }}
+          onChange={(supplierId) => form.change({ supplierId })}
           error={errors.supplierId}
           hint={
             last &&

@@ -97,7 +97,6 @@ export function PaymentEditor({ original, changes, dealings }: Props): ReactElem
           keyboardType="decimal-pad"
           autoComplete="off"
           autoFocus={!original}
-          selectTextOnFocus
         />
         {owedCents > 0 && (
           <Button

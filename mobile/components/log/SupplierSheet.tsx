@@ -120,7 +120,6 @@ export function SupplierSheet({ supplier, suppliers, offeredRate, onClose, onSav
           hint={`Dollars ${formatRateBasis({ type: rateType, unit: rateUnit })}`}
           keyboardType="decimal-pad"
           autoComplete="off"
-          selectTextOnFocus
         />
         <Field grow label="Per">
           <Segmented
