@@ -17,6 +17,7 @@ import { formatDayAndTime, toLocalDateTime } from '@sugarhouse/core/units/dates'
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { LoadTrace } from '@/components/barrels/LoadTrace';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -132,6 +133,7 @@ export function LoadEditor({ original, changes, supplierId, suppliers, seasonLoa
               )
             }
           />
+          <LoadTrace load={original} />
         </>
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { OWN_WOODS_ID } from '@sugarhouse/core/records/supplier';
 import { formatDayAndTime } from '@sugarhouse/core/units/dates';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
+import { LoadTrace } from '@/components/barrels/LoadTrace';
 import { Card } from '@/components/ui/Card';
 import { Fact } from '@/components/ui/Fact';
 import { HeroCard } from '@/components/ui/HeroCard';
@@ -33,6 +34,7 @@ export function LoadView({ load }: { load: Load }): ReactElement {
           onPress={() => navigation.navigate('Receipt', { loadId: load.id })}
         />
       )}
+      <LoadTrace load={load} />
     </Screen>
   );
 }

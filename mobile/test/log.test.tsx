@@ -1,0 +1,39 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import * as MailComposer from 'expo-mail-composer';
+import * as SMS from 'expo-sms';
+import { SendButtons } from '@/components/log/SendButtons';
+import { currentOverlays } from '@/components/ui/overlays';
+
+jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
+jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const receipt = { subject: 'Sap receipt', body: '200 gal x $0.50 = $100.00' };
+
+function send(way, { to = { phone: '802 555 0100', email: 'ann@example.com' }, hasComposer = true } = {}) {
+  jest.clearAllMocks();
+  SMS.isAvailableAsync.mockResolvedValue(hasComposer);
+  MailComposer.isAvailableAsync.mockResolvedValue(hasComposer);
+  render(<SendButtons to={to} {...receipt} />);
+  fireEvent.press(screen.getByLabelText(way));
+}
+
+test('a receipt opens in the message composer, addressed to the supplier', async () => {
+  send('Text');
+  await waitFor(() => expect(SMS.sendSMSAsync).toHaveBeenCalledWith(['802 555 0100'], receipt.body));
+  expect(setStringAsync).not.toHaveBeenCalled();
+});
+
+test('a receipt opens in the mail composer, with no recipient if none is saved', async () => {
+  send('Email', { to: { phone: '', email: '' } });
+  await waitFor(() => expect(MailComposer.composeAsync).toHaveBeenCalledWith({ recipients: [], ...receipt }));
+});
+
+test.each(['Text', 'Email'])('with no composer, %s copies the receipt and says so', async (way) => {
+  send(way, { hasComposer: false });
+  await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith(receipt.body));
+  await waitFor(() => expect(currentOverlays().toast.message).toMatch(/copied/));
+  expect(SMS.sendSMSAsync).not.toHaveBeenCalled();
+  expect(MailComposer.composeAsync).not.toHaveBeenCalled();
+});
