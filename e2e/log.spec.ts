@@ -168,7 +168,7 @@ test('a supplier is made from the picker, and is preselected for the next load',
   await press(page, 'Save');
   await press(page, '+ Load');
   await expect(page.getByRole('button', { name: 'Supplier: Côté Farm' })).toBeVisible();
-  await expect(shown(page, 'Last load: 1,000 gal at 2.2 Brix')).toBeVisible();
+  await expect(shown(page, 'Last: 1,000 gal at 2.2 Brix')).toBeVisible();
 });
 
 test('an edit and a delete can be undone, and the server’s history restores a version', async ({
@@ -183,7 +183,7 @@ test('an edit and a delete can be undone, and the server’s history restores a 
     await expect(part(page, 'load-row')).toContainText(`${gallons} gal`);
   };
   await correctTo('250');
-  await press(page, 'Undo');
+  for (const step of ['Undo', 'Redo', 'Undo']) await press(page, step);
   await press(page, /^200 gal/);
   await press(page, 'Delete load');
   await expect(shown(page, 'No loads in 2026 yet')).toBeVisible();

@@ -12,7 +12,7 @@ export interface ReceiptOffer {
   savedAt: number;
 }
 
-/** The load just saved, until its receipt is opened or waved away. */
+/** The load just saved, until its receipt is opened. */
 export function useReceiptOffer(): [ReceiptOffer | null, (offer: ReceiptOffer | null) => void] {
   return usePreference<ReceiptOffer | null>(`log/${useRecordStore().owner}/receiptOffer`, null);
 }

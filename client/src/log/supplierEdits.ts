@@ -44,7 +44,7 @@ export async function reassignHoldings(
   let before: Draft[] = [];
   await store.save(async () => {
     const [loads, payments] = await holdingsOf(store, from.id);
-    before = [...deleted, ...loads, ...payments];
+    before = [...loads, ...payments, ...deleted];
     // The deletion uploads last, or the server would see it as deleting a supplier who is still in use.
     return [
       ...reassign(loads, payments, toId),

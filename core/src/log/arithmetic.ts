@@ -10,9 +10,6 @@ const MAX_DECIMALS = 8;
 /** `2.0`, `2.15` */
 export const formatBrix = (brix: number, maxDecimals = 2): string => formatNumber(brix, maxDecimals, 1);
 
-export const formatAverageBrix = ({ averageBrix }: { averageBrix: number | null }): string =>
-  averageBrix === null ? '–' : formatBrix(averageBrix);
-
 /** `200 gal at 2.1 Brix` */
 export const describeSap = ({ gallons, brix }: Pick<Load, 'gallons' | 'brix'>, system: UnitSystem): string =>
   `${formatMeasure(gallons, GALLONS, system)}${brix === null ? ', no Brix' : ` at ${formatBrix(brix)} Brix`}`;

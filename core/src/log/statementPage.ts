@@ -29,6 +29,8 @@ small{display:block;font-weight:400}
 .paid{color:#047857;white-space:nowrap}
 .sum td{font-weight:700}
 footer{padding:16px 4px}
+@media screen and (max-width:30rem){tr{display:grid;grid-template-columns:1fr auto;grid-template-rows:auto 1fr;padding:10px 0}
+th,td{padding-block:0}th:first-child{grid-row:span 2}td{font-weight:600}td+td{color:#4B5563;font-size:.8125rem;font-weight:400}}
 @media print{body{background:none;font-size:11pt}main{max-width:none;padding:0}nav{display:none}
 header,dl div{background:none;padding:0}header,header p,header .balance,.paid{color:#000}}`;
 
@@ -60,11 +62,11 @@ export function renderStatementPage(statement: Statement): string {
   const updated = new Date(statement.updatedAt).toISOString().slice(0, 16).replace('T', ' ');
   return page(
     `${text.title}: ${statement.supplier.name}`,
-    `<header><p>${escape(text.title)}</p><h1>${escape(statement.supplier.name)}</h1><p>${escape(text.parties)}</p>
+    `<header><p>${escape(text.title)}</p><h1>${escape(statement.supplier.name)}</h1><p>${escape(text.buyer)}</p>
 <p class="label">${escape(text.balanceLabel)}</p><p class="balance">${escape(text.balance)}</p>
 <p>${escape(text.rate)}</p>${text.caveat ? `<p>${escape(text.caveat)}</p>` : ''}</header>
 ${seasonLinks(statement)}
-<dl>${text.totals.map(([label, value]) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`).join('')}</dl>
+<dl>${[...text.sap, ...text.money].map(([label, value]) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`).join('')}</dl>
 <table><thead><tr><th scope="col">Load or payment</th><th scope="col">Amount</th><th scope="col">Balance</th></tr></thead>
 <tbody>${sumRow('Opening balance', text.opening)}
 ${text.lines.map(row).join('\n')}

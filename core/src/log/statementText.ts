@@ -1,7 +1,7 @@
 import { formatDay, formatDayAndTime } from '../units/dates';
 import { formatCents, formatCount, formatMeasure } from '../units/format';
 import { GALLONS } from '../units/measures';
-import { describeArithmetic, describeSap, formatAverageBrix, formatLoadValue } from './arithmetic';
+import { describeArithmetic, describeSap, formatBrix, formatLoadValue } from './arithmetic';
 import type { Balance } from './balances';
 import { formatRate, systemOfRate } from './rates';
 import type { Statement, StatementEntry } from './statement';
@@ -19,7 +19,8 @@ export interface StatementLine {
 /** A statement in words. The web page and the app's screen both lay out exactly this. */
 export interface StatementText {
   title: string;
-  parties: string;
+  /** Empty until the producer has entered a name. */
+  buyer: string;
   balanceLabel: string;
   balance: string;
   rate: string;
@@ -28,7 +29,8 @@ export interface StatementText {
   opening: string;
   lines: StatementLine[];
   closing: string;
-  totals: [label: string, value: string][];
+  sap: [label: string, value: string][];
+  money: [label: string, value: string][];
 }
 
 export const formatRunningBalance = (cents: number): string =>
@@ -47,6 +49,7 @@ export const headlineOf = ({ balanceCents }: Balance): Pick<StatementText, 'bala
 export function wordStatement(statement: Statement): StatementText {
   const { supplier, sap, balance } = statement;
   const system = systemOfRate(supplier.rate);
+  const headline = headlineOf(balance);
 
   function wordEntry({ record, balanceCents }: StatementEntry): StatementLine {
     const shared = { id: record.id, balance: formatRunningBalance(balanceCents) };
@@ -71,16 +74,19 @@ export function wordStatement(statement: Statement): StatementText {
 
   return {
     title: `Sap statement, ${statement.year} season`,
-    parties: statement.producerName ? `Sap sold to ${statement.producerName}` : 'Sap delivered',
-    ...headlineOf(balance),
-    rate: `Current rate ${formatRate(supplier.rate)}`,
+    buyer: statement.producerName && `Sap sold to ${statement.producerName}`,
+    balanceLabel: `${headline.balanceLabel}${balance.balanceCents === statement.closingCents ? '' : ', with later seasons'}`,
+    balance: headline.balance,
+    rate: `Rate: ${formatRate(supplier.rate)}`,
     caveat: describeUnvalued(balance.unvaluedLoads),
     opening: formatRunningBalance(statement.openingCents),
     lines: statement.entries.map(wordEntry),
     closing: formatRunningBalance(statement.closingCents),
-    totals: [
+    sap: [
       [`Sap in ${formatCount(sap.loadCount, 'load')}`, formatMeasure(sap.gallons, GALLONS, system)],
-      ['Average Brix', formatAverageBrix(sap)],
+      ['Average Brix', sap.averageBrix === null ? '–' : formatBrix(sap.averageBrix)],
+    ],
+    money: [
       ['Season value', formatCents(sap.valueCents)],
       ['Season paid', formatCents(statement.paidCents)],
     ],

@@ -14,11 +14,11 @@ import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
 import { AccountGate } from '@/components/log/AccountGate';
 import { DayHeading } from '@/components/log/DayHeading';
 import { LoadRow } from '@/components/log/LoadRow';
-import { ReceiptOfferBar } from '@/components/log/ReceiptOfferBar';
+import { ReceiptOffer } from '@/components/log/ReceiptOffer';
 import { SeasonPicker } from '@/components/log/SeasonPicker';
 import { SeasonSummary } from '@/components/log/SeasonSummary';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { ListScreen } from '@/components/ui/Screen';
 import { EmptyState, RecordsLoading } from '@/components/ui/States';
 import { useNav } from '@/navigation/hooks';
@@ -83,10 +83,10 @@ function LogHome(): ReactElement {
       }
       footer={
         isReadOnly ? undefined : (
-          <>
-            <ReceiptOfferBar />
-            <Button label="+ Load" onPress={() => navigation.navigate('AddLoad')} />
-          </>
+          <ButtonRow>
+            <ReceiptOffer />
+            <Button label="+ Load" grow={1} onPress={() => navigation.navigate('AddLoad')} />
+          </ButtonRow>
         )
       }
     >

@@ -41,6 +41,12 @@ function Statement({ dealings }: { dealings: Dealings }): ReactElement {
   const { year } = useSeason();
   const statement = useMemo(() => buildStatement(dealings, year), [dealings, year]);
   const text = useMemo(() => wordStatement(statement), [statement]);
+  const facts = [
+    ...text.sap,
+    ['Opening balance', text.opening],
+    ...text.money,
+    ['Closing balance', text.closing],
+  ] as const;
   const [isSharing, setSharing] = useState(false);
   const print = useAction(() => printHtml(renderStatementPage(statement)));
 
@@ -69,14 +75,16 @@ function Statement({ dealings }: { dealings: Dealings }): ReactElement {
         )
       }
     >
-      <HeroCard label={text.balanceLabel} figure={text.balance} caption={`${text.parties}\n${text.rate}`} />
+      <HeroCard
+        label={text.balanceLabel}
+        figure={text.balance}
+        caption={`${text.buyer}\n${text.rate}`.trim()}
+      />
       {text.caveat && <Banner tone="warning" message={text.caveat} />}
       <Card title={text.title}>
-        <Fact label="Opening balance" value={text.opening} />
-        {text.totals.map(([label, value]) => (
+        {facts.map(([label, value]) => (
           <Fact key={label} label={label} value={value} />
         ))}
-        <Fact label="Closing balance" value={text.closing} />
       </Card>
       {text.lines.length > 0 && <SectionTitle title="Loads and payments" />}
       {isSharing && <StatementLinkSheet statement={statement} onClose={() => setSharing(false)} />}

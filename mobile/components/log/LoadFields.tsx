@@ -53,7 +53,7 @@ export function LoadFields({ form, system, suppliers, earlierLoads, onSubmit }: 
           error={errors.supplierId}
           hint={
             last &&
-            `Last load: ${describeSap(last, system)}, ${formatDay(last.at, 'MMM d')}, ${formatTime(last.at)}`
+            `Last: ${describeSap(last, system)}, ${formatDay(last.at, 'MMM d')}, ${formatTime(last.at)}`
           }
         />
         <FieldRow>

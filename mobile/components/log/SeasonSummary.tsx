@@ -2,7 +2,7 @@ import { useBalances } from '@sugarhouse/client/log/useBalances';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { useIsReadOnly } from '@sugarhouse/client/store/hooks';
-import { formatAverageBrix } from '@sugarhouse/core/log/arithmetic';
+import { formatBrix } from '@sugarhouse/core/log/arithmetic';
 import { totalOwedCents } from '@sugarhouse/core/log/balances';
 import type { Daybook } from '@sugarhouse/core/log/daybook';
 import { formatCents, formatCount, formatMeasure } from '@sugarhouse/core/units/format';
@@ -31,11 +31,13 @@ export function SeasonSummary({ daybook, today }: { daybook: Daybook; today: str
         testID="season-summary"
         label={`Sap in ${year} · ${formatCount(totals.loadCount, 'load')}`}
         figure={formatMeasure(totals.gallons, GALLONS, units)}
+        caption={
+          totals.averageBrix === null ? undefined : `${formatBrix(totals.averageBrix)} Brix on average`
+        }
         facts={[
           today
             ? { label: 'Today', value: formatMeasure(todayGallons, GALLONS, units) }
             : { label: 'Days with sap', value: String(days.length) },
-          { label: 'Average Brix', value: formatAverageBrix(totals) },
           { label: 'Total owed', value: balances ? formatCents(totalOwedCents(balances)) : '…' },
         ]}
       />

@@ -2,11 +2,20 @@ import { useRecordStore } from '@sugarhouse/client/store/hooks';
 import type { Draft } from '@sugarhouse/core/records/record';
 import { showError, showToast } from '@/components/ui/overlays';
 
-/** Says that a change was stored, with an Undo that saves `before` again. */
+/** Says that a change was stored, with an Undo that saves `before` again. A glove can hit Undo by mistake, so Redo follows it. */
 export function useUndoToast(): (message: string, before: readonly Draft[]) => void {
   const store = useRecordStore();
-  return (message, before) => {
-    const undo = (): void => void store.save(before).then(() => showToast({ message: 'Undone' }), showError);
-    showToast({ message, action: { label: 'Undo', onPress: undo } });
-  };
+
+  function offer(label: 'Undo' | 'Redo', message: string, versions: readonly Draft[]): void {
+    async function swap(): Promise<void> {
+      const replaced = versions.flatMap(({ id }) => store.entry(id)?.record ?? []);
+      await store.save(versions);
+      offer(label === 'Undo' ? 'Redo' : 'Undo', message, replaced);
+    }
+    showToast({
+      message: label === 'Undo' ? message : 'Undone',
+      action: { label, onPress: () => void swap().catch(showError) },
+    });
+  }
+  return (message, before) => offer('Undo', message, before);
 }

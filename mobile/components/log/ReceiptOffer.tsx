@@ -2,16 +2,14 @@ import { useReceiptOffer } from '@sugarhouse/client/log/loadMemory';
 import { useNow } from '@sugarhouse/client/log/useNow';
 import { useRecord } from '@sugarhouse/client/store/hooks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
+import { Button } from '@/components/ui/Button';
 import { useNav } from '@/navigation/hooks';
 
 const OFFER_MS = 10 * 60_000;
 
 /** Offers the receipt for the load just saved. It outlasts a toast, since the hose is put away first. */
-export function ReceiptOfferBar(): ReactElement | null {
+export function ReceiptOffer(): ReactElement | null {
   const navigation = useNav();
   const [offer, setOffer] = useReceiptOffer();
   const isFresh = useNow().getTime() - (offer?.savedAt ?? 0) < OFFER_MS;
@@ -19,12 +17,11 @@ export function ReceiptOfferBar(): ReactElement | null {
   const supplier = useRecord('supplier', load?.supplierId);
   if (!load || !supplier) return null;
   return (
-    <Row
-      flat
+    <Button
+      label="Send receipt"
+      spokenLabel={`Send receipt to ${supplier.name}`}
       icon={ReceiptText}
-      title="Send receipt"
-      subtitle={`to ${supplier.name}`}
-      action={<IconButton icon={X} label="No receipt" look="quiet" onPress={() => setOffer(null)} />}
+      look="outline"
       onPress={() => {
         setOffer(null);
         navigation.navigate('Receipt', { loadId: load.id });
