@@ -1,4 +1,5 @@
-import { expectAccessible, press, shown } from './support/app';
+import { signedIn } from './support/account';
+import { expectAccessible, expectSynced, field, press, shown } from './support/app';
 import { draw, figure, plane, startMap } from './support/map';
 import { expect, test } from './support/test';
 
@@ -13,6 +14,43 @@ async function gpsOf(page) {
 }
 
 const expectPoints = (page, count) => expect(figure(page, 'Points')).toHaveText(`Points${count}`);
+
+test('field case 15: ends marked by two phones whose altitudes differ make no grade', async ({
+  page,
+  server,
+  newDevice,
+}) => {
+  async function pinHere(phone, name, north, altitude) {
+    await (
+      await gpsOf(phone)
+    )(north, { altitude, altitudeAccuracy: 3 });
+    await press(phone, 'Pin');
+    await press(phone, 'Find my location');
+    await press(phone, 'Pin where I stand');
+    await field(phone, 'Name').fill(name);
+    await press(phone, 'Save');
+    await expect(phone.getByTestId('pin-sheet')).toContainText(name);
+  }
+  const { email } = await signedIn(page, server);
+  await startMap(page);
+  await pinHere(page, 'Top', 100, 333);
+  await press(page, 'Back');
+  await expectSynced(page);
+
+  const other = await newDevice();
+  await signedIn(other, server, { email });
+  await other.goto('/maps');
+  await other.getByTestId('map-row').getByText('North woods').click();
+  await pinHere(other, 'Bottom', 0, 300);
+  await press(other, 'Draw line');
+  for (const name of ['Top', 'Bottom']) {
+    const label = await other.locator('.map-label').getByText(name).boundingBox();
+    await other.mouse.click(label.x + label.width / 2, label.y - 12);
+  }
+  await press(other, 'Finish');
+  await expect(other.getByTestId('line-sheet')).toContainText('328 ft');
+  await expect(figure(other, 'Grade')).toHaveText('Gradeno elevation');
+});
 
 test('field case 16: a walked line takes an altitude of 0 as missing, and drops a bad fix', async ({
   page,

@@ -1,6 +1,7 @@
 /** What maps are drawn in. Terrain tiles are pale by day and by night, so these do not follow the theme. */
 export const INK = {
   ground: '#EEF0E9',
+  grid: '#DFE3D8',
   paper: '#FFFFFF',
   text: '#111827',
   mainline: '#1D4ED8',
@@ -15,7 +16,7 @@ export const INK = {
   here: '#2563EB',
 } as const;
 
-export const AREA_FILL_OPACITY = 0.12;
+export const AREA_FILL_OPACITY = 0.08;
 /** Each line lies on a white one that is this much wider, to stand clear of the contours. */
 export const CASING_WIDTH = 3;
 export const DASHES = [8, 8];

@@ -1,4 +1,5 @@
 import { copyName, duplicateDocument, featuresOf, recordsOf } from '@sugarhouse/core/maps/document';
+import { withoutHeights } from '@sugarhouse/core/maps/heights';
 import { newMap } from '@sugarhouse/core/maps/makers';
 import type { LatLon, MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
 import type { RecordStore } from '../store/recordStore';
@@ -32,10 +33,11 @@ export const changeMap = (
   change: Partial<Pick<WoodsMap, 'name' | 'center'>>,
 ): Promise<void> => store.save(() => [{ ...(store.entry(id)!.record as WoodsMap), ...change }]);
 
-/** Saves a map that was read from a file, or only its features onto the map `intoMapId`. */
-export const saveImport = (store: RecordStore, document: MapDocument, intoMapId?: string): Promise<void> =>
-  store.save(
-    intoMapId
-      ? featuresOf(document).map((feature) => ({ ...feature, mapId: intoMapId }))
-      : recordsOf(document),
-  );
+/** Saves a map that was read from a file, or only its features onto the map `into`. */
+export function saveImport(store: RecordStore, document: MapDocument, into?: WoodsMap): Promise<void> {
+  if (!into) return store.save(recordsOf(document));
+  // The sample's hillside is simulated, so its heights must not pass for those of real ground.
+  const isSimulated = document.map.terrain === 'sample' && into.terrain !== 'sample';
+  const features = isSimulated ? featuresOf(document).map(withoutHeights) : featuresOf(document);
+  return store.save(features.map((feature) => ({ ...feature, mapId: into.id })));
+}

@@ -39,7 +39,8 @@ export const LAYERS = { arrow: 1, label: 2, pin: 3, mark: 4, handle: 5 };
 const MAX_ARROWS = 60;
 const MAX_LABELS = 60;
 const MAX_MARKS = 150;
-const CROWDED_PINS = 25;
+const CROWDED_PINS = 8;
+const CLOSE_ZOOM = 17;
 const MAX_LABEL_LENGTH = 24;
 const SPOT_SPACING = 26;
 const SPOTS_PER_ARROW = 5;
@@ -78,16 +79,23 @@ function middleFirst<Item>(items: Item[]): Item[] {
   return [...items.keys()].sort((a, b) => offCentre(a) - offCentre(b)).map((index) => items[index]!);
 }
 
-/** Hands out boxes on the screen, first come first served. */
+/** Hands out boxes that lie wholly on the screen, first come first served. */
 function screenSpace({ bounds, metresPerPixel }: Viewport) {
   const plane = localPlane(centerOf(bounds));
+  const [halfWidth, halfHeight] = plane
+    .toXY([bounds.north, bounds.east])
+    .map((metres) => metres / metresPerPixel);
   const taken: { x: number; y: number; width: number; height: number }[] = [];
   return (position: Position, width: number, height: number, below = 0): boolean => {
     const [east, north] = plane.toXY(position);
     const [x, y] = [east / metresPerPixel, below - north / metresPerPixel];
-    const free = taken.every(
-      (box) => Math.abs(box.x - x) * 2 >= box.width + width || Math.abs(box.y - y) * 2 >= box.height + height,
-    );
+    const isWhole = Math.abs(x) + width / 2 <= halfWidth! && Math.abs(y) + height / 2 <= halfHeight!;
+    const free =
+      isWhole &&
+      taken.every(
+        (box) =>
+          Math.abs(box.x - x) * 2 >= box.width + width || Math.abs(box.y - y) * 2 >= box.height + height,
+      );
     if (free) taken.push({ x, y, width, height });
     return free;
   };
@@ -122,7 +130,7 @@ export function placeMarkers(scene: MapScene, viewport: Viewport): Markers {
 
   const pins = scene.pins.filter(inView);
   for (const { id, position, type, color } of pins) {
-    const glyph = pinGlyph(type, color, pins.length > CROWDED_PINS ? 20 : 30);
+    const glyph = pinGlyph(type, color, pins.length > CROWDED_PINS && viewport.zoom < CLOSE_ZOOM ? 22 : 30);
     claim(position, glyph.size, glyph.size);
     glyphs.push({ ...glyph, id, position, layer: LAYERS.pin });
   }

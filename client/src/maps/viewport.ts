@@ -1,6 +1,6 @@
 import {
   boundsAround,
-  boundsContain,
+  localPlane,
   boundsOf,
   centerOf,
   distanceM,
@@ -66,20 +66,30 @@ export function openingBounds(document: MapDocument): Bounds | null {
     : documentBounds(document);
 }
 
-/** Where to centre the view so that these points show at its present zoom, or null if they already do. */
+/** Where to centre the view so that these points show clear of the padding at its present zoom, or null if they do. */
 export function centerToReveal(
   points: readonly Position[],
   { bounds, metresPerPixel }: Viewport,
+  padding = FIT_PADDING,
 ): Position | null {
-  const view = padBounds(bounds, -20 * metresPerPixel);
-  if (points.every((point) => boundsContain(view, point))) return null;
+  const plane = localPlane(centerOf(bounds));
+  const [halfWidth, halfHeight] = plane.toXY([bounds.north, bounds.east]);
+  const clear = boundsOf([
+    plane.toLatLon([padding.left * metresPerPixel - halfWidth, padding.bottom * metresPerPixel - halfHeight]),
+    plane.toLatLon([halfWidth - padding.right * metresPerPixel, halfHeight - padding.top * metresPerPixel]),
+  ])!;
   const extent = boundsOf(points)!;
   const fits =
-    extent.north - extent.south <= view.north - view.south &&
-    extent.east - extent.west <= view.east - view.west;
-  if (fits || points.length === 1) return centerOf(extent);
-  const { position } = nearestOnPath(points, centerOf(view));
-  return boundsContain(view, position) ? null : position;
+    extent.north - extent.south <= clear.north - clear.south &&
+    extent.east - extent.west <= clear.east - clear.west;
+  const { south, west, north, east } = fits
+    ? extent
+    : boundsOf([nearestOnPath(points, centerOf(clear)).position])!;
+  // No further than it takes, so that the map stays where the eye left it.
+  const shiftLat = Math.max(0, north - clear.north) + Math.min(0, south - clear.south);
+  const shiftLon = Math.max(0, east - clear.east) + Math.min(0, west - clear.west);
+  const [lat, lon] = centerOf(bounds);
+  return shiftLat === 0 && shiftLon === 0 ? null : [lat + shiftLat, lon + shiftLon];
 }
 
 const BAR_STEPS = [1, 2, 5]

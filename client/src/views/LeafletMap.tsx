@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 import type { Bounds } from '@sugarhouse/core/maps/geodesy';
-import type { LatLngBoundsLiteral } from 'leaflet';
+import { GridLayer, type LatLngBoundsLiteral } from 'leaflet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { MapContainer, Pane, useMap, useMapEvents } from 'react-leaflet';
 import { INK } from '../maps/inks';
@@ -23,6 +23,16 @@ const FILL = {
   background: INK.ground,
   font: 'inherit',
 } as const;
+
+/** Where there is no terrain, ruled ground shows that the map is moving. */
+class RuledGround extends GridLayer {
+  protected override createTile(): HTMLElement {
+    const tile = document.createElement('div');
+    const rule = `${INK.grid} 1px, transparent 0) 0 0 / 25% 25%`;
+    tile.style.background = `linear-gradient(${rule}, linear-gradient(90deg, ${rule}`;
+    return tile;
+  }
+}
 
 function Contents(props: MapSurfaceProps): ReactElement | null {
   const { scene, overlay, padding = FIT_PADDING, onSelect, onViewportChange, ...handlers } = props;
@@ -49,6 +59,11 @@ function Contents(props: MapSurfaceProps): ReactElement | null {
       if (viewport) onSelect?.(hitTest(scene, latLonOf(latlng), viewport), latLonOf(latlng));
     },
   });
+
+  useEffect(() => {
+    const ground = new RuledGround({ zIndex: 0, updateWhenIdle: false }).addTo(leaflet);
+    return () => void ground.remove();
+  }, [leaflet]);
 
   // Leaflet watches only the window. A screen that is hidden behind another has no size, and keeps its last view.
   useEffect(() => {

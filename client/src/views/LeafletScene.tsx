@@ -18,6 +18,8 @@ import type { Viewport } from '../maps/viewport';
 
 type Drawn = { renderer?: Renderer };
 
+/** The phone app's name for the face, then the planner's. */
+const LABEL_FONTS = 'DMSansSemiBold, "DM Sans", sans-serif';
 const LAYER_DEPTH = 10_000;
 
 const latLngOf = ([lat, lon]: Position): LatLngTuple => [lat, lon];
@@ -112,7 +114,7 @@ function LabelPoint({ position, text, color, below }: LabelMarker): ReactElement
       borderRadius: '8px',
       background: INK.paper,
       color: INK.text,
-      font: `700 12px/${LABEL_HEIGHT - 3}px system-ui, sans-serif`,
+      font: `12px/${LABEL_HEIGHT - 3}px ${LABEL_FONTS}`,
       whiteSpace: 'nowrap',
     });
     return divIcon({ html: chip, iconSize: [0, 0], className: 'map-label' });

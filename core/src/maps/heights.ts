@@ -48,3 +48,9 @@ export function typeEndHeights({ points }: Line, firstM: number, lastM: number):
     points: withHeights(points, (index) => (index === 0 ? firstM : index === last ? lastM : null)),
   };
 }
+
+export function withoutHeights(feature: Feature): Feature {
+  if (feature.kind === 'area') return feature;
+  if (feature.kind === 'pin') return { ...feature, elevM: null };
+  return { ...feature, heightSource: 'none', points: withHeights(feature.points, () => null) };
+}

@@ -5,6 +5,7 @@ import {
   METRES,
   METRES_PER_FOOT,
   SQUARE_METRES_PER_ACRE,
+  toShown,
   unit,
   type Measure,
   type UnitSystem,
@@ -33,8 +34,11 @@ export const TAPS_PER_ACRE: Measure = {
 
 export const formatLength = (metres: number, system: UnitSystem): string =>
   formatMeasure(metres, METRES, system);
-export const formatHeight = (metres: number, system: UnitSystem): string =>
-  formatMeasure(metres, HEIGHT, system);
+
+export function formatHeight(metres: number, system: UnitSystem): string {
+  const shown = toShown(metres, HEIGHT[system]);
+  return `${formatNumber(shown, Math.abs(shown) < 1 ? 2 : 1, 1)} ${HEIGHT[system].symbol}`;
+}
 
 export function formatAcres(acres: number, system: UnitSystem): string {
   const { factor, symbol, decimals } = ACRES[system];
@@ -101,12 +105,12 @@ function tubingNotes({ gradeNote, uphill }: Fall, system: UnitSystem): LineNote[
     });
   }
   if (uphill.length > 0) {
-    const rise = formatMeasure(Math.max(...uphill.map(({ riseM }) => riseM)), HEIGHT, system, 2);
+    const rise = formatHeight(Math.max(...uphill.map(({ riseM }) => riseM)), system);
     const where =
       uphill.length === 1
         ? `One stretch runs uphill, by ${rise}`
         : `${uphill.length} stretches run uphill, by up to ${rise}`;
-    notes.push({ tone: 'warning', text: `${where}. See the red marks.` });
+    notes.push({ tone: 'warning', text: `${where}, marked in red.` });
   }
   return notes;
 }

@@ -4,7 +4,7 @@ import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import type { MapFile } from '@sugarhouse/core/maps/files/readMapFile';
 import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
 import { formatContents, formatLength } from '@sugarhouse/core/maps/wording';
-import type { MapDocument } from '@sugarhouse/core/records/map';
+import type { MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
 import { formatCount } from '@sugarhouse/core/units/format';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -41,10 +41,10 @@ function Preview({ document, findings }: MapFile): ReactElement {
   );
 }
 
-/** Picks a GPX, KML or GeoJSON file and shows what it holds before saving it, as a new map or onto `intoMapId`. */
+/** Picks a GPX, KML or GeoJSON file and shows what it holds before saving it, as a new map or onto `into`. */
 export function useMapImport(
   onSaved: (document: MapDocument) => void,
-  intoMapId?: string,
+  into?: WoodsMap,
 ): { start: () => void; isBusy: boolean; sheet: ReactElement | null } {
   const store = useOwnRecordStore();
   const { newId } = useRuntime();
@@ -64,7 +64,7 @@ export function useMapImport(
     }
   });
   const saving = useAction(async ({ document }: MapFile) => {
-    await saveImport(store, document, intoMapId);
+    await saveImport(store, document, into);
     close();
     onSaved(document);
   });
@@ -75,7 +75,7 @@ export function useMapImport(
     ) : (
       outcome && (
         <Button
-          label={intoMapId ? 'Add to this map' : 'Import as a new map'}
+          label={into ? 'Add to this map' : 'Import as a new map'}
           busy={saving.isBusy}
           onPress={() => saving.run(outcome)}
         />

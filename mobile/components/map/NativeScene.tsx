@@ -15,6 +15,7 @@ import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Marker, Polygon, Polyline, type LatLng, type MapMarkerProps } from 'react-native-maps';
 import { SvgXml } from 'react-native-svg';
+import { typeStyles } from '@/constants/theme';
 
 export const coordinateOf = ([latitude, longitude]: Position): LatLng => ({ latitude, longitude });
 export const latLonOf = ({ latitude, longitude }: LatLng): LatLon => [latitude, longitude];
@@ -158,6 +159,7 @@ export function NativeScene({ scene, viewport, depth, ...events }: Props): React
 
 const styles = StyleSheet.create({
   label: {
+    ...typeStyles.chip,
     height: LABEL_HEIGHT,
     lineHeight: LABEL_HEIGHT - 3,
     paddingHorizontal: 6,
@@ -166,7 +168,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: INK.paper,
     color: INK.text,
-    fontSize: 12,
-    fontWeight: '700',
   },
 });

@@ -19,6 +19,7 @@ import { PlaceSearch } from '@/components/places/PlaceSearch';
 import { TerrainNotice } from '@/components/terrain/TerrainNotice';
 import { TerrainSheet } from '@/components/terrain/TerrainSheet';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { showError, showToast } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
@@ -68,7 +69,7 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
   const importing = useMapImport((added) => {
     close();
     setFocus(openingBounds(added));
-  }, map.id);
+  }, map);
   const overlay = useMemo(
     () => withFieldwork(surface.overlay, fieldwork.walk, fieldwork.fix),
     [surface.overlay, fieldwork.walk, fieldwork.fix],
@@ -76,16 +77,18 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
 
   // A sheet that opens takes room from the map, and must not hide what it describes.
   const reveal = useEffectEvent(() => {
-    const center = selected && viewport && centerToReveal(positionsOf(selected), viewport);
+    const center = selected && viewport && centerToReveal(positionsOf(selected), viewport, CONTROLS_PADDING);
     if (center && !state.held) setFocus(center);
   });
   useEffect(() => void reveal(), [viewport?.heightPx]);
 
-  // A new pin has no type or name yet.
+  // A new pin has no type or name yet, and a first line needs a place.
+  const isNowhere = (viewport?.zoom ?? Infinity) < TOWN_ZOOM && openingBounds(document) === null;
   const [toolBefore, setToolBefore] = useState(state.tool);
   if (toolBefore !== state.tool) {
     setToolBefore(state.tool);
     if (toolBefore === 'pin' && selected) setSheet('details');
+    else if (isNowhere && state.tool !== 'select') setSheet('search');
   }
 
   const duplicating = useAction(async () => {
@@ -95,7 +98,6 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
     showToast({ message: 'This copy is yours to edit.' });
   });
 
-  const isNowhere = (viewport?.zoom ?? Infinity) < TOWN_ZOOM && openingBounds(document) === null;
   const notice = isNowhere ? (
     <Banner
       icon={Search}
@@ -181,7 +183,20 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
       )}
       {sheet === 'terrain' && <TerrainSheet document={document} viewport={viewport} onClose={close} />}
       {sheet === 'search' && (
-        <Sheet title="Go to a place" onClose={close}>
+        <Sheet
+          title="Go to a place"
+          onClose={close}
+          footer={
+            <Button
+              label="Use my location"
+              look="outline"
+              onPress={() => {
+                close();
+                fieldwork.locate();
+              }}
+            />
+          }
+        >
           <PlaceSearch
             autoFocus
             onPick={({ position }) => {

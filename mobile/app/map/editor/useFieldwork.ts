@@ -49,10 +49,10 @@ export function useFieldwork(
     onFix(next) {
       if (isRecording) void recorder.add(next);
       const { viewport } = editor.state;
-      const center =
+      const isLeavingView =
         isRecording && viewport && isAccurate(next) && centerToReveal([positionOfFix(next)], viewport);
       if (goesToNextFix.current) goTo(next);
-      else if (center) pan(center);
+      else if (isLeavingView) pan(positionOfFix(next));
       goesToNextFix.current = false;
     },
     onFailure(failure) {
