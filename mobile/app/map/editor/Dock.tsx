@@ -1,4 +1,6 @@
+import type { MapEditor } from '@sugarhouse/client/maps/mapEditor';
 import type { EditorView } from '@sugarhouse/client/maps/useMapEditor';
+import type { Feature } from '@sugarhouse/core/maps/document';
 import { canDeletePoint } from '@sugarhouse/core/maps/reshape';
 import { isAccurate, positionOfFix } from '@sugarhouse/core/maps/walk';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -48,7 +50,26 @@ function PinPanel({ view: { editor }, fieldwork: { fix, isSearching, locate } }:
   );
 }
 
-function Tools({ view: { editor, state }, fieldwork, onDuplicate }: Props): ReactElement {
+function PointPanel({ editor, feature }: { editor: MapEditor; feature: Feature }): ReactElement {
+  return (
+    <>
+      <Text variant="strong">Tap the map to move this {feature.kind === 'pin' ? 'pin' : 'point'} there.</Text>
+      <ButtonRow>
+        {canDeletePoint(feature) && (
+          <Button
+            label="Delete point"
+            look="outline"
+            grow={1}
+            onPress={() => void editor.deleteActivePoint()}
+          />
+        )}
+        <Button label="Done" grow={1} onPress={() => editor.activatePoint(null)} />
+      </ButtonRow>
+    </>
+  );
+}
+
+function Tools({ view: { editor }, fieldwork, onDuplicate }: Props): ReactElement {
   if (editor.isReadOnly) {
     return (
       <ButtonRow>
@@ -63,26 +84,6 @@ function Tools({ view: { editor, state }, fieldwork, onDuplicate }: Props): Reac
       </ButtonRow>
     );
   }
-  if (state.selected && state.activePoint !== null) {
-    return (
-      <>
-        <Text variant="caption">
-          Tap the map to move this {state.selected.kind === 'pin' ? 'pin' : 'point'} there.
-        </Text>
-        <ButtonRow>
-          {canDeletePoint(state.selected) && (
-            <Button
-              label="Delete point"
-              look="outline"
-              grow={1}
-              onPress={() => void editor.deleteActivePoint()}
-            />
-          )}
-          <Button label="Done" grow={1} onPress={() => editor.activatePoint(null)} />
-        </ButtonRow>
-      </>
-    );
-  }
   return (
     <Toolbar onChoose={(tool) => void (tool === 'walk' ? fieldwork.record() : editor.chooseTool(tool))} />
   );
@@ -90,12 +91,13 @@ function Tools({ view: { editor, state }, fieldwork, onDuplicate }: Props): Reac
 
 function Panel(props: Props): ReactElement {
   const { view, fieldwork, onEdit, onTypeHeights } = props;
-  const { tool, selected } = view.state;
+  const { tool, selected, activePoint } = view.state;
   const { mapId, isReadOnly } = view.editor;
   const navigation = useNav();
   if (fieldwork.walk) return <WalkPanel walk={fieldwork.walk} fieldwork={fieldwork} />;
   if (tool === 'pin') return <PinPanel {...props} />;
   if (tool !== 'select') return <SketchPanel {...view} tool={tool} />;
+  if (selected && activePoint !== null) return <PointPanel editor={view.editor} feature={selected} />;
   return (
     <>
       {selected ? (
