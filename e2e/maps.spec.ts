@@ -1,4 +1,8 @@
 import fs from 'node:fs';
+import path from 'node:path';
+import { convert } from '@sugarhouse/backend/terrain/convert';
+import { Intake } from '@sugarhouse/backend/terrain/intake';
+import { writeArrayBuffer } from 'geotiff';
 import { signUp } from '@sugarhouse/backend/testing/signUp';
 import { newLine, newMap } from '@sugarhouse/core/maps/makers';
 import { SAMPLE_MAP_ID } from '@sugarhouse/core/sample/identity';
@@ -23,6 +27,7 @@ import {
   plane,
   startMap,
   tapMap,
+  WOODS,
   zoomIn,
 } from './support/map';
 import { expect, test } from './support/test';
@@ -33,6 +38,30 @@ async function importFile(page, file) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Import file');
   await (await chooser).setFiles(file);
+}
+
+/** Gives the server ground that falls 3 % to the south. */
+async function addHillside(server) {
+  const file = path.join(server.config.dataDir, 'hillside.tif');
+  const [cells, degrees] = [200, 0.00005];
+  const [north, west] = [WOODS[0] + 0.005, WOODS[1] - 0.005];
+  const heights = Float32Array.from(
+    { length: cells ** 2 },
+    (_, at) => 300 + plane.toXY([north - Math.floor(at / cells) * degrees, west])[1] * 0.03,
+  );
+  const placement = {
+    ModelPixelScale: [degrees, degrees, 0],
+    ModelTiepoint: [0, 0, 0, west, north, 0],
+    GTModelTypeGeoKey: 2,
+    GeographicTypeGeoKey: 4326,
+  };
+  fs.writeFileSync(
+    file,
+    Buffer.from(writeArrayBuffer(heights, { width: cells, height: cells, ...placement })),
+  );
+  const intake = new Intake(server, null, 'hillside.tif');
+  await intake.begin();
+  await intake.read(convert, file, 'metres');
 }
 
 async function rename(page, name) {
@@ -68,6 +97,27 @@ test('acceptance 6: a 100 m line with a 3 m drop shows 3.0 % and an arrow downhi
   await press(page, 'Save');
   await expect(figure(page, 'Flow')).toHaveText('Flowsouth');
   await expect(shown(page, /^Under 0.25 % grade/)).toBeVisible();
+});
+
+test('acceptance 6: over terrain a line takes its heights, even one drawn before the terrain came', async ({
+  page,
+  server,
+}) => {
+  await startMap(page);
+  await zoomIn(page, 2);
+  const pixels = 100 / (await metresPerPixel(page)) / PIXEL_ASPECT;
+  await draw(page, 'Draw line', [120, 90 + pixels], [120, 90]);
+  await expect(figure(page, 'Grade')).toContainText('no elevation');
+
+  await addHillside(server);
+  await page.reload();
+  await openFeature(page, 'Line 1');
+  await expect(figure(page, 'Grade')).toHaveText('Grade3.0 %');
+  await expect(figure(page, 'Drop')).toHaveText(/9\.[89] ft/);
+  await expect(figure(page, 'Flow')).toHaveText('Flowsouth');
+
+  await draw(page, 'Draw line', [50, 90], [60, 250], [70, 200], [80, 350]);
+  await expect(shown(page, /^One stretch runs uphill/)).toBeVisible();
 });
 
 test('acceptance 7: ten acres at 60 taps an acre is 600 taps', async ({ page }) => {
