@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { App } from '@/App';
+import { runtime } from '@/services/runtime';
 
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
@@ -28,6 +29,9 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
+
+// A cached query keeps a timer, which would hold Jest open for minutes.
+afterAll(() => runtime.queryClient.clear());
 
 const SLOW = { timeout: 60_000 };
 const plane = localPlane([44.5, -72.8]);
