@@ -174,3 +174,25 @@ test('loads export as CSV for one season or all', async ({ page, server }) => {
   await choose(page, 'All seasons');
   expect(await exported()).toHaveLength(4);
 });
+
+test('a guest reads the sample’s log, receipt and statement, and can edit nothing', async ({ page }) => {
+  const edits = page.getByRole('button', {
+    name: /^(\+ Load|Add |New |Edit |Delete |Share |Save|Text|Export)/,
+  });
+  await page.goto('/sample/log');
+  await part(page, 'load-row').first().click();
+  await expect(shown(page, 'Received')).toBeVisible();
+  await expect(edits).toHaveCount(0);
+  await press(page, 'Back');
+  await press(page, 'Suppliers');
+  await part(page, 'supplier-row').first().click();
+  await press(page, 'Last receipt');
+  await expect(part(page, 'receipt')).toContainText('Balance: ');
+  await expect(edits).toHaveCount(0);
+  await press(page, 'Back');
+  await expect(edits).toHaveCount(0);
+  await press(page, 'Statement');
+  await expect(part(page, 'statement-line').first()).toContainText('Brix');
+  await expect(edits).toHaveCount(0);
+  await expectAccessible(page);
+});

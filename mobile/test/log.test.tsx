@@ -1,13 +1,19 @@
+import { APP_CLIENT_ID } from '@sugarhouse/core/accounts/oauth';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import * as MailComposer from 'expo-mail-composer';
+import * as SecureStore from 'expo-secure-store';
 import * as SMS from 'expo-sms';
+import { App } from '@/App';
 import { SendButtons } from '@/components/log/SendButtons';
 import { currentOverlays } from '@/components/ui/overlays';
+import { runtime } from '@/services/runtime';
 
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+afterAll(() => runtime.stop());
 
 const receipt = { subject: 'Sap receipt', body: '200 gal x $0.50 = $100.00' };
 
@@ -36,4 +42,28 @@ test.each(['Text', 'Email'])('with no composer, %s copies the receipt and says s
   await waitFor(() => expect(currentOverlays().toast.message).toMatch(/copied/));
   expect(SMS.sendSMSAsync).not.toHaveBeenCalled();
   expect(MailComposer.composeAsync).not.toHaveBeenCalled();
+});
+
+test('with no signal, a phone makes a supplier from the picker and saves a valued load', async () => {
+  const session = { accountId: 'a', email: 'a@example.com', deviceId: 'd', lotLetter: '' };
+  await SecureStore.setItemAsync(
+    `${APP_CLIENT_ID}.tokens`,
+    JSON.stringify({ accessToken: 'a', refreshToken: 'r', session }),
+  );
+  const labelled = (label) => screen.findByLabelText(label, {}, { timeout: 60_000 });
+  render(<App />);
+  for (const label of ['Log', '+ Load', 'Supplier: Own woods', 'New supplier'])
+    fireEvent.press(await labelled(label));
+  fireEvent.changeText(await labelled('Name'), 'Ann Roy');
+  fireEvent.changeText(await labelled('Rate'), '0,5');
+  fireEvent.press(await labelled('Save supplier'));
+  await labelled('Supplier: Ann Roy');
+
+  fireEvent.changeText(await labelled('Gallons'), '200');
+  expect(screen.getByText('$100.00')).toBeTruthy();
+  fireEvent.changeText(await labelled('Brix'), '2.1');
+  fireEvent.press(await labelled('Save'));
+  await labelled('Send receipt to Ann Roy');
+  expect(screen.getByText('200 gal at 2.1 Brix')).toBeTruthy();
+  await labelled('Sync: 2 pending');
 });

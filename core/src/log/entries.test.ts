@@ -4,7 +4,7 @@ import type { Load } from '../records/load';
 import { OWN_WOODS_ID } from '../records/supplier';
 import type { UnitSystem } from '../units/measures';
 import { aLoad, aPayment, aSupplier } from './fixtures/records';
-import { blankLoadEntry, entryOfLoad, readLoadEntry, type LoadEntry } from './loadEntry';
+import { blankLoadEntry, entryOfLoad, likelySupplierId, readLoadEntry, type LoadEntry } from './loadEntry';
 import { entryOfPayment, readPaymentEntry } from './paymentEntry';
 import { entryOfSupplier, readSupplierEntry } from './supplierEntry';
 
@@ -74,6 +74,13 @@ describe('a new load', () => {
   test('from own woods is worth nothing, and an autumn load counts towards spring', () => {
     const typed = { supplierId: OWN_WOODS_ID, volume: '50', brix: '2', at: '2025-11-20T10:00:00' };
     expect(add(typed).draft).toMatchObject({ rate: null, valueCents: 0, seasonId: 'season-2026' });
+  });
+
+  test('starts with the last supplier who still exists, and guesses only where there is one choice', () => {
+    expect(likelySupplierId(suppliers, [undefined, 'deleted', 'bob'])).toBe('bob');
+    expect(likelySupplierId(suppliers, [])).toBe('');
+    expect(likelySupplierId([ann], [])).toBe('ann');
+    expect(likelySupplierId([], [])).toBe(OWN_WOODS_ID);
   });
 
   test('any text gives a draft or a message, and never throws', () => {

@@ -1,6 +1,6 @@
 import { escape } from 'html-escaper';
 import type { Statement } from './statement';
-import { wordStatement, type StatementLine } from './statementText';
+import { wordEntry, wordStatement, type StatementLine } from './statementText';
 
 const STYLE = `
 *{box-sizing:border-box}
@@ -69,7 +69,7 @@ ${seasonLinks(statement)}
 <dl>${[...text.sap, ...text.money].map(([label, value]) => `<div><dt>${escape(label)}</dt><dd>${escape(value)}</dd></div>`).join('')}</dl>
 <table><thead><tr><th scope="col">Load or payment</th><th scope="col">Amount</th><th scope="col">Balance</th></tr></thead>
 <tbody>${sumRow('Opening balance', text.opening)}
-${text.lines.map(row).join('\n')}
+${statement.entries.map((entry) => row(wordEntry(entry, statement))).join('\n')}
 ${sumRow('Closing balance', text.closing)}</tbody></table>
 <footer>Last updated ${updated} UTC. A load logged without signal appears once the sugarhouse is back online.</footer>`,
   );

@@ -7,7 +7,6 @@ import { formatRate, systemOfRate } from './rates';
 import type { Statement, StatementEntry } from './statement';
 
 export interface StatementLine {
-  id: string;
   when: string;
   title: string;
   detail: string;
@@ -27,7 +26,6 @@ export interface StatementText {
   /** Set when the balance leaves out loads that have no Brix. */
   caveat: string | null;
   opening: string;
-  lines: StatementLine[];
   closing: string;
   sap: [label: string, value: string][];
   money: [label: string, value: string][];
@@ -51,27 +49,6 @@ export function wordStatement(statement: Statement): StatementText {
   const system = systemOfRate(supplier.rate);
   const headline = headlineOf(balance);
 
-  function wordEntry({ record, balanceCents }: StatementEntry): StatementLine {
-    const shared = { id: record.id, balance: formatRunningBalance(balanceCents) };
-    return record.kind === 'payment'
-      ? {
-          ...shared,
-          when: formatDay(record.at),
-          title: 'Payment',
-          detail: record.method,
-          amount: formatCents(-record.amountCents),
-          isPayment: true,
-        }
-      : {
-          ...shared,
-          when: formatDayAndTime(record.at),
-          title: `${describeSap(record, system)}${record.corrected ? ' (corrected)' : ''}`,
-          detail: describeArithmetic(record),
-          amount: formatLoadValue(record.valueCents),
-          isPayment: false,
-        };
-  }
-
   return {
     title: `Sap statement, ${statement.year} season`,
     buyer: statement.producerName && `Sap sold to ${statement.producerName}`,
@@ -80,7 +57,6 @@ export function wordStatement(statement: Statement): StatementText {
     rate: `Rate: ${formatRate(supplier.rate)}`,
     caveat: describeUnvalued(balance.unvaluedLoads),
     opening: formatRunningBalance(statement.openingCents),
-    lines: statement.entries.map(wordEntry),
     closing: formatRunningBalance(statement.closingCents),
     sap: [
       [`Sap in ${formatCount(sap.loadCount, 'load')}`, formatMeasure(sap.gallons, GALLONS, system)],
@@ -91,4 +67,26 @@ export function wordStatement(statement: Statement): StatementText {
       ['Season paid', formatCents(statement.paidCents)],
     ],
   };
+}
+
+/** Apart from the rest, so that a list words only the lines in view. */
+export function wordEntry({ record, balanceCents }: StatementEntry, { supplier }: Statement): StatementLine {
+  const shared = { balance: formatRunningBalance(balanceCents) };
+  return record.kind === 'payment'
+    ? {
+        ...shared,
+        when: formatDay(record.at),
+        title: 'Payment',
+        detail: record.method,
+        amount: formatCents(-record.amountCents),
+        isPayment: true,
+      }
+    : {
+        ...shared,
+        when: formatDayAndTime(record.at),
+        title: `${describeSap(record, systemOfRate(supplier.rate))}${record.corrected ? ' (corrected)' : ''}`,
+        detail: describeArithmetic(record),
+        amount: formatLoadValue(record.valueCents),
+        isPayment: false,
+      };
 }

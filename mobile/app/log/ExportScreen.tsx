@@ -9,7 +9,7 @@ import Download from 'lucide-react-native/icons/download';
 import Droplets from 'lucide-react-native/icons/droplets';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { SeasonPicker } from '@/components/log/SeasonPicker';
 import { Unopened } from '@/components/log/Unopened';
 import { Row } from '@/components/ui/Row';
@@ -20,15 +20,7 @@ import { colors, type Icon } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { saveFile } from '@/services/files';
 
-export default function ExportScreen(): ReactElement {
-  return (
-    <AccountGate title="Export">
-      <Export />
-    </AccountGate>
-  );
-}
-
-function Export(): ReactElement {
+function ExportScreen(): ReactElement {
   const units = useUnits();
   const { year, seasonId } = useSeason();
   const [isAllSeasons, setAllSeasons] = useState(false);
@@ -87,3 +79,5 @@ function Export(): ReactElement {
     </Screen>
   );
 }
+
+export default behindAccount('Export', ExportScreen);

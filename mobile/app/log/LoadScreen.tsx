@@ -3,22 +3,14 @@ import { useSuppliers } from '@sugarhouse/client/log/useSuppliers';
 import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { useIsReadOnly, useRecords } from '@sugarhouse/client/store/hooks';
 import type { ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { LoadEditor } from '@/components/log/LoadEditor';
 import { LoadView } from '@/components/log/LoadView';
 import { Unopened } from '@/components/log/Unopened';
 import { useParams } from '@/navigation/hooks';
 
 /** Both the `AddLoad` and the `Load` route. */
-export default function LoadScreen(): ReactElement {
-  return (
-    <AccountGate title="Load">
-      <OpenedLoad />
-    </AccountGate>
-  );
-}
-
-function OpenedLoad(): ReactElement {
+function LoadScreen(): ReactElement {
   const { id, supplierId }: { id?: string; supplierId?: string } = useParams<'Load' | 'AddLoad'>();
   const isReadOnly = useIsReadOnly();
   const { opened, ...changes } = useOpenedRecord('load', id);
@@ -39,3 +31,5 @@ function OpenedLoad(): ReactElement {
     />
   );
 }
+
+export default behindAccount('Load', LoadScreen);

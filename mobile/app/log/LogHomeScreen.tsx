@@ -11,7 +11,7 @@ import { formatDay, toLocalDate } from '@sugarhouse/core/units/dates';
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useMemo, type ReactElement } from 'react';
 import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { DayHeading } from '@/components/log/DayHeading';
 import { LoadRow } from '@/components/log/LoadRow';
 import { ReceiptOffer } from '@/components/log/ReceiptOffer';
@@ -23,14 +23,6 @@ import { ListScreen } from '@/components/ui/Screen';
 import { EmptyState, RecordsLoading } from '@/components/ui/States';
 import { useNav } from '@/navigation/hooks';
 
-export default function LogHomeScreen(): ReactElement {
-  return (
-    <AccountGate title="Log">
-      <LogHome />
-    </AccountGate>
-  );
-}
-
 /** Each day's heading, then its loads. Today has a heading even before its first load. */
 function listRows({ days }: Daybook, today: string | null): (LogDay | Load)[] {
   const lacksToday = today !== null && days[0] !== undefined && days[0].day < today;
@@ -38,7 +30,7 @@ function listRows({ days }: Daybook, today: string | null): (LogDay | Load)[] {
   return rows.concat(...days.flatMap((day) => [day, day.loads]));
 }
 
-function LogHome(): ReactElement {
+function LogHomeScreen(): ReactElement {
   const navigation = useNav();
   const isReadOnly = useIsReadOnly();
   const { year, seasonId } = useSeason();
@@ -95,3 +87,5 @@ function LogHome(): ReactElement {
     </ListScreen>
   );
 }
+
+export default behindAccount('Log', LogHomeScreen);

@@ -1,20 +1,12 @@
 import { useOpenedRecord } from '@sugarhouse/client/log/useOpenedRecord';
 import { useDealings } from '@sugarhouse/client/log/useSuppliers';
 import type { ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { PaymentEditor } from '@/components/log/PaymentEditor';
 import { Unopened } from '@/components/log/Unopened';
 import { useParams } from '@/navigation/hooks';
 
-export default function PaymentScreen(): ReactElement {
-  return (
-    <AccountGate title="Payment">
-      <OpenedPayment />
-    </AccountGate>
-  );
-}
-
-function OpenedPayment(): ReactElement {
+function PaymentScreen(): ReactElement {
   const { id, supplierId } = useParams<'Payment'>();
   const { opened, ...changes } = useOpenedRecord('payment', id);
   const dealings = useDealings(opened?.supplierId ?? supplierId);
@@ -29,3 +21,5 @@ function OpenedPayment(): ReactElement {
     />
   );
 }
+
+export default behindAccount('Payment', PaymentScreen);

@@ -3,7 +3,7 @@ import { useUnits } from '@sugarhouse/client/state/hooks';
 import { useIsReadOnly, useRecord } from '@sugarhouse/client/store/hooks';
 import { writeReceipt } from '@sugarhouse/core/log/receipt';
 import { useMemo, type ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { SendButtons } from '@/components/log/SendButtons';
 import { Unopened } from '@/components/log/Unopened';
 import { Banner } from '@/components/ui/Banner';
@@ -12,15 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useNav, useParams } from '@/navigation/hooks';
 
-export default function ReceiptScreen(): ReactElement {
-  return (
-    <AccountGate title="Receipt">
-      <Receipt />
-    </AccountGate>
-  );
-}
-
-function Receipt(): ReactElement {
+function ReceiptScreen(): ReactElement {
   const navigation = useNav();
   const isReadOnly = useIsReadOnly();
   const units = useUnits();
@@ -63,3 +55,5 @@ function Receipt(): ReactElement {
     </Screen>
   );
 }
+
+export default behindAccount('Receipt', ReceiptScreen);

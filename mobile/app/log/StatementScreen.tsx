@@ -3,11 +3,11 @@ import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { useIsReadOnly } from '@sugarhouse/client/store/hooks';
 import { buildStatement, type Dealings } from '@sugarhouse/core/log/statement';
 import { renderStatementPage } from '@sugarhouse/core/log/statementPage';
-import { wordStatement } from '@sugarhouse/core/log/statementText';
+import { wordEntry, wordStatement } from '@sugarhouse/core/log/statementText';
 import Link from 'lucide-react-native/icons/link';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState, type ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { SeasonPicker } from '@/components/log/SeasonPicker';
 import { StatementLineRow } from '@/components/log/StatementLineRow';
 import { StatementLinkSheet } from '@/components/log/StatementLinkSheet';
@@ -22,15 +22,7 @@ import { useAction } from '@/hooks/useAction';
 import { useParams } from '@/navigation/hooks';
 import { printHtml } from '@/services/print';
 
-export default function StatementScreen(): ReactElement {
-  return (
-    <AccountGate title="Statement">
-      <OpenedStatement />
-    </AccountGate>
-  );
-}
-
-function OpenedStatement(): ReactElement {
+function StatementScreen(): ReactElement {
   const dealings = useDealings(useParams<'Statement'>().supplierId);
   return dealings ? <Statement dealings={dealings} /> : <Unopened title="Statement" record={dealings} />;
 }
@@ -40,7 +32,7 @@ function Statement({ dealings }: { dealings: Dealings }): ReactElement {
   const isReadOnly = useIsReadOnly();
   const { year } = useSeason();
   const statement = useMemo(() => buildStatement(dealings, year), [dealings, year]);
-  const text = useMemo(() => wordStatement(statement), [statement]);
+  const text = wordStatement(statement);
   const facts = [
     ...text.sap,
     ['Opening balance', text.opening],
@@ -56,9 +48,9 @@ function Statement({ dealings }: { dealings: Dealings }): ReactElement {
       title="Statement"
       eyebrow={dealings.supplier.name}
       actions={<SeasonPicker />}
-      items={text.lines}
-      keyOf={({ id }) => id}
-      renderItem={({ item }) => <StatementLineRow line={item} />}
+      items={statement.entries}
+      keyOf={({ record }) => record.id}
+      renderItem={({ item }) => <StatementLineRow line={wordEntry(item, statement)} />}
       footer={
         isReadOnly ? undefined : (
           <ButtonRow>
@@ -86,8 +78,10 @@ function Statement({ dealings }: { dealings: Dealings }): ReactElement {
           <Fact key={label} label={label} value={value} />
         ))}
       </Card>
-      {text.lines.length > 0 && <SectionTitle title="Loads and payments" />}
+      {statement.entries.length > 0 && <SectionTitle title="Loads and payments" />}
       {isSharing && <StatementLinkSheet statement={statement} onClose={() => setSharing(false)} />}
     </ListScreen>
   );
 }
+
+export default behindAccount('Statement', StatementScreen);

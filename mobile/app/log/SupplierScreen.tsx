@@ -7,7 +7,7 @@ import Droplets from 'lucide-react-native/icons/droplets';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { LoadRow } from '@/components/log/LoadRow';
 import { PaymentRow } from '@/components/log/PaymentRow';
 import { ReassignSheet } from '@/components/log/ReassignSheet';
@@ -23,15 +23,7 @@ import { ListScreen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
 import { useNav, useParams } from '@/navigation/hooks';
 
-export default function SupplierScreen(): ReactElement {
-  return (
-    <AccountGate title="Supplier">
-      <OpenedSupplier />
-    </AccountGate>
-  );
-}
-
-function OpenedSupplier(): ReactElement {
+function SupplierScreen(): ReactElement {
   const dealings = useDealings(useParams<'Supplier'>().id);
   const suppliers = useSuppliers();
   if (dealings && suppliers) return <SupplierDetail dealings={dealings} suppliers={suppliers} />;
@@ -100,3 +92,5 @@ function SupplierDetail({
     </ListScreen>
   );
 }
+
+export default behindAccount('Supplier', SupplierScreen);

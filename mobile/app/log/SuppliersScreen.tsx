@@ -14,7 +14,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactElement } from 'react';
-import { AccountGate } from '@/components/log/AccountGate';
+import { behindAccount } from '@/components/log/behindAccount';
 import { SeasonPicker } from '@/components/log/SeasonPicker';
 import { SupplierRow } from '@/components/log/SupplierRow';
 import { SupplierSheet } from '@/components/log/SupplierSheet';
@@ -29,15 +29,7 @@ import { useNav, useParams } from '@/navigation/hooks';
 
 const SEARCH_ABOVE = 8;
 
-export default function SuppliersScreen(): ReactElement {
-  return (
-    <AccountGate title="Suppliers">
-      <Suppliers />
-    </AccountGate>
-  );
-}
-
-function Suppliers(): ReactElement {
+function SuppliersScreen(): ReactElement {
   const navigation = useNav();
   const isReadOnly = useIsReadOnly();
   const units = useUnits();
@@ -121,3 +113,5 @@ function Suppliers(): ReactElement {
     </ListScreen>
   );
 }
+
+export default behindAccount('Suppliers', SuppliersScreen);

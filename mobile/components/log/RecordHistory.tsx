@@ -1,14 +1,16 @@
 import { useRecordHistory } from '@sugarhouse/client/log/useRecordHistory';
+import { useIsOnline } from '@sugarhouse/client/state/hooks';
 import { useIsReadOnly } from '@sugarhouse/client/store/hooks';
 import type { SyncedRecord } from '@sugarhouse/core/records/record';
 import { formatDayAndTime, toLocalDateTime } from '@sugarhouse/core/units/dates';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { QueryLoading } from '@/components/ui/States';
+import { EmptyState, QueryLoading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 
 interface Props<Versioned> {
@@ -55,6 +57,15 @@ function Versions<Versioned extends SyncedRecord>({
   onRestore,
 }: Props<Versioned>): ReactElement {
   const history = useRecordHistory(record);
+  const isOnline = useIsOnline();
+  if (!history.data && !isOnline)
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="History needs signal"
+        message="Earlier versions are kept on the server."
+      />
+    );
   if (!history.data) return <QueryLoading query={history} />;
   const earlier = history.data.filter(({ rev }) => rev !== record.rev);
   return (
