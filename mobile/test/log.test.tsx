@@ -13,7 +13,8 @@ jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.f
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-afterAll(() => runtime.stop());
+// The query cache's timers would keep Jest waiting.
+afterAll(() => runtime.queryClient.clear());
 
 const receipt = { subject: 'Sap receipt', body: '200 gal x $0.50 = $100.00' };
 
