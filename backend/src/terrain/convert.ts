@@ -1,7 +1,6 @@
 import fs from 'node:fs/promises';
 import type { HeightUnit, TerrainFacts } from '@sugarhouse/core/terrain/coverage';
 import { emptyGrid, paste, recordedHeight, type HeightGrid } from '@sugarhouse/core/terrain/heightGrid';
-import { formatNumber } from '@sugarhouse/core/units/format';
 import type { OnProgress } from '../workers';
 import { withElevationFile, type ElevationFile } from './geoTiff';
 import { footprintOf } from './placement';
@@ -14,7 +13,6 @@ export interface Conversion {
   heightUnit?: HeightUnit;
 }
 
-const MAX_SIDE_CELLS = 50_000;
 /** Smaller than any survey's cell, and larger than any that could give a grade. */
 const [MIN_CELL_M, MAX_CELL_M] = [0.02, 2000];
 /** The mean change of slope from cell to cell. Lidar of rough, stony woods is about 0.1. */
@@ -99,9 +97,6 @@ export function convert(
 ): Promise<TerrainFacts> {
   return withElevationFile(geoTiff, heightUnit, async (file) => {
     const { columns, rows } = file.placement;
-    if (Math.max(columns, rows) > MAX_SIDE_CELLS) {
-      throw refusal(`is over ${formatNumber(MAX_SIDE_CELLS)} cells on a side. Crop it to your area.`);
-    }
     const footprint = locate(file);
     const writer = new PyramidWriter(pyramid, file.placement);
     try {

@@ -43,10 +43,14 @@ function crsFromKeys(keys: GeoKeys): Omit<Crs, 'name' | 'isInFeet'> | null {
     return null;
   if (errors.ProjLinearUnitsGeoKeyNotSupported || errors.ProjLinearUnitSizeGeoKeyNotDefined) return null;
   if (isGCS && (keys.GTModelTypeGeoKey === PROJECTED_MODEL || !GeographicTypeGeoKey)) return null;
+  // The library leaves out which origin an oblique Mercator has. Michigan's is the one that producers meet.
+  const isOblique = definition.includes('+proj=omerc');
+  if (isOblique && !definition.includes('+lonc=-86 ')) return null;
+  const complete = isOblique ? `${definition} +no_uoff` : definition;
   // With a unit key the library scales the coordinates, yet leaves the code's own unit in the definition.
   const isScaled = keys.ProjLinearUnitsGeoKey !== undefined;
   return {
-    definition: definition.replace(isScaled ? / \+(axis|to_meter)=\S+/g : / \+axis=\S+/, ''),
+    definition: complete.replace(isScaled ? / \+(axis|to_meter)=\S+/g : / \+axis=\S+/, ''),
     scale: conversionParameters.x,
   };
 }

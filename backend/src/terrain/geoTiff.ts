@@ -1,7 +1,9 @@
 import fs from 'node:fs/promises';
 import type { HeightUnit } from '@sugarhouse/core/terrain/coverage';
 import { emptyGrid, type HeightGrid } from '@sugarhouse/core/terrain/heightGrid';
-import { fromFile, type GeoTIFF, type GeoTIFFImage } from 'geotiff';
+import { formatNumber } from '@sugarhouse/core/units/format';
+import { GeoTIFF, type GeoTIFFImage } from 'geotiff';
+import { HttpError } from '../http/errors';
 import { heightUnitOf, metresPerHeightUnit, readCrs, type GeoKeys } from './geoKeys';
 import type { Affine, Placement } from './placement';
 import { refusal } from './refusal';
@@ -17,8 +19,12 @@ export interface ElevationFile {
 }
 
 const PIXEL_IS_POINT = 2;
+const MAX_SIDE_CELLS = 50_000;
 const MAX_CHUNK_CELLS = 64e6;
 const [LOWEST_M, HIGHEST_M] = [-500, 9000];
+/** The reader asks for this much of a header, however short the file. */
+const HEADER_BYTES = 8192;
+const DAMAGED = 'is damaged or cut short. Download it again.';
 const NOT_ELEVATION = 'not elevation. Use the bare-earth model, often named DEM, DTM or MNT.';
 
 async function affineOf(image: GeoTIFFImage, keys: GeoKeys): Promise<Affine> {
@@ -38,26 +44,34 @@ async function affineOf(image: GeoTIFFImage, keys: GeoKeys): Promise<Affine> {
 }
 
 /** The reader fills in a missing tail with zeros, which would pass for sea level. */
-async function refuseCutShort(image: GeoTIFFImage, file: string): Promise<void> {
+async function refuseCutShort(image: GeoTIFFImage, size: number): Promise<void> {
   const tags = image.getFileDirectory();
-  const starts = (await tags.loadValue(image.isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [];
-  const lengths = (await tags.loadValue(image.isTiled ? 'TileByteCounts' : 'StripByteCounts')) ?? [];
-  const { size } = await fs.stat(file);
-  for (let at = 0; at < starts.length; at++) {
-    if (Number(starts[at]) + Number(lengths[at]) > size) throw refusal('is cut short. Download it again.');
+  const kind = image.isTiled ? 'Tile' : 'Strip';
+  const chunks =
+    Math.ceil(image.getWidth() / image.getTileWidth()) * Math.ceil(image.getHeight() / image.getTileHeight());
+  
+  // One by one, because geotiff reads the whole list of a big-endian file in the wrong byte order.
+  for (let at = 0; at < chunks; at++) {
+    const start = Number(await tags.loadValueIndexed(`${kind}Offsets`, at));
+    const length = Number(await tags.loadValueIndexed(`${kind}ByteCounts`, at));
+    if (!(start + length <= size)) throw refusal('is cut short. Download it again.');
   }
 }
 
-async function describe(tiff: GeoTIFF, file: string, givenUnit?: HeightUnit): Promise<ElevationFile> {
+async function describe(tiff: GeoTIFF, size: number, givenUnit?: HeightUnit): Promise<ElevationFile> {
   const image = await tiff.getImage();
   if (image.getSamplesPerPixel() > 2) throw refusal(`is a colour picture, ${NOT_ELEVATION}`);
   if (image.getBitsPerSample() <= 8)
     throw refusal(`is an 8-bit picture, such as a hillshade, ${NOT_ELEVATION}`);
   const chunk = { width: image.getTileWidth(), height: image.getTileHeight() };
-  if (!(chunk.width * chunk.height <= MAX_CHUNK_CELLS)) {
+  if (!(chunk.width > 0 && chunk.height > 0)) throw refusal(DAMAGED);
+ if (chunk.width * chunk.height > MAX_CHUNK_CELLS) {
     throw refusal('is stored in one huge piece. Save it as a tiled or cloud-optimized GeoTIFF.');
   }
-  await refuseCutShort(image, file);
+  if (Math.max(image.getWidth(), image.getHeight()) > MAX_SIDE_CELLS) {
+    throw refusal(`is over ${formatNumber(MAX_SIDE_CELLS)} cells on a side. Crop it to your area.`);
+  }
+  await refuseCutShort(image, size);
 
   const keys = (image.getGeoKeys() ?? {}) as GeoKeys;
   const fileAffine = await affineOf(image, keys);
@@ -94,28 +108,30 @@ async function describe(tiff: GeoTIFF, file: string, givenUnit?: HeightUnit): Pr
   };
 }
 
-async function refuseOtherFormats(file: string): Promise<void> {
-  const handle = await fs.open(file);
-  const { buffer } = await handle.read({ buffer: Buffer.alloc(4) }).finally(() => handle.close());
-  const start = buffer.toString('latin1');
-  if (start.startsWith('PK')) throw refusal('is a zip. Unzip it and add the .tif inside.');
-  if (!['II*\0', 'MM\0*', 'II+\0', 'MM\0+'].includes(start)) throw refusal('is not a GeoTIFF.');
-}
-
 /** Opens a GeoTIFF of heights for the length of `job`, or refuses it with the cause. */
 export async function withElevationFile<Result>(
   file: string,
   givenUnit: HeightUnit | undefined,
   job: (elevations: ElevationFile) => Promise<Result>,
 ): Promise<Result> {
-  await refuseOtherFormats(file);
-  const damaged = (error: Error): never => {
-    throw 'statusCode' in error ? error : refusal('is damaged or cut short. Download it again.');
-  };
-  const tiff = await fromFile(file).catch(damaged);
+  const handle = await fs.open(file);
   try {
-    return await job(await describe(tiff, file, givenUnit).catch(damaged));
+    const { size } = await handle.stat();
+    // geotiff's own file source believes any length that a damaged header states, up to gigabytes.
+    async function slice({ offset, length }: { offset: number; length: number }): Promise<ArrayBuffer> {
+      if (length > size + HEADER_BYTES) throw refusal(DAMAGED);
+      return (await handle.read(new Uint8Array(length), 0, length, offset)).buffer.buffer;
+    }
+    const start = Buffer.from(await slice({ offset: 0, length: 4 })).toString('latin1');
+    if (start.startsWith('PK')) throw refusal('is a zip. Unzip it and add the .tif inside.');
+    if (!['II*\0', 'MM\0*', 'II+\0', 'MM\0+'].includes(start)) throw refusal('is not a GeoTIFF.');
+
+    const source = { fetch: (slices) => Promise.all(slices.map(slice)) } as GeoTIFF['source'];
+    const elevations = await GeoTIFF.fromSource(source)
+      .then((tiff) => describe(tiff, size, givenUnit))
+      .catch((error) => Promise.reject(error instanceof HttpError ? error : refusal(DAMAGED)));
+    return await job(elevations);
   } finally {
-    await tiff.close();
+    await handle.close();
   }
 }

@@ -131,6 +131,7 @@ describe('GeoJSON', () => {
       diameterIn: between(1, 3),
       heightSource: fc.constantFrom('terrain', 'typed'),
       heightErrorM: between(0, 9),
+      typedEndsM: fc.tuple(elevM, elevM),
       taps: fc.option(fc.nat(900)),
       wetDry: fc.boolean(),
     });

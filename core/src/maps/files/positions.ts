@@ -1,4 +1,4 @@
-import type { Line, LinePoint } from '../../records/map';
+import { lineSchema, type Line, type LinePoint } from '../../records/map';
 import type { FilePosition, Shape } from './shapes';
 
 /** Beside stated heights this low, a 0 is a level that someone chose, such as the tank. */
@@ -17,7 +17,7 @@ export function pointAt([x, y, z]: FilePosition): LinePoint | null {
   return [lat, lon, height >= -500 && height <= 9000 ? height : null];
 }
 
-export type LineHeights = Pick<Line, 'points' | 'heightSource' | 'heightErrorM'>;
+export type LineHeights = Pick<Line, 'points' | 'heightSource' | 'heightErrorM' | 'typedEndsM'>;
 
 /** Decides which of a line's heights to believe, and names their one source. */
 export function judgeHeights(points: LinePoint[], { heights, properties }: Shape): LineHeights {
@@ -33,10 +33,12 @@ export function judgeHeights(points: LinePoint[], { heights, properties }: Shape
   if (!declared && judged.every(([, , height]) => height === null)) {
     return { points: judged, heightSource: 'none' };
   }
+  const typedEndsM = lineSchema.shape.typedEndsM.safeParse(properties.typedEndsM).data;
   const heightErrorM = numberIn(properties.heightErrorM);
   return {
     points: judged,
     heightSource: source,
     ...(heightErrorM >= 0 && heightErrorM < Infinity && { heightErrorM }),
+    ...(typedEndsM && { typedEndsM }),
   };
 }

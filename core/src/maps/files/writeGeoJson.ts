@@ -11,9 +11,19 @@ const feature = (properties: Record<string, unknown>, geometry: Geometry): Featu
 });
 
 function lineFeature(line: Line): Feature {
-  const { name, lineKind: kind, diameterIn, heightSource, heightErrorM, taps, wetDry, status } = line;
+  const {
+    name,
+    lineKind: kind,
+    diameterIn,
+    heightSource,
+    heightErrorM,
+    typedEndsM,
+    taps,
+    wetDry,
+    status,
+  } = line;
   return feature(
-    { name, kind, diameterIn, heightSource, heightErrorM, taps, wetDry, status },
+    { name, kind, diameterIn, heightSource, heightErrorM, typedEndsM, taps, wetDry, status },
     { type: 'LineString', coordinates: line.points.map(position) },
   );
 }
