@@ -8,15 +8,17 @@ type Answer<Result> = { progress: number } | { result: Result } | { error: Error
 
 /** `name` is an entry's path under backend/src without `.worker.ts`. The build puts every entry beside the command. */
 function launch(name: string, resourceLimits?: ResourceLimits): Worker {
+  // A library under geotiff throws on import in a thread that has no workerData.
+  const options = { resourceLimits, workerData: {} };
   if (!import.meta.filename.endsWith('.ts')) {
-    return new Worker(path.join(import.meta.dirname, `${path.basename(name)}.worker.js`), { resourceLimits });
+    return new Worker(path.join(import.meta.dirname, `${path.basename(name)}.worker.js`), options);
   }
   // A thread does not inherit tsx from its parent.
   const [tsx, entry] = ['../../node_modules/tsx/dist/esm/api/index.mjs', `${name}.worker.ts`].map((file) =>
     JSON.stringify(pathToFileURL(path.join(import.meta.dirname, file))),
   );
   const start = `import(${tsx}).then(({ register }) => (register(), import(${entry})))`;
-  return new Worker(start, { eval: true, execArgv: [], resourceLimits });
+  return new Worker(start, { eval: true, execArgv: [], ...options });
 }
 
 /** Runs jobs in turn on a thread of their own, which starts with the first job and again after a crash. */

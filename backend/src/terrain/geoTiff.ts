@@ -49,7 +49,7 @@ async function refuseCutShort(image: GeoTIFFImage, size: number): Promise<void> 
   const kind = image.isTiled ? 'Tile' : 'Strip';
   const chunks =
     Math.ceil(image.getWidth() / image.getTileWidth()) * Math.ceil(image.getHeight() / image.getTileHeight());
-  
+
   // One by one, because geotiff reads the whole list of a big-endian file in the wrong byte order.
   for (let at = 0; at < chunks; at++) {
     const start = Number(await tags.loadValueIndexed(`${kind}Offsets`, at));
@@ -60,12 +60,13 @@ async function refuseCutShort(image: GeoTIFFImage, size: number): Promise<void> 
 
 async function describe(tiff: GeoTIFF, size: number, givenUnit?: HeightUnit): Promise<ElevationFile> {
   const image = await tiff.getImage();
+  if (!(image.getWidth() > 0 && image.getHeight() > 0)) throw refusal(DAMAGED);
   if (image.getSamplesPerPixel() > 2) throw refusal(`is a colour picture, ${NOT_ELEVATION}`);
   if (image.getBitsPerSample() <= 8)
     throw refusal(`is an 8-bit picture, such as a hillshade, ${NOT_ELEVATION}`);
   const chunk = { width: image.getTileWidth(), height: image.getTileHeight() };
   if (!(chunk.width > 0 && chunk.height > 0)) throw refusal(DAMAGED);
- if (chunk.width * chunk.height > MAX_CHUNK_CELLS) {
+  if (chunk.width * chunk.height > MAX_CHUNK_CELLS) {
     throw refusal('is stored in one huge piece. Save it as a tiled or cloud-optimized GeoTIFF.');
   }
   if (Math.max(image.getWidth(), image.getHeight()) > MAX_SIDE_CELLS) {
