@@ -88,7 +88,7 @@ async function checkInstalled(folder) {
   try {
     const url = await addressOf(server);
     await checkPage(`${url}/`);
-    await checkPage(`${url}/planner/`);
+    if (fs.existsSync(path.join(ROOT, 'frontend/index.html'))) await checkPage(`${url}/planner/`);
     await logLoad(url);
     execFileSync(command, ['backup'], { cwd: folder, env });
   } finally {
@@ -105,7 +105,7 @@ for (const source of chosen.length > 0 ? chosen : Object.keys(SOURCES)) {
     fs.writeFileSync(path.join(folder, 'package.json'), '{ "private": true }');
     npm(folder, 'install', '--no-audit', '--no-fund', SOURCES[source](folder));
     await checkInstalled(folder);
-    console.log(`${source}: installed, served the app and the planner, logged a load and backed up`);
+    console.log(`${source}: installed, served its pages, logged a load and backed up`);
   } finally {
     fs.rmSync(folder, { recursive: true, force: true });
   }
