@@ -13,10 +13,10 @@ import {
 } from '../units/measures';
 
 export const NARROW_LATERAL_IN = 3 / 16;
-export const WIDE_LATERAL_IN = 5 / 16;
+const WIDE_LATERAL_IN = 5 / 16;
 
 /** Feet, with the decimals that a short length needs in metres. */
-export const SHORT_FEET: Measure = { us: unit('ft', 1), metric: unit('m', 2, METRES_PER_FOOT) };
+const SHORT_FEET: Measure = { us: unit('ft', 1), metric: unit('m', 2, METRES_PER_FOOT) };
 const GALLONS_FINE: Measure = {
   us: { ...GALLONS.us, decimals: 2 },
   metric: { ...GALLONS.metric, decimals: 2 },
