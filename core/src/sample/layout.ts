@@ -114,14 +114,14 @@ export function sampleMap(): MapDocument {
         TANKS.pumpHouse.key,
         'tank',
         TANKS.pumpHouse.name,
-        shifted(pumpHouse, 26, -22),
+        shifted(pumpHouse, 58, -26),
         'A float switch pumps it out to the road.',
       ),
       pin(
         TANKS.roadside.key,
         'tank',
         TANKS.roadside.name,
-        shifted(pumpHouse, 110, -70),
+        shifted(pumpHouse, 130, -60),
         'The truck loads here.',
       ),
       pin(

@@ -114,7 +114,7 @@ function loadsOf(season: SimulatedSeason, random: () => number): Load[] {
         brix,
         rate,
         valueCents: loadValueCents(gallons, brix, rate),
-        note: rate ? 'Simulated load at a simulated rate.' : '',
+        note: '',
       });
     });
 }

@@ -40,7 +40,7 @@ export function SensorTiles({ statuses, onOpen }: Props): ReactElement {
         return (
           <Touchable key={sensor.id} onPress={() => onOpen(sensor)} style={styles.tile} testID="sensor-tile">
             <View style={styles.top}>
-              <Text variant="figure" color={stale ? colors.muted : colors.ink}>
+              <Text variant="figure" style={styles.figure} color={stale ? colors.muted : colors.ink}>
                 {formatReading(value, sensor.kind, system)}
               </Text>
               <Gauge status={status} />
@@ -63,12 +63,15 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexBasis: '30%',
-    padding: 10,
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderRadius: radii.row,
     backgroundColor: colors.card,
     ...cardShadow,
   },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  figure: { flexShrink: 1 },
   name: { flexGrow: 1 },
   tank: {
     width: 16,

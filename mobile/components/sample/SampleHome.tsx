@@ -14,7 +14,7 @@ import { ACRES, GALLONS } from '@sugarhouse/core/units/measures';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
-import Cylinder from 'lucide-react-native/icons/cylinder';
+import BarrelIcon from 'lucide-react-native/icons/barrel';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Gauge from 'lucide-react-native/icons/gauge';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -82,7 +82,7 @@ function SugarhouseTiles(): ReactElement {
           onPress={() => navigation.navigate('Suppliers')}
         />
         <StatTile
-          icon={Cylinder}
+          icon={BarrelIcon}
           tone="warning"
           label="Barrels"
           value={formatNumber(syrup.barrelCount)}

@@ -30,7 +30,6 @@ export function SampleOffer(): ReactElement {
   };
   return (
     <Touchable onPress={open} style={styles.card} testID="sample-offer">
-      <WoodsPicture />
       <View style={styles.body}>
         <View style={styles.words}>
           <Text variant="section" role="none" color={colors.onPrimary}>
@@ -44,6 +43,7 @@ export function SampleOffer(): ReactElement {
           <ArrowRight size={22} color={colors.overlay} />
         </View>
       </View>
+      <WoodsPicture />
     </Touchable>
   );
 }
