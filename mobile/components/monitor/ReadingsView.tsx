@@ -20,9 +20,10 @@ function LinesCard({ status, onOpen, note }: Props & { note: string }): ReactEle
   const system = useUnits();
   return (
     <Card title="Vacuum by line" action={<Text variant="label">{note}</Text>}>
-      {status.lines.map((line) => (
+      {/* Keyed by place, since rewriting a row costs less than moving it while the timeline is dragged. */}
+      {status.lines.map((line, place) => (
         <LineRow
-          key={line.sensor.id}
+          key={place}
           line={line}
           pumpInHg={freshValue(status.pump)}
           system={system}
