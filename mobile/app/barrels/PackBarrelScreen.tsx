@@ -1,3 +1,4 @@
+import { useAllBarrels } from '@sugarhouse/client/barrels/hooks';
 import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { useRecord } from '@sugarhouse/client/store/hooks';
 import { blankBarrelEntry, usualFillDay } from '@sugarhouse/core/log/barrels/barrelEntry';
@@ -13,7 +14,8 @@ function PackBarrelScreen(): ReactElement {
   const navigation = useNav();
   const { year } = useSeason();
   const sameBatch = useRecord('barrel', useParams<'PackBarrel'>().batchOf);
-  if (sameBatch === undefined) {
+  // A drum number typed before the earlier barrels are read would not bring its tare.
+  if (!useAllBarrels() || sameBatch === undefined) {
     return (
       <Screen title="Pack a barrel">
         <RecordsLoading />

@@ -19,9 +19,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
+import { useEntry } from '@/hooks/useEntry';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { DrumFields, SyrupFields, WhereaboutsFields } from './BarrelFields';
-import { useEntry } from './useEntry';
 
 interface Props {
   /** The barrel to edit. Without one, a new barrel is packed. */

@@ -13,8 +13,8 @@ import { DateField } from '@/components/ui/DateField';
 import { Field, FieldRow } from '@/components/ui/Field';
 import { Segmented } from '@/components/ui/Segmented';
 import { TextField } from '@/components/ui/TextField';
+import type { EntryForm } from '@/hooks/useEntry';
 import { DestinationField } from './DestinationField';
-import type { EntryForm } from './useEntry';
 
 export type BarrelForm = EntryForm<BarrelEntry, BarrelReading>;
 

@@ -1,4 +1,5 @@
 import { useUnits } from '@sugarhouse/client/state/hooks';
+import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { netLb } from '@sugarhouse/core/log/barrels/figures';
 import { GRADE_NAMES } from '@sugarhouse/core/log/barrels/names';
 import type { Barrel } from '@sugarhouse/core/records/barrel';
@@ -28,12 +29,15 @@ export function BarrelRow({ barrel, flat, selection }: Props): ReactElement {
   const navigation = useNav();
   const units = useUnits();
   const { id, lotCode, grade, filledOn, drumNumber, destination } = barrel;
-  const filling = [GRADE_NAMES[grade], formatDay(filledOn, 'MMM d'), drumNumber && `Drum\u00a0${drumNumber}`];
+  const isThisSeason = useSeason().seasonId === barrel.seasonId;
+  const lines = [
+    `${GRADE_NAMES[grade]} · ${formatDay(filledOn, isThisSeason ? 'MMM d' : undefined)}`,
+    drumNumber && `Drum ${drumNumber}`,
+    destination && `${barrel.status === 'shipped' ? 'To' : 'For'} ${destination}`,
+  ];
   const content = {
     title: lotCode,
-    subtitle:
-      filling.filter(Boolean).join(' · ') +
-      (destination && `\n${barrel.status === 'shipped' ? 'To' : 'For'} ${destination}`),
+    subtitle: lines.filter(Boolean).join('\n'),
     value: formatMeasure(netLb(barrel), POUNDS, units),
     trailing: (
       <>

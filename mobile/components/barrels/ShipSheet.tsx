@@ -16,8 +16,8 @@ import { showToast } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
+import { useEntry } from '@/hooks/useEntry';
 import { DestinationField } from './DestinationField';
-import { useEntry } from './useEntry';
 
 interface Props {
   barrels: readonly Barrel[];

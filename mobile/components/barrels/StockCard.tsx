@@ -19,7 +19,10 @@ export function StockCard({ barrels }: { barrels: readonly Barrel[] }): ReactEle
   const facts = [
     { label: 'Shipped', value: formatMeasure(shipped.gallons, GALLONS, units) },
     {
-      label: shipped.pricedCount === shipped.barrelCount ? 'Sold for' : `${shipped.pricedCount} with a price`,
+      label:
+        shipped.pricedCount === shipped.barrelCount
+          ? 'Shipped value'
+          : `Value of the ${shipped.pricedCount} priced`,
       value: formatCents(shipped.valueCents),
     },
   ];

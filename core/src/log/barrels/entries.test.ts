@@ -5,6 +5,7 @@ import {
   blankBarrelEntry,
   entryOfBarrel,
   readBarrelEntry,
+  usualFillDay,
   withDrumNumber,
   withLight,
   type BarrelEntry,
@@ -61,6 +62,12 @@ describe('the barrel form', () => {
     expect(type(blank, '1', '17')).toBe('42.5');
     expect(type(blank, '1', '17', '170')).toBe('');
     expect(type({ ...blank, tare: '39' }, '1', '17')).toBe('39');
+  });
+
+  test('a new barrel is dated today, or the same day of the season being viewed', () => {
+    expect(usualFillDay('2026-12-20', 2027)).toBe('2026-12-20');
+    expect(usualFillDay('2026-12-20', 2026)).toBe('2025-12-20');
+    expect(usualFillDay('2028-02-29', 2026)).toBe('2026-02-28');
   });
 
   test('keeps dates in order and asks where a shipped barrel went', () => {
