@@ -78,7 +78,7 @@ function Label({ barrel }: { barrel: Barrel }): ReactElement {
         <RecordsLoading />
       )}
       <Text variant="caption" center>
-        4 x 6 in, for a thermal printer. The image is 1200 x 1800.
+        4 x 6 in, for a thermal printer
       </Text>
     </Screen>
   );
