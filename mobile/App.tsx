@@ -1,3 +1,4 @@
+import { TerrainDeviceContext } from '@sugarhouse/client/terrain/device';
 import { RuntimeProvider } from '@sugarhouse/client/views/RuntimeProvider';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
@@ -11,6 +12,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { watchConnection } from '@/services/connectivity';
 import { keepAppForOffline } from '@/services/offlineCopy';
 import { runtime } from '@/services/runtime';
+import { terrainDevice } from '@/services/terrainDevice';
 
 export function App(): ReactElement {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
@@ -38,7 +40,9 @@ export function App(): ReactElement {
       <RuntimeProvider runtime={runtime}>
         <StatusBar style="dark" />
         {isReady ? (
-          <RootNavigator />
+          <TerrainDeviceContext value={terrainDevice}>
+            <RootNavigator />
+          </TerrainDeviceContext>
         ) : (
           <View style={styles.launch}>
             {typeof startup === 'string' ? (

@@ -34,7 +34,6 @@ export function NameSheet({ title, action, initial, onSave, onClose }: Props): R
         onChangeText={setName}
         error={error}
         autoFocus
-        selectTextOnFocus
         onSubmitEditing={() => saving.run()}
       />
     </Sheet>

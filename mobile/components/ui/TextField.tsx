@@ -78,7 +78,6 @@ export function NumberInput({ field, error, signed, ...props }: NumberProps): Re
     <TextField
       keyboardType={signed ? signedKeypad : 'decimal-pad'}
       autoComplete="off"
-      selectTextOnFocus
       value={field.text}
       onChangeText={field.setText}
       suffix={field.unit}

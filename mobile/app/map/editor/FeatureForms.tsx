@@ -43,13 +43,7 @@ function Choice<Value>({
 function NameField<Edited extends Feature>({ form }: { form: FeatureForm<Edited> }): ReactElement {
   const rename = (name: string): void => form.set({ name } as Partial<Edited>);
   return (
-    <TextField
-      label="Name"
-      value={form.shown.name}
-      onChangeText={rename}
-      error={form.errorOf('name')}
-      selectTextOnFocus
-    />
+    <TextField label="Name" value={form.shown.name} onChangeText={rename} error={form.errorOf('name')} />
   );
 }
 
