@@ -1,7 +1,9 @@
 import { afterAll, describe, expect, test } from 'vitest';
+import { DOMAIN_TESTING } from './testing/domains';
+import { PRIVATE_TEXT } from './testing/domainTesting';
 import { dumpTables, rowsHolding } from './testing/dumpTables';
 import { exampleOf } from './testing/exampleOf';
-import { fillAccount, PRIVATE_TEXT } from './testing/fillAccount';
+import { fillAccount } from './testing/fillAccount';
 import { bearerOf, signUp } from './testing/signUp';
 import { startStandIn } from './testing/standIn';
 
@@ -10,17 +12,10 @@ const FORM_TYPE = 'application/x-www-form-urlencoded';
 const OVER_EVERY_LIMIT = 8 * 1024 * 1024 * 1024;
 const MALFORMED_BODIES = ['{"cut off":', 'null', '[[]]', '"text"', '['.repeat(4000) + ']'.repeat(4000)];
 
-// Adding a route here is a decision to let anyone call it.
 const PUBLIC_ROUTES = [
   'GET /api/health',
-  'GET /api/oauth/authorize',
   'GET /api/openapi.json',
-  'GET /api/terrain/coverage',
-  'GET /api/terrain/tiles/{layer}/{z}/{x}/{y}',
-  'GET /statement/{token}',
-  'POST /api/oauth/authorize',
-  'POST /api/oauth/revoke',
-  'POST /api/oauth/token',
+  ...DOMAIN_TESTING.flatMap(({ publicRoutes = [] }) => publicRoutes),
 ];
 
 const server = await startStandIn();

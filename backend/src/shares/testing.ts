@@ -1,0 +1,3 @@
+import type { DomainTesting } from '../testing/domainTesting';
+
+export const sharesTesting: DomainTesting = {};
