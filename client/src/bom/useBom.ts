@@ -61,3 +61,6 @@ export function useBom(mapId: string, purpose: Materials['purpose'] = 'build'): 
     };
   }, [document, network, findings, purchasing, system, purpose]);
 }
+
+export const isEmptyBom = ({ network: { mainlines, laterals, pins, stands }, purchasing }: Bom): boolean =>
+  [mainlines, laterals, pins, stands, purchasing.customItems].every(({ length }) => length === 0);

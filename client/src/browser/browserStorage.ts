@@ -1,17 +1,16 @@
 import { openDB, type IDBPDatabase } from 'idb';
 import type { DeviceStorage } from '../store/deviceStorage';
 
-const DATABASE = 'sugarhouse';
 const VALUES = 'values';
 
-/** IndexedDB, shared safely by the app's and the planner's tabs. */
-export function createBrowserStorage(): DeviceStorage {
-  const otherTabs = new BroadcastChannel(DATABASE);
+/** IndexedDB, shared safely by one app's tabs. The planner is another device to the server, and names a database of its own. */
+export function createBrowserStorage(database = 'sugarhouse'): DeviceStorage {
+  const otherTabs = new BroadcastChannel(database);
   let connection: Promise<IDBPDatabase> | undefined;
   const forget = (): void => (connection = undefined);
 
   function connect(): Promise<IDBPDatabase> {
-    connection ??= openDB(DATABASE, 1, {
+    connection ??= openDB(database, 1, {
       upgrade: (db) => void db.createObjectStore(VALUES),
       terminated: forget,
     });
@@ -42,7 +41,7 @@ export function createBrowserStorage(): DeviceStorage {
         pairs.map(([, value]) => value),
       ),
     remove: (keys) => change(keys),
-    exclusive: async (name, job) => await navigator.locks.request(`${DATABASE}/${name}`, job),
+    exclusive: async (name, job) => await navigator.locks.request(`${database}/${name}`, job),
     onOutsideWrite(listener) {
       otherTabs.addEventListener('message', listener);
       return () => otherTabs.removeEventListener('message', listener);

@@ -1,4 +1,12 @@
-import { copyName, duplicateDocument, featuresOf, recordsOf } from '@sugarhouse/core/maps/document';
+import {
+  copyName,
+  documentBounds,
+  duplicateDocument,
+  featuresOf,
+  recordsOf,
+} from '@sugarhouse/core/maps/document';
+import type { MapFile } from '@sugarhouse/core/maps/files/readMapFile';
+import { centerOf } from '@sugarhouse/core/maps/geodesy';
 import { withoutHeights } from '@sugarhouse/core/maps/heights';
 import { newMap } from '@sugarhouse/core/maps/makers';
 import type { LatLon, MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
@@ -40,4 +48,27 @@ export function saveImport(store: RecordStore, document: MapDocument, into?: Woo
   const isSimulated = document.map.terrain === 'sample' && into.terrain !== 'sample';
   const features = isSimulated ? featuresOf(document).map(withoutHeights) : featuresOf(document);
   return store.save(features.map((feature) => ({ ...feature, mapId: into.id })));
+}
+
+/** A new map opens at the woods last worked on. The sample's woods are not the producer's. */
+export function homeCenter(latestFirst: readonly MapDocument[]): LatLon | null {
+  const home = latestFirst
+    .filter(({ map }) => map.terrain === 'server')
+    .map(documentBounds)
+    .find(Boolean);
+  return home ? centerOf(home) : null;
+}
+
+/** What a GPX, KML or GeoJSON file holds, or why it cannot be read. The readers load with the first file. */
+export async function openMapFile(
+  { name, blob }: { name: string; blob: Blob },
+  newId: () => string,
+): Promise<MapFile | Error> {
+  const { readMapFile, MAX_MAP_FILE_BYTES } = await import('@sugarhouse/core/maps/files/readMapFile');
+  if (blob.size > MAX_MAP_FILE_BYTES) return new Error(`${name} is over ${MAX_MAP_FILE_BYTES / 1e6} MB.`);
+  try {
+    return readMapFile(new Uint8Array(await blob.arrayBuffer()), name, newId);
+  } catch (error) {
+    return error as Error;
+  }
 }

@@ -1,4 +1,5 @@
 import type { TerrainFile } from '@sugarhouse/core/terrain/coverage';
+import { contourInterval, INDEX_EVERY } from '@sugarhouse/core/terrain/style';
 import { formatMeasure, formatNumber } from '@sugarhouse/core/units/format';
 import { METRES, type UnitSystem } from '@sugarhouse/core/units/measures';
 
@@ -22,4 +23,19 @@ export function describeTerrainFile(
   if (!facts) return status === 'reading' ? `Reading… ${formatNumber(progress * 100)} %` : (message ?? '');
   const [low, high] = [facts.minElevM, facts.maxElevM].map((metres) => formatMeasure(metres, METRES, units));
   return `${low} to ${high} high · ${formatMeasure(facts.cellSizeM, METRES, units, 1)} cells`;
+}
+
+export const NO_TERRAIN = {
+  own: 'No terrain here yet.',
+  shared: 'No terrain was shared for this place.',
+  sample: 'The sample’s simulated hillside ends here.',
+};
+
+export function describeShading(zoom: number, units: UnitSystem): string {
+  const interval = contourInterval(zoom, units);
+  const { symbol } = METRES[units];
+  const contours = interval
+    ? `Contours at this zoom are ${interval} ${symbol} apart, and heavy every ${interval * INDEX_EVERY} ${symbol}.`
+    : 'Zoom in for contours.';
+  return `Blue ground is too flat for sap to run well. ${contours}`;
 }

@@ -1,5 +1,6 @@
 import { resetOwn } from '@sugarhouse/client/bom/bomActions';
 import { useBomSettings } from '@sugarhouse/client/bom/useBom';
+import { RESETS } from '@sugarhouse/client/bom/wording';
 import { useUnitsPreference } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { settingRecord } from '@sugarhouse/core/bom/ownRecords';
@@ -26,19 +27,6 @@ const UNITS = [
   { value: 'metric', label: 'Metric' },
 ] as const;
 const LATERAL_SIZES = DIAMETERS_IN.lateral.map((value) => ({ value, label: diameterName(value) }));
-
-const RESETS = [
-  {
-    label: 'Reset all numbers',
-    kinds: ['bomSetting'],
-    message: 'Every number here goes back to its default. Prices stay.',
-  },
-  {
-    label: 'Clear prices and pack sizes',
-    kinds: ['bomPrice', 'bomPack'],
-    message: 'They are removed from all your maps. Your own items keep their prices.',
-  },
-] as const;
 
 export default function BomNumbersScreen(): ReactElement {
   const store = useOwnRecordStore();

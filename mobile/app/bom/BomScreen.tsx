@@ -1,4 +1,4 @@
-import { useBom } from '@sugarhouse/client/bom/useBom';
+import { isEmptyBom, useBom } from '@sugarhouse/client/bom/useBom';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { BomViews, type BomView } from '@/components/bom/BomViews';
@@ -32,11 +32,7 @@ export default function BomScreen(): ReactElement {
       </Screen>
     );
   }
-  const { mainlines, laterals, pins, stands } = bom.network;
-  if (
-    mainlines.length + laterals.length + pins.length + stands.length + bom.purchasing.customItems.length ===
-    0
-  ) {
+  if (isEmptyBom(bom)) {
     return (
       <Screen
         title={TITLE}

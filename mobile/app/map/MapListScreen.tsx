@@ -1,8 +1,8 @@
+import { homeCenter } from '@sugarhouse/client/maps/mapActions';
 import { useMapDocuments } from '@sugarhouse/client/maps/useMapDocument';
 import { useSession, useUnits } from '@sugarhouse/client/state/hooks';
 import { totalAcres } from '@sugarhouse/core/maps/areaFigures';
-import { documentBounds, lastChanged } from '@sugarhouse/core/maps/document';
-import { centerOf } from '@sugarhouse/core/maps/geodesy';
+import { lastChanged } from '@sugarhouse/core/maps/document';
 import { nextName } from '@sugarhouse/core/maps/names';
 import { formatAcres, formatContents } from '@sugarhouse/core/maps/wording';
 import type { MapDocument } from '@sugarhouse/core/records/map';
@@ -73,11 +73,6 @@ export default function MapListScreen(): ReactElement {
   const importing = useMapImport(({ map }) => open(map.id));
 
   const inMenu = documents?.find(({ map }) => map.id === menuId);
-  // A new map opens at the woods last worked on. The sample's woods are not the producer's.
-  const home = documents
-    ?.filter(({ map }) => map.terrain === 'server')
-    .map(documentBounds)
-    .find(Boolean);
   return (
     <Screen
       title="Maps"
@@ -136,7 +131,7 @@ export default function MapListScreen(): ReactElement {
       {isNaming && (
         <NewMapSheet
           name={nextName('Woods', documents?.map(({ map }) => map) ?? [])}
-          center={home ? centerOf(home) : null}
+          center={homeCenter(documents ?? [])}
           onCreated={open}
           onClose={() => setNaming(false)}
         />

@@ -1,4 +1,4 @@
-import { saveImport } from '@sugarhouse/client/maps/mapActions';
+import { openMapFile, saveImport } from '@sugarhouse/client/maps/mapActions';
 import { useRuntime, useUnits } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import type { MapFile } from '@sugarhouse/core/maps/files/readMapFile';
@@ -7,9 +7,9 @@ import { formatContents, formatLength } from '@sugarhouse/core/maps/wording';
 import type { MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
 import { formatCount } from '@sugarhouse/core/units/format';
 import { useState, type ReactElement } from 'react';
+import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -54,14 +54,7 @@ export function useMapImport(
   const picking = useAction(async () => {
     const file = await pickFile();
     if (!file) return;
-    const { readMapFile, MAX_MAP_FILE_BYTES } = await import('@sugarhouse/core/maps/files/readMapFile');
-    try {
-      if (file.blob.size > MAX_MAP_FILE_BYTES)
-        throw new Error(`${file.name} is over ${MAX_MAP_FILE_BYTES / 1e6} MB.`);
-      setOutcome(readMapFile(new Uint8Array(await file.blob.arrayBuffer()), file.name, newId));
-    } catch (error) {
-      setOutcome(error as Error);
-    }
+    setOutcome(await openMapFile(file, newId));
   });
   const saving = useAction(async ({ document }: MapFile) => {
     await saveImport(store, document, into);

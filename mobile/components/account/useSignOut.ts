@@ -1,35 +1,14 @@
+import { askAndSignOut } from '@sugarhouse/client/session/askAndSignOut';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import type { Session } from '@sugarhouse/core/accounts/session';
-import { formatCount } from '@sugarhouse/core/units/format';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { ask } from '@/components/ui/overlays';
 import { useAction } from '@/hooks/useAction';
 
-const KEEP = { label: 'Sign out', value: 'keep' } as const;
-const ERASE = { label: 'Sign out and clear this device', value: 'erase', look: 'outline' } as const;
-
-function consequenceOf(unsent: number | null): string {
-  if (unsent === 0) return 'Everything is on the server. You will need signal to sign in again.';
-  const waiting = unsent === null ? 'Changes may be' : `${formatCount(unsent, 'change is', 'changes are')}`;
-  return `${waiting} waiting to upload. Nothing is lost: uploading goes on when you next sign in on this device.`;
-}
-
-/** Asks first. Clearing the device is offered only when the server has everything. */
 export function useSignOut({ accountId }: Session): () => void {
   const runtime = useRuntime();
-  const { run } = useAction(async () => {
-    const unsent = await runtime.countUnsent();
-    const choice = await ask<'keep' | 'erase'>({
-      title: 'Sign out?',
-      message: consequenceOf(unsent),
-      icon: LogOut,
-      choices: unsent === 0 ? [KEEP, ERASE] : [KEEP],
-    });
-    if (!choice) return;
-    // Another tab may have saved something while the question was open.
-    const mayErase = choice === 'erase' && (await runtime.countUnsent()) === 0;
-    await runtime.signOut();
-    if (mayErase) await runtime.eraseAccount(accountId);
-  });
+  const { run } = useAction(() =>
+    askAndSignOut(runtime, accountId, (question) => ask({ ...question, icon: LogOut })),
+  );
   return () => run();
 }

@@ -1,3 +1,4 @@
+import { GRADE_COLORS, STATUS_TONES } from '@sugarhouse/client/barrels/looks';
 import { STATUS_NAMES } from '@sugarhouse/core/log/barrels/names';
 import type { BarrelGrade, BarrelStatus } from '@sugarhouse/core/records/barrel';
 import BarrelIcon from 'lucide-react-native/icons/barrel';
@@ -9,19 +10,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { colors, type Icon, type Tone } from '@/constants/theme';
 
-/** Each class's own syrup color. The grade is always written beside it. */
-export const GRADE_COLORS: Record<BarrelGrade, string> = {
-  golden: '#F0BE4B',
-  amber: '#C96F14',
-  dark: '#8C3F10',
-  veryDark: '#4A2009',
-  processing: colors.placeholder,
-};
-
 export const STATUS_LOOKS: Record<BarrelStatus, { icon: Icon; tone: Tone }> = {
-  packed: { icon: PackageCheck, tone: 'info' },
-  stored: { icon: Warehouse, tone: 'neutral' },
-  shipped: { icon: Truck, tone: 'success' },
+  packed: { icon: PackageCheck, tone: STATUS_TONES.packed },
+  stored: { icon: Warehouse, tone: STATUS_TONES.stored },
+  shipped: { icon: Truck, tone: STATUS_TONES.shipped },
 };
 
 export const StatusChip = ({ status }: { status: BarrelStatus }): ReactElement => (

@@ -1,10 +1,7 @@
-import { useRuntime } from '@sugarhouse/client/state/hooks';
-import { useNumberField } from '@sugarhouse/client/state/useNumberField';
+import { useCustomItemForm } from '@sugarhouse/client/bom/useCustomItemForm';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
-import { DOLLARS, readCustomForm, toDollars } from '@sugarhouse/core/bom/forms';
 import type { BomCustomItem } from '@sugarhouse/core/records/bom';
-import { COUNT } from '@sugarhouse/core/units/measures';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FieldRow } from '@/components/ui/Field';
 import { showError, showToast } from '@/components/ui/overlays';
@@ -24,24 +21,13 @@ export function CustomItemSheet({
   onClose: () => void;
 }): ReactElement {
   const store = useOwnRecordStore();
-  const [newId] = useState(useRuntime().newId);
-  const [name, setName] = useState(saved?.name ?? '');
-  const [equipment, setEquipment] = useState(saved?.equipment ?? false);
-  const quantity = useNumberField(saved?.quantity ?? 1, COUNT);
-  const price = useNumberField(toDollars(saved?.priceCents ?? null), DOLLARS);
-  const [wasTried, setTried] = useState(false);
-  const form = readCustomForm(saved ?? { id: newId, mapId }, {
-    name,
-    quantity: quantity.value,
-    price: price.value,
-    equipment,
-  });
-  const errors = wasTried ? form.errors : {};
+  const { name, setName, equipment, setEquipment, quantity, price, errors, ...form } = useCustomItemForm(
+    mapId,
+    saved,
+  );
 
   const save = useAction(async () => {
-    setTried(true);
-    if (form.drafts.length === 0 || price.error) return;
-    await store.save(form.drafts);
+    if (!(await form.save())) return;
     onClose();
     showToast({ message: `${name.trim()} is on the list.` });
   });
@@ -58,12 +44,7 @@ export function CustomItemSheet({
     <Sheet
       title={saved ? 'Your own item' : 'Add your own item'}
       onClose={onClose}
-      isDirty={
-        name !== (saved?.name ?? '') ||
-        equipment !== (saved?.equipment ?? false) ||
-        quantity.isTouched ||
-        price.isTouched
-      }
+      isDirty={form.isDirty}
       footer={
         <ButtonRow>
           {saved && <Button label="Remove" look="quietDanger" grow={1} onPress={() => remove.run(saved)} />}

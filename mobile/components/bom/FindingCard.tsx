@@ -1,11 +1,7 @@
 import { resizeLine } from '@sugarhouse/client/bom/bomActions';
+import { replaceQuestion, SEVERITY_TONES } from '@sugarhouse/client/bom/wording';
 import { useRecordStore } from '@sugarhouse/client/store/hooks';
-import {
-  severityOf,
-  type Finding,
-  type FindingKind,
-  type Severity,
-} from '@sugarhouse/core/bom/check/finding';
+import { severityOf, type Finding, type FindingKind } from '@sugarhouse/core/bom/check/finding';
 import { diameterName, featureName } from '@sugarhouse/core/maps/names';
 import Copy from 'lucide-react-native/icons/copy';
 import Cylinder from 'lucide-react-native/icons/cylinder';
@@ -26,14 +22,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { confirm, showError, showToast } from '@/components/ui/overlays';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { colors, space, type Icon, type Tone } from '@/constants/theme';
+import { colors, space, type Icon } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
-
-export const SEVERITY_TONES: Record<Severity, Tone> = {
-  problem: 'danger',
-  caution: 'warning',
-  need: 'primary',
-};
 
 const ICONS: Record<FindingKind, Icon> = {
   noOutlet: Unplug,
@@ -56,12 +46,7 @@ export function FindingCard({ finding, onShow }: { finding: Finding; onShow: () 
   const tone = SEVERITY_TONES[severityOf(finding)];
   const apply = useAction(async (fix: NonNullable<Finding['resize']>) => {
     const [name, size] = [featureName(fix.line), diameterName(fix.diameterIn)];
-    const replacing = {
-      title: `Replace ${name}?`,
-      message: `It is an existing line. At ${size} it becomes a planned one, and goes on the list with its fittings and its own taps.`,
-      confirmLabel: 'Replace it',
-    };
-    if (fix.line.status === 'existing' && !(await confirm(replacing))) return;
+    if (fix.line.status === 'existing' && !(await confirm(replaceQuestion(fix)))) return;
     const undo = await resizeLine(store, fix);
     showToast({
       message: `${name} is now ${size}.`,

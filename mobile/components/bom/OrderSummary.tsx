@@ -1,4 +1,5 @@
 import type { Bom } from '@sugarhouse/client/bom/useBom';
+import { SEVERITY_TONES } from '@sugarhouse/client/bom/wording';
 import { verdictOf } from '@sugarhouse/core/bom/check/finding';
 import {
   costLines,
@@ -15,7 +16,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
-import { SEVERITY_TONES } from './FindingCard';
 
 /** The cost once anything has a price, and until then the size of the order. */
 function Hero({ materials }: Pick<Bom, 'materials'>): ReactElement {

@@ -1,20 +1,15 @@
+import { describeDefault } from '@sugarhouse/client/bom/wording';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import { useNumberField } from '@sugarhouse/client/state/useNumberField';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { readSetting } from '@sugarhouse/core/bom/forms';
 import { settingRecord } from '@sugarhouse/core/bom/ownRecords';
 import { SETTING_RULES, type SettingKey } from '@sugarhouse/core/bom/settings';
-import { formatSetting } from '@sugarhouse/core/bom/wording';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { NumberInput } from '@/components/ui/TextField';
 import { useAction } from '@/hooks/useAction';
-
-const BASES = {
-  published: 'from published guidance or practice',
-  assumed: 'an assumption: ask your dealer',
-};
 
 export function SettingSheet({
   settingKey,
@@ -27,7 +22,7 @@ export function SettingSheet({
 }): ReactElement {
   const store = useOwnRecordStore();
   const system = useUnits();
-  const { label, measure, standard, basis } = SETTING_RULES[settingKey];
+  const { label, measure, standard } = SETTING_RULES[settingKey];
   const field = useNumberField(value, measure);
   const typed = readSetting(settingKey, field.value, system);
   const save = useAction(async (next: number | null) => {
@@ -55,7 +50,7 @@ export function SettingSheet({
         large
         autoFocus
         label="Your number"
-        hint={`The default is ${formatSetting(settingKey, standard, system)}, ${BASES[basis]}.`}
+        hint={describeDefault(settingKey, system)}
         field={field}
         error={'error' in typed ? typed.error : undefined}
         onSubmitEditing={submit}

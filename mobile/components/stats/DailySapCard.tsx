@@ -1,4 +1,5 @@
 import { useUnits } from '@sugarhouse/client/state/hooks';
+import { describeBestRun } from '@sugarhouse/client/stats/seasonTiles';
 import { formatBrix } from '@sugarhouse/core/log/arithmetic';
 import type { SapDay } from '@sugarhouse/core/log/stats/dailySap';
 import { formatDay } from '@sugarhouse/core/units/dates';
@@ -23,8 +24,7 @@ export function DailySapCard({ days }: { days: readonly SapDay[] }): ReactElemen
   const choose = (index: number): void => setTouchedDay(days[index]?.day);
   const { day, gallons, loadCount, averageBrix } = days[chosen]!;
   const values = days.map((each) => toShown(each.gallons, GALLONS[units]));
-  const best = days.reduce((most, each) => (each.gallons > most.gallons ? each : most));
-  const bestRun = `Best run: ${formatMeasure(best.gallons, GALLONS, units)} on ${formatDay(best.day, 'MMM d')}`;
+  const bestRun = describeBestRun(days, units);
   const detail = [
     formatDay(day, 'EEE, MMM d'),
     formatCount(loadCount, 'load'),

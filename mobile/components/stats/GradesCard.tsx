@@ -1,3 +1,4 @@
+import { GRADE_COLORS } from '@sugarhouse/client/barrels/looks';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import { GRADE_NAMES } from '@sugarhouse/core/log/barrels/names';
 import type { GradeTotals } from '@sugarhouse/core/log/stats/seasonStats';
@@ -5,7 +6,7 @@ import { formatCount, formatMeasure, formatNumber } from '@sugarhouse/core/units
 import { GALLONS, POUNDS } from '@sugarhouse/core/units/measures';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GRADE_COLORS, GradeTile } from '@/components/barrels/look';
+import { GradeTile } from '@/components/barrels/look';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';

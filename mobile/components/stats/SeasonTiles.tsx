@@ -1,10 +1,7 @@
 import { useBalances } from '@sugarhouse/client/log/useBalances';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import type { SeasonFigures } from '@sugarhouse/client/stats/hooks';
-import { formatBrix } from '@sugarhouse/core/log/arithmetic';
-import { totalOwedCents } from '@sugarhouse/core/log/balances';
-import { formatCents, formatCount, formatMeasure, formatNumber } from '@sugarhouse/core/units/format';
-import { GALLONS, toShown } from '@sugarhouse/core/units/measures';
+import { seasonTiles } from '@sugarhouse/client/stats/seasonTiles';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Gauge from 'lucide-react-native/icons/gauge';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -14,65 +11,22 @@ import type { ReactElement } from 'react';
 import { StatGrid, StatTile } from '@/components/ui/StatTile';
 import { useNav } from '@/navigation/hooks';
 
+const ICONS = { sap: Droplet, brix: Gauge, 'per-tap': TreeDeciduous, 'own-per-tap': Trees, owed: HandCoins };
+
 export function SeasonTiles({ figures }: { figures: SeasonFigures }): ReactElement {
   const navigation = useNav();
-  const units = useUnits();
-  const balances = useBalances();
-  const { sap, gallonsPerTap, ownWoodsGallonsPerTap } = figures;
-  const perTap = (gallons: number): string => formatNumber(toShown(gallons, GALLONS[units]), 2, 2);
-  const perTapLabel = units === 'us' ? 'Gallons per tap' : 'Litres per tap';
-  const unvalued = [...(balances?.values() ?? [])].reduce(
-    (count, { unvaluedLoads }) => count + unvaluedLoads,
-    0,
-  );
+  const tiles = seasonTiles(figures, useBalances(), useUnits());
   return (
     <StatGrid>
-      <StatTile
-        icon={Droplet}
-        tone="info"
-        label="Sap"
-        value={formatMeasure(sap.gallons, GALLONS, units)}
-        caption={formatCount(sap.loadCount, 'load')}
-        testID="stat-sap"
-      />
-      <StatTile
-        icon={Gauge}
-        label="Average Brix"
-        value={sap.averageBrix === null ? '–' : formatBrix(sap.averageBrix)}
-        caption="By volume"
-        testID="stat-brix"
-      />
-      {gallonsPerTap !== null && (
+      {tiles.map(({ id, ...tile }) => (
         <StatTile
-          icon={TreeDeciduous}
-          label={perTapLabel}
-          value={perTap(gallonsPerTap)}
-          caption={ownWoodsGallonsPerTap === null ? 'Of syrup' : 'With bought sap'}
-          testID="stat-per-tap"
+          key={id}
+          {...tile}
+          icon={ICONS[id]}
+          testID={`stat-${id}`}
+          onPress={id === 'owed' ? () => navigation.navigate('Suppliers') : undefined}
         />
-      )}
-      {ownWoodsGallonsPerTap !== null && (
-        <StatTile
-          icon={Trees}
-          label="Own woods per tap"
-          value={perTap(ownWoodsGallonsPerTap)}
-          caption="Without bought sap"
-          testID="stat-own-per-tap"
-        />
-      )}
-      <StatTile
-        icon={HandCoins}
-        tone="warning"
-        label="Total owed"
-        value={balances ? formatCents(totalOwedCents(balances)) : '…'}
-        caption={
-          unvalued > 0
-            ? `All seasons; ${formatCount(unvalued, 'load')} not valued`
-            : 'To suppliers, all seasons'
-        }
-        onPress={() => navigation.navigate('Suppliers')}
-        testID="stat-owed"
-      />
+      ))}
     </StatGrid>
   );
 }

@@ -1,8 +1,5 @@
-import { useNumberField } from '@sugarhouse/client/state/useNumberField';
-import { useRecordStore } from '@sugarhouse/client/store/hooks';
-import { findDraftProblems } from '@sugarhouse/core/records/record';
-import { seasonIdOfYear, type Season } from '@sugarhouse/core/records/season';
-import { COUNT } from '@sugarhouse/core/units/measures';
+import { useTapCountForm } from '@sugarhouse/client/stats/useTapCountForm';
+import { type Season } from '@sugarhouse/core/records/season';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,21 +13,8 @@ interface Props {
 }
 
 export function TapCountSheet({ year, season, onClose }: Props): ReactElement {
-  const store = useRecordStore();
-  const taps = useNumberField(season?.tapCount || null, COUNT);
-  const draft = {
-    ...season,
-    kind: 'season',
-    id: seasonIdOfYear(year),
-    year,
-    tapCount: taps.value ?? 0,
-  } as const;
-  const error = taps.error ?? findDraftProblems(draft)[0]?.message;
-  const save = useAction(async () => {
-    if (error) return;
-    await store.save([draft]);
-    onClose();
-  });
+  const { taps, error, save: saveTaps } = useTapCountForm(year, season);
+  const save = useAction(async () => (await saveTaps()) && onClose());
   return (
     <Sheet
       title={`Taps in ${year}`}

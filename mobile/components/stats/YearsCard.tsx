@@ -1,9 +1,10 @@
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import { useYearComparison } from '@sugarhouse/client/stats/hooks';
+import { seasonCurves } from '@sugarhouse/client/stats/seasonCurves';
 import type { YearComparison } from '@sugarhouse/core/log/stats/yearComparison';
 import { formatDay } from '@sugarhouse/core/units/dates';
 import { formatMeasure } from '@sugarhouse/core/units/format';
-import { GALLONS, toShown } from '@sugarhouse/core/units/measures';
+import { GALLONS } from '@sugarhouse/core/units/measures';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,21 +24,6 @@ const SUBJECTS = [
   { value: 'load', label: 'Sap' },
   { value: 'barrel', label: 'Syrup' },
 ] as const;
-
-/** For the other seasons, nearest first. Each has 3:1 on white. */
-const CURVE_COLORS = [
-  '#C96F14',
-  '#2563EB',
-  '#9333EA',
-  '#0891B2',
-  '#DB2777',
-  '#65890D',
-  '#64748B',
-  '#7C2D12',
-  '#1E1B4B',
-];
-/** More curves than this tangle, so the rest wait to be ticked. */
-const DRAWN_AT_FIRST = 4;
 
 export function YearsCard({ year }: { year: number }): ReactElement {
   const [kind, setKind] = useState<'load' | 'barrel'>('load');
@@ -68,16 +54,7 @@ function Curves({
   const chosen = days.includes(touchedDay) ? days.indexOf(touchedDay) : mainLength - 1;
   const choose = (index: number): void => setTouchedDay(days[index] ?? '');
 
-  const others = curves.map(({ year }) => year).filter((year) => year !== mainYear);
-  others.sort((a, b) => Math.abs(a - mainYear) - Math.abs(b - mainYear));
-  const seasons = curves.map(({ year, totals }) => ({
-    year,
-    total: totals[chosen],
-    values: totals.map((total) => toShown(total, GALLONS[units])),
-    isMain: year === mainYear,
-    color: CURVE_COLORS[others.indexOf(year) % CURVE_COLORS.length] ?? colors.primary,
-    isDrawn: ticked[year] ?? others.indexOf(year) < DRAWN_AT_FIRST - 1,
-  }));
+  const seasons = seasonCurves(curves, mainYear, ticked, units);
   // The viewed season is drawn last, on top.
   const drawn = seasons.filter(({ isDrawn }) => isDrawn).sort((a, b) => Number(a.isMain) - Number(b.isMain));
 
@@ -97,7 +74,7 @@ function Curves({
         <Text variant="strong">Total by {formatDay(days[chosen]!, 'MMM d')}</Text>
       </DayReadout>
       <View>
-        {seasons.map(({ year, total, color, isDrawn }) => (
+        {seasons.map(({ year, totals, color, isDrawn }) => (
           <Touchable
             key={year}
             role="checkbox"
@@ -111,8 +88,8 @@ function Curves({
             <Text variant="strong" style={styles.year}>
               {year}
             </Text>
-            <Text variant={total === undefined ? 'caption' : 'strong'}>
-              {total === undefined ? 'Still to come' : formatMeasure(total, GALLONS, units)}
+            <Text variant={totals[chosen] === undefined ? 'caption' : 'strong'}>
+              {totals[chosen] === undefined ? 'Still to come' : formatMeasure(totals[chosen], GALLONS, units)}
             </Text>
           </Touchable>
         ))}

@@ -1,5 +1,6 @@
 import { useAppState } from '@sugarhouse/client/state/hooks';
 import { useIsReadOnly } from '@sugarhouse/client/store/hooks';
+import { useSyncSummary } from '@sugarhouse/client/sync/useSyncSummary';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -8,24 +9,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { cardShadow, colors, space, tones, TOUCH_TARGET, type Icon, type Tone } from '@/constants/theme';
+import { cardShadow, colors, space, tones, TOUCH_TARGET } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 
-function useSyncSummary(): { spoken: string; icon: Icon; tone: Tone; count?: number } {
-  const { pending, refused, error, lastSyncedAt } = useAppState(({ sync }) => sync);
-  if (pending > 0)
-    return { spoken: `${pending} pending`, icon: CloudUpload, tone: 'warning', count: pending };
-  if (refused > 0) return { spoken: `${refused} refused`, icon: CircleAlert, tone: 'danger', count: refused };
-  if (lastSyncedAt && !error) return { spoken: 'up to date', icon: CloudCheck, tone: 'primary' };
-  return { spoken: 'not checked', icon: Cloud, tone: 'neutral' };
-}
+const ICONS = { warning: CloudUpload, danger: CircleAlert, primary: CloudCheck, neutral: Cloud };
 
 /** The pending count, for a header. It opens the Sync screen. Guests and read-only screens show none. */
 export function SyncBadge(): ReactElement | null {
   const navigation = useNav();
   const isSignedIn = useAppState(({ session }) => session.current !== null);
   const isReadOnly = useIsReadOnly();
-  const { spoken, icon: Glyph, tone, count } = useSyncSummary();
+  const { spoken, tone, count } = useSyncSummary();
+  const Glyph = ICONS[tone];
   if (!isSignedIn || isReadOnly) return null;
   const { text, ground } = tones[tone];
   return (

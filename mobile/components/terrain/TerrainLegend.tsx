@@ -1,6 +1,6 @@
 import { useUnits } from '@sugarhouse/client/state/hooks';
-import { contourInterval, INDEX_EVERY, SLOPE_TINTS } from '@sugarhouse/core/terrain/style';
-import { METRES } from '@sugarhouse/core/units/measures';
+import { describeShading } from '@sugarhouse/client/terrain/wording';
+import { SLOPE_TINTS } from '@sugarhouse/core/terrain/style';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -8,8 +8,6 @@ import { radii, space } from '@/constants/theme';
 
 export function TerrainLegend({ zoom }: { zoom: number }): ReactElement {
   const units = useUnits();
-  const interval = contourInterval(zoom, units);
-  const { symbol } = METRES[units];
   return (
     <View style={styles.legend}>
       <Text variant="section">Slope</Text>
@@ -20,12 +18,7 @@ export function TerrainLegend({ zoom }: { zoom: number }): ReactElement {
           </View>
         ))}
       </View>
-      <Text variant="caption">
-        Blue ground is too flat for sap to run well.{' '}
-        {interval
-          ? `Contours at this zoom are ${interval} ${symbol} apart, and heavy every ${interval * INDEX_EVERY} ${symbol}.`
-          : 'Zoom in for contours.'}
-      </Text>
+      <Text variant="caption">{describeShading(zoom, units)}</Text>
     </View>
   );
 }

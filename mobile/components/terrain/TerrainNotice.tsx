@@ -1,16 +1,11 @@
 import { useTerrain } from '@sugarhouse/client/terrain/useTerrain';
 import { OFFLINE_MESSAGE, useTerrainStatus } from '@sugarhouse/client/terrain/useTerrainStatus';
+import { NO_TERRAIN } from '@sugarhouse/client/terrain/wording';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mountain from 'lucide-react-native/icons/mountain';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { TerrainSheet, type TerrainProps } from './TerrainSheet';
-
-const NO_TERRAIN = {
-  own: 'No terrain here yet.',
-  shared: 'No terrain was shared for this place.',
-  sample: 'The sample’s simulated hillside ends here.',
-};
 
 /** Says why the map shows no ground, and nothing while it does. It also keeps the heights in view for use offline. */
 export function TerrainNotice(props: TerrainProps): ReactElement {

@@ -1,21 +1,12 @@
+import { optionsOf, useAreaForm, useLineForm } from '@sugarhouse/client/maps/detailForms';
 import type { MapEditor } from '@sugarhouse/client/maps/mapEditor';
 import { useFeatureForm, type FeatureForm } from '@sugarhouse/client/maps/useFeatureForm';
-import { useNumberField } from '@sugarhouse/client/state/useNumberField';
 import type { Feature } from '@sugarhouse/core/maps/document';
-import { DEFAULT_DIAMETER_IN } from '@sugarhouse/core/maps/makers';
-import {
-  diameterName,
-  DIAMETERS_IN,
-  LINE_KIND_NAMES,
-  PIN_TYPE_NAMES,
-  STATUS_NAMES,
-} from '@sugarhouse/core/maps/names';
-import { TAPS_PER_ACRE } from '@sugarhouse/core/maps/wording';
+import { LINE_KIND_NAMES, PIN_TYPE_NAMES, STATUS_NAMES } from '@sugarhouse/core/maps/names';
 import type { Area, Line, Pin } from '@sugarhouse/core/records/map';
-import { COUNT } from '@sugarhouse/core/units/measures';
 import type { ComponentProps, ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
-import { Segmented, type Option } from '@/components/ui/Segmented';
+import { Segmented } from '@/components/ui/Segmented';
 import { NumberInput, TextField } from '@/components/ui/TextField';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { EditSheet } from './EditSheet';
@@ -25,9 +16,6 @@ interface Props<Edited> {
   feature: Edited;
   onClose: () => void;
 }
-
-const optionsOf = <Value extends string>(names: Record<Value, string>): Option<Value>[] =>
-  (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
 
 function Choice<Value>({
   hint,
@@ -48,17 +36,8 @@ function NameField<Edited extends Feature>({ form }: { form: FeatureForm<Edited>
 }
 
 function LineForm({ feature, ...sheet }: Props<Line>): ReactElement {
-  const taps = useNumberField(feature.taps, COUNT);
-  const form = useFeatureForm(
-    sheet.editor,
-    feature,
-    taps.isTouched ? { taps: taps.error ? NaN : taps.value } : {},
-  );
+  const { form, taps, diameters, changeKind } = useLineForm(sheet.editor, feature);
   const { lineKind, diameterIn, status, wetDry } = form.shown;
-  const sizes = [...new Set([...DIAMETERS_IN[lineKind], diameterIn])].sort((a, b) => a - b);
-  const changeKind = (kind: Line['lineKind']): void => {
-    if (kind !== lineKind) form.set({ lineKind: kind, diameterIn: DEFAULT_DIAMETER_IN[kind], wetDry: false });
-  };
   return (
     <EditSheet title="Edit line" {...sheet} {...form}>
       <NameField form={form} />
@@ -66,7 +45,7 @@ function LineForm({ feature, ...sheet }: Props<Line>): ReactElement {
       <Choice
         label="Diameter"
         look="pills"
-        options={sizes.map((value) => ({ value, label: diameterName(value) }))}
+        options={diameters}
         value={diameterIn}
         onChange={(size) => form.set({ diameterIn: size })}
       />
@@ -127,12 +106,7 @@ function PinForm({ feature, ...sheet }: Props<Pin>): ReactElement {
 }
 
 function AreaForm({ feature, ...sheet }: Props<Area>): ReactElement {
-  const density = useNumberField(feature.tapsPerAcre, TAPS_PER_ACRE);
-  const form = useFeatureForm(
-    sheet.editor,
-    feature,
-    density.isTouched ? { tapsPerAcre: density.value ?? NaN } : {},
-  );
+  const { form, density } = useAreaForm(sheet.editor, feature);
   return (
     <EditSheet title="Edit area" {...sheet} {...form}>
       <NameField form={form} />

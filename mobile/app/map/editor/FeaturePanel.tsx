@@ -1,16 +1,11 @@
+import { figuresOfFeature } from '@sugarhouse/client/maps/shownFigures';
 import type { EditorView } from '@sugarhouse/client/maps/useMapEditor';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import type { Feature } from '@sugarhouse/core/maps/document';
 import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
 import { featureName } from '@sugarhouse/core/maps/names';
-import {
-  describeFeature,
-  formatHeight,
-  formatPosition,
-  heightsNote,
-  lineNotes,
-} from '@sugarhouse/core/maps/wording';
-import type { Line, Pin } from '@sugarhouse/core/records/map';
+import { describeFeature, heightsNote, lineNotes } from '@sugarhouse/core/maps/wording';
+import type { Line } from '@sugarhouse/core/records/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -21,24 +16,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/overlays';
 import { Text } from '@/components/ui/Text';
 import { space, tones } from '@/constants/theme';
-import { AreaFigureRow, Figure, FigureRow, LineFigureRow } from './Figures';
+import { Figures } from './Figures';
 
-const READING = 'reading…';
-
-function LineDetails({
-  line,
-  isReading,
-  onTypeHeights,
-}: {
-  line: Line;
-  isReading: boolean;
-  onTypeHeights?: () => void;
-}): ReactElement {
+function LineDetails({ line, onTypeHeights }: { line: Line; onTypeHeights?: () => void }): ReactElement {
   const units = useUnits();
   const isFromTerrain = line.heightSource === 'terrain' && lineFigures(line).fall !== null;
   return (
     <>
-      <LineFigureRow line={line} missing={isReading ? READING : undefined} />
       {lineNotes(line, units).map(({ tone, text }) => (
         <Banner key={text} tone={tone} message={text} />
       ))}
@@ -51,23 +35,6 @@ function LineDetails({
           action={{ label: 'Type heights', onPress: onTypeHeights }}
         />
       )}
-    </>
-  );
-}
-
-function PinDetails({ pin, isReading }: { pin: Pin; isReading: boolean }): ReactElement {
-  const units = useUnits();
-  return (
-    <>
-      <FigureRow>
-        <Figure
-          label="Elevation"
-          value={pin.elevM === null ? null : formatHeight(pin.elevM, units)}
-          missing={isReading ? READING : undefined}
-        />
-        <Figure label="Position" value={formatPosition([pin.lat, pin.lon])} />
-      </FigureRow>
-      {pin.note ? <Text>{pin.note}</Text> : null}
     </>
   );
 }
@@ -112,15 +79,11 @@ export function FeaturePanel({ editor, feature, onEdit, onTypeHeights }: Props):
         <IconButton icon={X} label="Close sheet" look="quiet" onPress={() => editor.select(null)} />
       </View>
       <ScrollView tabIndex={0} contentContainerStyle={styles.details}>
+        <Figures figures={figuresOfFeature(feature, units, isReading)} />
         {feature.kind === 'line' && (
-          <LineDetails
-            line={feature}
-            isReading={isReading}
-            onTypeHeights={canEdit ? onTypeHeights : undefined}
-          />
+          <LineDetails line={feature} onTypeHeights={canEdit ? onTypeHeights : undefined} />
         )}
-        {feature.kind === 'pin' && <PinDetails pin={feature} isReading={isReading} />}
-        {feature.kind === 'area' && <AreaFigureRow area={feature} />}
+        {feature.kind === 'pin' && feature.note !== '' && <Text>{feature.note}</Text>}
       </ScrollView>
     </View>
   );

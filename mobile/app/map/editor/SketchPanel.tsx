@@ -1,42 +1,16 @@
+import { figuresOfSketch } from '@sugarhouse/client/maps/shownFigures';
 import type { EditorView } from '@sugarhouse/client/maps/useMapEditor';
 import { useUnits } from '@sugarhouse/client/state/hooks';
-import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
-import { formatGrade, formatHeight, formatLength } from '@sugarhouse/core/maps/wording';
-import { DEFAULT_TAPS_PER_ACRE, type LinePoint } from '@sugarhouse/core/records/map';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { AreaFigureRow, Figure, FigureRow, LineFigureRow } from './Figures';
+import { Figures } from './Figures';
 
 const HINTS = {
   line: 'Tap along the line. Its ends snap to lines and pins.',
   area: 'Tap each corner of the stand.',
   measure: 'Tap for an elevation, and again for a distance.',
 };
-const NOT_YET = '–';
-
-function MeasureRow({ points }: { points: LinePoint[] }): ReactElement {
-  const units = useUnits();
-  const { lengthM, fall } = lineFigures({ points, heightSource: 'terrain' });
-  const elevM = points.at(-1)?.[2] ?? null;
-  const missing = points.length < 2 ? NOT_YET : undefined;
-  return (
-    <FigureRow>
-      <Figure label="Distance" value={formatLength(lengthM, units)} />
-      <Figure
-        label="Elevation"
-        value={elevM === null ? null : formatHeight(elevM, units)}
-        missing={points.length === 0 ? NOT_YET : undefined}
-      />
-      <Figure
-        label={fall?.flow === 'backward' ? 'Rise' : 'Drop'}
-        value={fall && formatHeight(fall.dropM, units)}
-        missing={missing}
-      />
-      <Figure label="Grade" value={fall && formatGrade(fall.gradePct)} missing={missing} />
-    </FigureRow>
-  );
-}
 
 /** The running figures of a line, area or measurement while it is tapped out. */
 export function SketchPanel({
@@ -44,22 +18,12 @@ export function SketchPanel({
   state,
   tool,
 }: EditorView & { tool: keyof typeof HINTS }): ReactElement {
+  const units = useUnits();
   const { sketch } = state;
   return (
     <>
       <Text variant="caption">{HINTS[tool]}</Text>
-      {tool === 'line' && (
-        <LineFigureRow
-          line={{ points: sketch, heightSource: 'terrain' }}
-          missing={sketch.length < 2 ? NOT_YET : undefined}
-        />
-      )}
-      {tool === 'area' && (
-        <AreaFigureRow
-          area={{ polygon: sketch.map(([lat, lon]) => [lat, lon]), tapsPerAcre: DEFAULT_TAPS_PER_ACRE }}
-        />
-      )}
-      {tool === 'measure' && <MeasureRow points={sketch} />}
+      <Figures figures={figuresOfSketch(tool, sketch, units)} />
       <ButtonRow>
         {tool !== 'measure' && <Button label="Cancel" look="outline" onPress={() => editor.select(null)} />}
         <Button

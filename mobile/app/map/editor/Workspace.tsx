@@ -1,13 +1,13 @@
 import { withFieldwork } from '@sugarhouse/client/maps/editorScenes';
-import { changeMap, saveCopy } from '@sugarhouse/client/maps/mapActions';
-import type { Focus } from '@sugarhouse/client/maps/surface';
+import { saveCopy } from '@sugarhouse/client/maps/mapActions';
+import { useEditorFocus } from '@sugarhouse/client/maps/useEditorFocus';
 import { useMapEditor } from '@sugarhouse/client/maps/useMapEditor';
 import { centerToReveal, openingBounds, PLACE_RADIUS_M } from '@sugarhouse/client/maps/viewport';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { useTerrain } from '@sugarhouse/client/terrain/useTerrain';
-import { featuresOf, positionsOf } from '@sugarhouse/core/maps/document';
-import { boundsAround, boundsOf, centerOf, type Bounds } from '@sugarhouse/core/maps/geodesy';
+import { positionsOf } from '@sugarhouse/core/maps/document';
+import { boundsAround, boundsOf } from '@sugarhouse/core/maps/geodesy';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -36,9 +36,6 @@ import { HeightsForm } from './HeightsForm';
 import { CONTROLS_PADDING, MapControls } from './MapControls';
 import { useFieldwork } from './useFieldwork';
 
-/** Further out than this, nothing can be drawn where it belongs. */
-const TOWN_ZOOM = 11;
-
 type OpenSheet = 'details' | 'heights' | 'contents' | 'menu' | 'search' | 'terrain';
 
 export function Workspace({ document }: { document: MapDocument }): ReactElement {
@@ -51,19 +48,8 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
   const { editor, state, surface } = view;
   const { selected, viewport } = state;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [focus, setFocus] = useState<Focus | null>(() => openingBounds(document));
+  const { focus, setFocus, goTo, isNowhere } = useEditorFocus(document, view, terrain, showError);
   const close = (): void => setSheet(null);
-
-  /** An empty map remembers where it was sent, since nothing drawn on it says where it is. */
-  function goTo(bounds: Bounds): void {
-    setFocus(bounds);
-    if (!editor.isReadOnly && featuresOf(document).length === 0) {
-      changeMap(ownStore, map.id, { center: centerOf(bounds) }).catch(showError);
-    }
-  }
-  // A map with no place yet opens on the server's terrain, if it has any.
-  const ground = terrain.coverage?.at(-1)?.bounds;
-  if (!focus && ground && state.tool === 'select') setFocus(ground);
 
   const fieldwork = useFieldwork(editor, goTo, setFocus);
   const importing = useMapImport((added) => {
@@ -83,7 +69,6 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
   useEffect(() => void reveal(), [viewport?.heightPx]);
 
   // A new pin has no type or name yet, and a first line needs a place.
-  const isNowhere = (viewport?.zoom ?? Infinity) < TOWN_ZOOM && openingBounds(document) === null;
   const [toolBefore, setToolBefore] = useState(state.tool);
   if (toolBefore !== state.tool) {
     setToolBefore(state.tool);
