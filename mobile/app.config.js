@@ -23,7 +23,7 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
   updates: { enabled: false },
-  extra: { serverUrl: SUGARHOUSE_SERVER_URL?.replace(/\/+$/, '') },
+  extra: { serverUrl: SUGARHOUSE_SERVER_URL?.replace(/\/+$/, ''), hasCrashReports: hasFirebaseFiles },
   ios: {
     bundleIdentifier: SUGARHOUSE_APP_ID,
     supportsTablet: true,
