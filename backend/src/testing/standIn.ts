@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import type { Config } from '../config';
+import { openDatabase } from '../db/open';
 import type { Services } from '../http/routes';
 import { openTestDatabase } from './testDatabase';
 
@@ -28,6 +29,8 @@ export interface StandInOptions {
   now?: () => number;
   webDir?: string;
   config?: Partial<Config>;
+  /** Serves this data, and leaves it in place, instead of a throwaway database. */
+  data?: Pick<Config, 'dataDir' | 'databaseUrl'>;
 }
 
 /** The real server on a throwaway database and a loopback port, with a switch for faults. Tests only. */
@@ -35,10 +38,12 @@ export async function startStandIn({
   now = Date.now,
   webDir,
   config: settings,
+  data,
 }: StandInOptions = {}): Promise<StandIn> {
   const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'sugarhouse-'));
-  const { db, drop } = await openTestDatabase();
-  const services: Services = { db, now, config: { host: '127.0.0.1', port: 0, dataDir, ...settings } };
+  const config = { host: '127.0.0.1', port: 0, dataDir, ...data, ...settings };
+  const { db, drop } = data ? { db: await openDatabase(config) } : await openTestDatabase();
+  const services: Services = { db, now, config };
   const faults: Faults = {};
   const app = await buildApp({ ...services, webDir });
 
@@ -54,7 +59,7 @@ export async function startStandIn({
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   async function close(): Promise<void> {
     await app.close();
-    await drop();
+    await (drop ? drop() : db.destroy());
     fs.rmSync(dataDir, { recursive: true, force: true });
   }
   return { ...services, app, url, faults, close };

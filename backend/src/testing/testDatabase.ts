@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
 import pg from 'pg';
 import { connect, postgresDialect, sqliteDialect } from '../db/open';
 import type { Database } from '../db/tables';
@@ -26,4 +29,28 @@ export async function openTestDatabase(): Promise<{ db: Database; drop: () => Pr
   const postgres = serverUrl ? await createPostgresDatabase(serverUrl) : undefined;
   const db = await connect(postgres ? postgresDialect(postgres.url) : sqliteDialect(':memory:'));
   return { db, drop: () => db.destroy().then(postgres?.drop) };
+}
+
+export interface ServerData {
+  dataDir: string;
+  databaseUrl?: string;
+  /** The same, as the environment of a server process. */
+  settings: Record<string, string>;
+  remove: () => Promise<void>;
+}
+
+/** An empty place for data that outlives a server or is shared by several: on PostgreSQL if tests are, else an SQLite file. */
+export async function createServerData(): Promise<ServerData> {
+  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'sugarhouse-data-'));
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  const postgres = serverUrl ? await createPostgresDatabase(serverUrl) : undefined;
+  return {
+    dataDir,
+    databaseUrl: postgres?.url,
+    settings: { DATA_DIR: dataDir, DATABASE_URL: postgres?.url ?? '' },
+    async remove() {
+      await postgres?.drop();
+      fs.rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
 }
