@@ -70,7 +70,7 @@ async function addRecords() {
   await tablet.sync();
 }
 
-async function useApp() {
+async function keepChoices() {
   const app = await openApp(server.url, files);
   await app.keeper.keep(phone.tokens);
   await app.storeOf(GUEST).save([aLoad({ id: 'as-guest', supplierId: 'own-woods', rate: null })]);
@@ -84,7 +84,7 @@ async function useApp() {
 
 await addTerrain();
 await addRecords();
-const app = await useApp();
+const app = await keepChoices();
 const tables = Object.entries(await dumpTables(server.db));
 const contents: Contents = {
   writtenAt: Date.now(),
