@@ -1,6 +1,7 @@
 import { formatMeasure } from '../units/format';
 import type { UnitSystem } from '../units/measures';
 import { METRIC_NAMES, SENSOR_MEASURES, type Reading, type SensorKind } from './site';
+import { isStale } from './staleness';
 import { MINUTE_MS } from './time';
 
 export const ALERT_REPEAT_MS = 30 * MINUTE_MS;
@@ -35,6 +36,20 @@ export const shouldFire = (rule: AlertRule, reading: Reading): boolean =>
   rule.sensorId === reading.sensorId &&
   isPastThreshold(rule, reading.value) &&
   (rule.lastFiredAt === null || reading.at - rule.lastFiredAt >= ALERT_REPEAT_MS);
+
+/**
+ * The reading that fires a rule, of those that arrive together at `now`: the newest that is fresh and past the
+ * threshold. The 30 minutes are counted by arrival, so that no gateway's clock can shorten them.
+ */
+export function firingReading(
+  rule: AlertRule,
+  arrived: readonly Reading[],
+  now: number,
+): Reading | undefined {
+  return arrived
+    .filter((reading) => !isStale(reading.at, now) && shouldFire(rule, { ...reading, at: now }))
+    .sort((one, other) => other.at - one.at)[0];
+}
 
 /** What a rule fires over readings that arrive in this order. */
 export function replayAlerts(rule: AlertRule, readings: Iterable<Reading>): FiredAlert[] {

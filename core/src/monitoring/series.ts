@@ -47,11 +47,36 @@ export function rollUp(series: Series, stepMs: number): Series {
     } else {
       if (low < min[open]!) min[open] = low;
       if (high > max[open]!) max[open] = high;
+      // A late reading may fall inside its bucket.
+      if (series.lastAt[index]! < lastAt[open]!) continue;
     }
     lastAt[open] = series.lastAt[index]!;
     last[open] = series.last[index]!;
   }
   return rolled;
+}
+
+const COLUMNS = ['firstAt', 'lastAt', 'min', 'max', 'last'] as const;
+
+const seriesFrom = (columnOf: (name: keyof Series) => readonly number[]): Series =>
+  Object.fromEntries(COLUMNS.map((name) => [name, columnOf(name)])) as Record<keyof Series, number[]>;
+
+/** One after the other. */
+export const joinSeries = (parts: readonly Series[]): Series =>
+  seriesFrom((name) => ([] as number[]).concat(...parts.map((part) => part[name])));
+
+/** Adds readings from any time to a series of the finest step. The order of adding makes no difference. */
+export function withReadings(series: Series, readings: readonly { at: number; value: number }[]): Series {
+  const added = seriesOfReadings(
+    readings.map(({ at }) => at),
+    readings.map(({ value }) => value),
+  );
+  const all = joinSeries([series, added]);
+  const order = all.firstAt.map((_, index) => index).sort((a, b) => all.firstAt[a]! - all.firstAt[b]!);
+  return rollUp(
+    seriesFrom((name) => order.map((index) => all[name][index]!)),
+    FINEST_STEP_MS,
+  );
 }
 
 /** How many of the rising `times` are at or before `at`. */

@@ -11,6 +11,9 @@ export interface Span {
 export const isWithin = (at: number, { from, to }: Span): boolean => at >= from && at <= to;
 export const clampTo = (at: number, { from, to }: Span): number => Math.min(to, Math.max(from, at));
 
+export const floorTo = (at: number, stepMs: number): number => Math.floor(at / stepMs) * stepMs;
+export const ceilTo = (at: number, stepMs: number): number => Math.ceil(at / stepMs) * stepMs;
+
 /** Where `at` falls in a span: 0 at its start, 1 at its end. */
 export const fractionOf = (at: number, { from, to }: Span): number => (at - from) / (to - from || 1);
 

@@ -1,0 +1,72 @@
+import { checkReading, type Batch, type Receipt } from '@sugarhouse/core/monitoring/gateway';
+import type { Reading } from '@sugarhouse/core/monitoring/site';
+import { hashSecret } from '../accounts/secrets';
+import { inChunks } from '../db/chunks';
+import type { Database } from '../db/tables';
+import { HttpError } from '../http/errors';
+import type { Services } from '../http/routes';
+import { fireAlerts } from './alerts';
+import { addToRollUps } from './rollUps';
+import { readSensors } from './sites';
+import type { SiteRow } from './tables';
+
+export const UNKNOWN_KEY = 'This gateway key is unknown or revoked.';
+
+/** Returns those that were new. The first value for a sensor and time stands. */
+async function insertNew(db: Database, accountId: string, readings: readonly Reading[]): Promise<Reading[]> {
+  const added: Reading[] = [];
+  for (const chunk of inChunks(readings)) {
+    const rows = await db
+      .insertInto('readings')
+      .values(chunk.map(({ sensorId, at, value }) => ({ accountId, sensorId, at, value })))
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['sensorId', 'at', 'value'])
+      .execute();
+    added.push(...rows);
+  }
+  return added;
+}
+
+/** A site holds real readings or simulated ones, whichever came first. */
+async function keepApart(db: Database, site: SiteRow, isSimulated: boolean): Promise<void> {
+  const simulated = isSimulated ? 1 : 0;
+  if (site.simulated === null)
+    await db.updateTable('sites').set({ simulated }).where('id', '=', site.id).execute();
+  else if (site.simulated !== simulated)
+    throw new HttpError(
+      409,
+      `This site holds ${isSimulated ? 'real' : 'simulated'} readings, and the two are never mixed. Use another site.`,
+    );
+}
+
+/** Stores a batch with its roll-ups and alerts, all or nothing. */
+export function ingest({ db, now }: Services, key: string, batch: Batch): Promise<Receipt> {
+  return db.transaction().execute(async (transaction) => {
+    // Writing the site's row is the lock: its batches take turns, whichever server process they reach.
+    const site = await transaction
+      .updateTable('sites')
+      .set({ lastPostAt: now() })
+      .where('keyHash', '=', hashSecret(key))
+      .returningAll()
+      .executeTakeFirst();
+    if (!site) throw new HttpError(401, UNKNOWN_KEY);
+    const arrivedAt = now();
+
+    const channels = new Map((await readSensors(transaction, site)).map((each) => [each.channel, each]));
+    const accepted: Reading[] = [];
+    const refused: Receipt['refused'] = [];
+    batch.readings.forEach((posted, index) => {
+      const checked = checkReading(posted, channels, arrivedAt);
+      if (typeof checked === 'string') refused.push({ index, reason: checked });
+      else accepted.push(checked);
+    });
+
+    const added = await insertNew(transaction, site.accountId, accepted);
+    if (added.length > 0) {
+      await keepApart(transaction, site, batch.simulated ?? false);
+      await addToRollUps(transaction, site.accountId, added);
+      await fireAlerts(transaction, site, added, arrivedAt);
+    }
+    return { stored: added.length, repeated: accepted.length - added.length, refused };
+  });
+}

@@ -1,0 +1,119 @@
+import type { SiteHistory } from '@sugarhouse/core/monitoring/protocol';
+import {
+  EMPTY_SERIES,
+  FINEST_STEP_MS,
+  joinSeries,
+  rollUp,
+  seriesOfReadings,
+  withReadings,
+  type Series,
+} from '@sugarhouse/core/monitoring/series';
+import type { Reading } from '@sugarhouse/core/monitoring/site';
+import { ceilTo, DAY_MS, floorTo, HOUR_MS, type Span } from '@sugarhouse/core/monitoring/time';
+import { recordId } from '@sugarhouse/core/records/fields';
+import { z } from 'zod';
+import { inChunks } from '../db/chunks';
+import type { Database } from '../db/tables';
+import { HttpError } from '../http/errors';
+import { endReadings, sensorsOf } from './sites';
+import type { SiteRow } from './tables';
+
+const OVERVIEW_STEP_MS = 2 * HOUR_MS;
+const MAX_DETAIL_DAYS = 9;
+/** A longer span is rolled up further, so that a year's answer is no larger than a spring's. */
+const DAYS_PER_OVERVIEW = 125;
+const MAX_DAYS = 3 * DAYS_PER_OVERVIEW;
+
+function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Folds new readings into their days. The caller holds the site's lock. */
+export async function addToRollUps(
+  db: Database,
+  accountId: string,
+  added: readonly Reading[],
+): Promise<void> {
+  const bySensor = [...groupBy(added, ({ sensorId }) => sensorId)].map(([sensorId, readings]) => ({
+    sensorId,
+    byDay: groupBy(readings, ({ at }) => floorTo(at, DAY_MS)),
+  }));
+  const stored = await db
+    .selectFrom('rollUps')
+    .select(['sensorId', 'day', 'detail'])
+    .where(({ or, and, eb }) =>
+      or(
+        bySensor.map(({ sensorId, byDay }) =>
+          and([
+            eb('accountId', '=', accountId),
+            eb('sensorId', '=', sensorId),
+            eb('day', 'in', [...byDay.keys()]),
+          ]),
+        ),
+      ),
+    )
+    .execute();
+  const details = new Map(stored.map(({ sensorId, day, detail }) => [`${sensorId}/${day}`, detail]));
+
+  const rows = bySensor.flatMap(({ sensorId, byDay }) =>
+    [...byDay].map(([day, readings]) => {
+      const before = details.get(`${sensorId}/${day}`);
+      const detail = withReadings(before ? JSON.parse(before) : EMPTY_SERIES, readings);
+      const overview = rollUp(detail, OVERVIEW_STEP_MS);
+      return { accountId, sensorId, day, overview: JSON.stringify(overview), detail: JSON.stringify(detail) };
+    }),
+  );
+  for (const chunk of inChunks(rows)) {
+    await db
+      .insertInto('rollUps')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['accountId', 'sensorId', 'day'])
+          .doUpdateSet(({ ref }) => ({ overview: ref('excluded.overview'), detail: ref('excluded.detail') })),
+      )
+      .execute();
+  }
+}
+
+const instant = z.coerce.number().int().min(0).max(1e14);
+
+export const siteParams = z.object({ siteId: recordId });
+export const historySchema = {
+  summary: 'A site’s roll-ups between two times, in milliseconds since 1970',
+  params: siteParams,
+  querystring: z.object({ from: instant, to: instant }),
+};
+
+/** Whole UTC days around `wanted`. Its cost does not depend on how many readings they hold. */
+export async function readHistory(db: Database, site: SiteRow, wanted: Span): Promise<SiteHistory> {
+  const span = { from: floorTo(wanted.from, DAY_MS), to: ceilTo(wanted.to, DAY_MS) };
+  const days = (span.to - span.from) / DAY_MS;
+  if (wanted.to < wanted.from || days > MAX_DAYS)
+    throw new HttpError(400, `Ask for a span that runs forward, of at most ${MAX_DAYS} days.`);
+  const isDetailed = days <= MAX_DETAIL_DAYS;
+  const stepMs = isDetailed ? FINEST_STEP_MS : OVERVIEW_STEP_MS * Math.ceil(days / DAYS_PER_OVERVIEW);
+
+  const rows = await db
+    .selectFrom('rollUps')
+    .select(['sensorId', isDetailed ? 'detail as series' : 'overview as series'])
+    .where('accountId', '=', site.accountId)
+    .where('sensorId', 'in', sensorsOf(db, site).select('id'))
+    .where('day', '>=', span.from)
+    .where('day', '<=', span.to)
+    .orderBy('sensorId')
+    .orderBy('day')
+    .execute();
+  const series: Record<string, Series> = {};
+  for (const [sensorId, ofSensor] of groupBy(rows, (row) => row.sensorId))
+    series[sensorId] = rollUp(joinSeries(ofSensor.map((row) => JSON.parse(row.series))), stepMs);
+  // With its last word before the span, a sensor that is silent all through it reads as stale and not as new.
+  for (const { sensorId, at, value } of await endReadings(db, site, 'desc', { from: 0, to: span.from - 1 }))
+    series[sensorId] = joinSeries([seriesOfReadings([at], [value]), series[sensorId] ?? EMPTY_SERIES]);
+  return { span, stepMs, series };
+}
