@@ -14,6 +14,6 @@ export function addServeCommand(program: Command): void {
       const address = await app.listen({ host: services.config.host, port: services.config.port });
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
       const url = services.config.publicUrl ?? address;
-      print(command, { url }, `Sugarhouse is running at ${url}`);
+      print(command, { url }, `Sugarhouse is running at ${url}\nDesktop planner: ${url}/planner/`);
     });
 }

@@ -1,0 +1,19 @@
+import { colors, radii, tones } from '@sugarhouse/client/theme/tokens';
+
+const kebab = (name: string): string => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+
+/** The phone's tokens as classes: `bg-primary`, `text-on-primary-muted`, `text-danger`, `bg-danger-ground`, `rounded-row`. */
+export default {
+  theme: {
+    extend: {
+      colors: Object.fromEntries([
+        ...Object.entries(colors).map(([name, color]) => [kebab(name), color]),
+        ...Object.entries(tones).flatMap(([name, { text, ground }]) => [
+          [name, text],
+          [`${name}-ground`, ground],
+        ]),
+      ]),
+      borderRadius: Object.fromEntries(Object.entries(radii).map(([name, px]) => [name, `${px}px`])),
+    },
+  },
+};
