@@ -5,10 +5,13 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import { ApiError, type ApiClient } from '../api/apiClient';
 import type { FileToSave } from '../files';
 import { useApi, useRuntime } from '../state/hooks';
+import { eraseFromDevice, type EraseFiles } from './eraseFromDevice';
 
 const DEVICES = ['account', 'devices'];
 // The file holds the account's uploads too.
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+const NOT_ERASED =
+  'The account is deleted, but this device could not be cleared. Clear the app’s data in its settings.';
 
 type Mutation<Input> = UseMutationResult<unknown, Error, Input>;
 
@@ -37,14 +40,21 @@ export function useChangePassword(): Mutation<PasswordChange> {
 }
 
 /** Takes the password. The device's copy goes only once the server has confirmed. */
-export function useDeleteAccount(accountId: string, onDeleted: () => void): Mutation<string> {
+export function useDeleteAccount(
+  accountId: string,
+  onDeleted: (problem?: string) => void,
+  eraseFiles?: EraseFiles,
+): Mutation<string> {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn(password) {
       await runtime.api.post('/api/account/delete', { password });
-      await runtime.eraseAccount(accountId);
+      // Erasing signs out, which closes the form that would show a failure.
+      await eraseFromDevice(runtime, accountId, eraseFiles).then(
+        () => onDeleted(),
+        () => onDeleted(NOT_ERASED),
+      );
     },
-    onSuccess: onDeleted,
     gcTime: 0,
   });
 }

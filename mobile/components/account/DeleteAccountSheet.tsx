@@ -4,9 +4,10 @@ import type { Session } from '@sugarhouse/core/accounts/session';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/overlays';
+import { showError, showToast } from '@/components/ui/overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { eraseFiles } from '@/services/eraseFiles';
 import { PasswordField } from './PasswordField';
 
 export function DeleteAccountSheet({
@@ -18,7 +19,11 @@ export function DeleteAccountSheet({
 }): ReactElement {
   const [password, setPassword] = useState('');
   const [hasTried, setTried] = useState(false);
-  const deletion = useDeleteAccount(session.accountId, () => showToast({ message: 'Account deleted' }));
+  const deletion = useDeleteAccount(
+    session.accountId,
+    (failure) => (failure ? showError(failure) : showToast({ message: 'Account deleted' })),
+    eraseFiles,
+  );
   const refusal = splitRefusal(deletion.error);
   const problem = typedPasswordSchema.safeParse(password).error?.issues[0]?.message;
 
@@ -39,8 +44,9 @@ export function DeleteAccountSheet({
       }
     >
       <Text>
-        Every load, payment, barrel, map and upload of {session.email} is removed from the server and this
-        device. Statement links and shared maps stop working.
+        Every load, payment, barrel, map, sensor reading and upload of {session.email} is removed from the
+        server and this device, along with the terrain saved here. Statement links and shared maps stop
+        working.
       </Text>
       <Banner
         tone={refusal.other ? 'danger' : 'warning'}

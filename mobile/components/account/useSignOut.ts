@@ -4,11 +4,12 @@ import type { Session } from '@sugarhouse/core/accounts/session';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { ask } from '@/components/ui/overlays';
 import { useAction } from '@/hooks/useAction';
+import { eraseFiles } from '@/services/eraseFiles';
 
 export function useSignOut({ accountId }: Session): () => void {
   const runtime = useRuntime();
   const { run } = useAction(() =>
-    askAndSignOut(runtime, accountId, (question) => ask({ ...question, icon: LogOut })),
+    askAndSignOut(runtime, accountId, (question) => ask({ ...question, icon: LogOut }), eraseFiles),
   );
   return () => run();
 }

@@ -1,0 +1,1 @@
+export { eraseBrowserFiles as eraseFiles } from '@sugarhouse/client/session/eraseFromDevice';
