@@ -1,0 +1,58 @@
+import { formatContents } from '@sugarhouse/core/maps/wording';
+import type { MapDocument } from '@sugarhouse/core/records/map';
+
+/** `link`: the code holds an ID on our server. `frames`: the code holds the map itself. */
+export type ShareWay = 'link' | 'frames';
+
+export const WAY_OPTIONS = [
+  { value: 'link', label: 'Link' },
+  { value: 'frames', label: 'No signal' },
+] as const;
+
+export const TOO_MANY_FRAMES = 'This map is too large to scan from a screen. Send it as a file, or share its link.';
+
+const KEPT_COPIES = 'Anyone who has opened it keeps their copy, but gets no more changes.';
+
+export const REPLACE_QUESTION = {
+  title: 'Replace this code?',
+  message: `The old code stops working at once, on printed sheets too. ${KEPT_COPIES}`,
+  confirmLabel: 'Replace code',
+};
+
+export const STOP_QUESTION = {
+  title: 'Stop sharing this map?',
+  message: `The code stops working at once. ${KEPT_COPIES}`,
+  confirmLabel: 'Stop sharing',
+};
+
+interface Circumstances {
+  isGuest: boolean;
+  isReadOnly: boolean;
+  isOnline: boolean;
+  isChosen: boolean;
+  error: Error | null;
+}
+
+function whyNoLink({ isGuest, isReadOnly, isOnline, isChosen, error }: Circumstances): string {
+  if (isReadOnly || isChosen) return '';
+  if (isGuest) return 'You have no account here. ';
+  return isOnline && error ? `${error.message} ` : 'There is no signal. ';
+}
+
+export const explainWay = (way: ShareWay, circumstances: Circumstances): string =>
+  way === 'link'
+    ? 'This code is a link. Any phone’s camera opens it, with no app or account, and it follows your changes.'
+    : `${whyNoLink(circumstances)}The map itself travels in this code. On the other phone, tap Import via QR.`;
+
+/** What a receiver will and will not see. */
+export function describeShare(copy: MapDocument, way: ShareWay): { seen: string[]; unseen: string } {
+  const ownTerrain = way === 'link' ? ['Your terrain around this map'] : [];
+  return {
+    seen: [
+      `${formatContents(copy)}, with their figures`,
+      ...(copy.map.terrain === 'sample' ? ['The simulated hillside'] : ownTerrain),
+      'The bill of materials',
+    ],
+    unseen: 'Never your prices, your log or your other maps',
+  };
+}
