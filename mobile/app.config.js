@@ -27,23 +27,19 @@ module.exports = {
   ios: {
     bundleIdentifier: SUGARHOUSE_APP_ID,
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Sugarhouse reaches your server when it is on this network.',
+    },
     ...(hasFirebaseFiles && { googleServicesFile: FIREBASE_FILES.ios }),
   },
   android: {
     package: SUGARHOUSE_APP_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
-    // Libraries declare these for features that the app does not use.
-    blockedPermissions: [
-      'ACTIVITY_RECOGNITION',
-      'READ_EXTERNAL_STORAGE',
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
     ...(hasFirebaseFiles && { googleServicesFile: FIREBASE_FILES.android }),
   },
   web: { output: 'single' },
   plugins: [
+    './permissions.plugin.js',
     './nativeSettings.plugin.js',
     [
       'react-native-maps',
@@ -76,7 +72,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-background-task',
-    'expo-mail-composer',
+    ['expo-notifications', { icon: './assets/mark.png', color: GREEN }],
     ...(hasFirebaseFiles ? firebasePlugins : []),
   ],
 };
