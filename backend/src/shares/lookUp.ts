@@ -29,7 +29,10 @@ function terrainAround(document: MapDocument, accountId: string): TerrainScope {
   if (!drawn || document.map.terrain !== 'server') return { accountId: null };
   const { south, west, north, east } = padBounds(drawn, TERRAIN_MARGIN_M);
   const down = (degrees: number): number => Math.floor(degrees * EDGES_PER_DEGREE) / EDGES_PER_DEGREE;
-  return { accountId, bounds: { south: down(south), west: down(west), north: -down(-north), east: -down(-east) } };
+  return {
+    accountId,
+    bounds: { south: down(south), west: down(west), north: -down(-north), east: -down(-east) },
+  };
 }
 
 /**
@@ -63,7 +66,12 @@ export function createLookUp(db: Database): (shareId: string) => Promise<SharedV
     const document = sharedCopy(whole, { withNotes: share.withNotes === 1 });
     const json = JSON.stringify(document);
     const version = createHash('sha256').update(json).digest('base64url').slice(0, 16);
-    const view = { document, version, terrain: terrainAround(document, share.accountId), jsonBytes: json.length };
+    const view = {
+      document,
+      version,
+      terrain: terrainAround(document, share.accountId),
+      jsonBytes: json.length,
+    };
     views.set(key, view);
     return view;
   };

@@ -61,7 +61,9 @@ export const sharesRoutes: Routes = async (app, services) => {
       },
     },
     async ({ accountId, params, body }) => ({
-      ...(await withMap(accountId, params.id, (commit) => settleShare(commit.db, accountId, params.id, body))),
+      ...(await withMap(accountId, params.id, (commit) =>
+        settleShare(commit.db, accountId, params.id, body),
+      )),
       origin: config.publicUrl ?? null,
     }),
   );

@@ -16,12 +16,18 @@ export const sharesMigrations: Record<string, Migration> = {
       await schema
         .createTable('shares')
         .addColumn('id', 'text', (column) => column.primaryKey())
-        .addColumn('accountId', 'text', (column) => column.notNull().references('accounts.id').onDelete('cascade'))
+        .addColumn('accountId', 'text', (column) =>
+          column.notNull().references('accounts.id').onDelete('cascade'),
+        )
         .addColumn('mapId', 'text', (column) => column.notNull())
         .addColumn('withNotes', 'integer', (column) => column.notNull())
         .addColumn('isLive', 'integer', (column) => column.notNull())
         .execute();
-      await schema.createIndex('sharesOfMap').on('shares').columns(['accountId', 'mapId', 'isLive']).execute();
+      await schema
+        .createIndex('sharesOfMap')
+        .on('shares')
+        .columns(['accountId', 'mapId', 'isLive'])
+        .execute();
     },
   },
 };

@@ -109,10 +109,14 @@ export class ReceivedMaps extends Observable<ReceivedState> {
   private async ask({ shareId, origin }: ShareAddress, kept: Received | undefined): Promise<Answer> {
     const known = kept?.link?.version;
     try {
-      const reply = await this.api.get<SharedMapReply>(shareApiPath(shareId) + (known ? `?known=${known}` : ''));
+      const reply = await this.api.get<SharedMapReply>(
+        shareApiPath(shareId) + (known ? `?known=${known}` : ''),
+      );
       if (reply.document === undefined) return { kind: 'nothing' };
       const { data: document } = sharedDocumentSchema.safeParse(reply.document);
-      return document ? { kind: 'map', document, version: reply.version } : { kind: 'problem', problem: 'newer' };
+      return document
+        ? { kind: 'map', document, version: reply.version }
+        : { kind: 'problem', problem: 'newer' };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (error.status === 410) return { kind: 'problem', problem: 'revoked' };
@@ -137,7 +141,13 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     const key = document.map.id;
     const earlier = this.find(key);
     const isChanged = earlier?.isChanged || (earlier?.link?.version ?? version) !== version;
-    const received = await this.put({ ...fresh, key, document, link: { shareId, origin, version }, isChanged });
+    const received = await this.put({
+      ...fresh,
+      key,
+      document,
+      link: { shareId, origin, version },
+      isChanged,
+    });
     if (kept && kept.key !== key) await this.drop(kept.key);
     return received;
   }

@@ -25,7 +25,10 @@ type Card = Omit<Received, 'document'> & { parts: number };
 
 /** A part may end anywhere, and half of an emoji would not survive a phone's storage. */
 const asciiJson = (value: unknown): string =>
-  JSON.stringify(value).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+  JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
 /** One owner's received maps in the device's storage: a small card for each, and its map in parts. */
 export class ReceivedShelf {
@@ -56,7 +59,10 @@ export class ReceivedShelf {
       const part = json.slice(at * PART_CHARACTERS, (at + 1) * PART_CHARACTERS);
       return [this.partsOf(card.key) + at, part] as const;
     });
-    await this.storage.write([...parts, [this.cardOf(card.key), JSON.stringify({ ...card, parts: parts.length })]]);
+    await this.storage.write([
+      ...parts,
+      [this.cardOf(card.key), JSON.stringify({ ...card, parts: parts.length })],
+    ]);
   }
 
   async remove(key: string): Promise<void> {

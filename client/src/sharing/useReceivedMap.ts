@@ -41,7 +41,8 @@ export function useReceivedMap(typed: string): ReceivedView {
     enabled: maps !== undefined && !kept,
     gcTime: 0,
     async queryFn() {
-      if (code.startsWith(KEY_PREFIX)) throw new Error('This map is not on this device. Scan its code again.');
+      if (code.startsWith(KEY_PREFIX))
+        throw new Error('This map is not on this device. Scan its code again.');
       if (!isShareId(code)) throw new ShareProblem('typo');
       return (await received.open({ shareId: code, origin: null })).key;
     },
@@ -50,13 +51,19 @@ export function useReceivedMap(typed: string): ReceivedView {
   const [wasChanged, setWasChanged] = useState(false);
   if (kept?.isChanged && !wasChanged) setWasChanged(true);
   // Should this fail, the map is only marked as changed once more.
-  useEffect(() => void (kept?.isChanged && received.markSeen(kept.key).catch(() => undefined)), [received, kept]);
+  useEffect(
+    () => void (kept?.isChanged && received.markSeen(kept.key).catch(() => undefined)),
+    [received, kept],
+  );
 
   if (readError) return { state: 'failed', message: readError, retry: () => void received.load() };
-  if (!kept) return fetching.error ? { state: 'failed', message: fetching.error.message } : { state: 'loading' };
+  if (!kept)
+    return fetching.error ? { state: 'failed', message: fetching.error.message } : { state: 'loading' };
   const { document, link, problem } = kept;
   if (!document)
-    return problem ? { state: 'failed', message: PROBLEM_MESSAGES[problem] } : { state: 'waiting', shareId: code };
+    return problem
+      ? { state: 'failed', message: PROBLEM_MESSAGES[problem] }
+      : { state: 'waiting', shareId: code };
   const terrainPath = link && !problem ? shareTerrainPath(link.shareId) : OWN_TERRAIN_PATH;
   return { state: 'ready', document, notice: noticeOf(kept, wasChanged), terrainPath };
 }

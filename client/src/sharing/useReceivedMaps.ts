@@ -25,7 +25,11 @@ export function useReceivedMaps(): ReceivedState & { received: ReceivedMaps } {
 }
 
 /** Keeps the received maps, or the one with `code`, up to date for as long as `isWanted` and there is signal. */
-export function useRefreshing(isWanted: boolean, code?: string, onArrived?: (received: Received) => void): void {
+export function useRefreshing(
+  isWanted: boolean,
+  code?: string,
+  onArrived?: (received: Received) => void,
+): void {
   const { received, maps } = useReceivedMaps();
   const isOnline = useIsOnline();
   const isWaiting = maps?.some(({ document, problem }) => !document && !problem);

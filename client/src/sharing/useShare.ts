@@ -53,7 +53,9 @@ function useFrames(copy: MapDocument, isWanted: boolean): ShareCode {
     if (!isWanted) return;
     let isCurrent = true;
     void packCopy(copy)
-      .then(({ cycle }): ShareCode => (cycle ? { state: 'frames', cycle } : { state: 'failed', message: TOO_MANY_FRAMES }))
+      .then(({ cycle }): ShareCode =>
+        cycle ? { state: 'frames', cycle } : { state: 'failed', message: TOO_MANY_FRAMES },
+      )
       .catch(({ message }: Error): ShareCode => ({ state: 'failed', message }))
       .then((code) => isCurrent && setMade({ copy, code }));
     return () => void (isCurrent = false);
@@ -72,14 +74,18 @@ export function useShare(document: MapDocument): ShareView {
 
   const canLink = !isGuest && !isReadOnly;
   const isEmpty = featuresOf(document).length === 0;
-  const { query, change, stop } = useShareLink(document.map.id, canLink && chosen !== 'frames' && isOnline && !isEmpty);
+  const { query, change, stop } = useShareLink(
+    document.map.id,
+    canLink && chosen !== 'frames' && isOnline && !isEmpty,
+  );
   const way = canLink ? (chosen ?? (isOnline && !query.error ? 'link' : 'frames')) : 'frames';
   const withNotes = way === 'link' ? (query.data?.withNotes ?? false) : chosenNotes;
   const copy = useMemo(() => sharedCopy(document, { withNotes }), [document, withNotes]);
   const frames = useFrames(copy, way === 'frames' && !isEmpty);
 
   function linkCode(): ShareCode {
-    if (query.error) return { state: 'failed', message: query.error.message, retry: () => void query.refetch() };
+    if (query.error)
+      return { state: 'failed', message: query.error.message, retry: () => void query.refetch() };
     if (query.data) return { state: 'link', link: query.data };
     if (query.data === null) return { state: 'stopped' };
     return isOnline ? { state: 'preparing' } : { state: 'failed', message: 'A link needs signal.' };
@@ -91,13 +97,24 @@ export function useShare(document: MapDocument): ShareView {
     if (code.state !== 'frames' || code.cycle.sliceCount > MAX_PRINTED_FRAMES) return null;
     const { sliceCount: length, frameAt } = code.cycle;
     return (qrMarkup) =>
-      renderWallSheet(copy, { frames: Array.from({ length }, (_, index) => frameAt(index)) }, qrMarkup, units);
+      renderWallSheet(
+        copy,
+        { frames: Array.from({ length }, (_, index) => frameAt(index)) },
+        qrMarkup,
+        units,
+      );
   }
 
   return {
     code,
     way,
-    explanation: explainWay(way, { isGuest, isReadOnly, isOnline, isChosen: chosen !== null, error: query.error }),
+    explanation: explainWay(way, {
+      isGuest,
+      isReadOnly,
+      isOnline,
+      isChosen: chosen !== null,
+      error: query.error,
+    }),
     chooseWay: canLink ? chooseWay : null,
     copy,
     noteCount: document.pins.filter(({ note }) => note !== '').length,

@@ -70,6 +70,12 @@ export function useShareLink(mapId: string, isWanted: boolean): ShareLinkControl
   return {
     query,
     change: (change) => show(request(change)),
-    stop: () => show(api.delete(path).then(() => null).finally(refreshChips)),
+    stop: () =>
+      show(
+        api
+          .delete(path)
+          .then(() => null)
+          .finally(refreshChips),
+      ),
   };
 }

@@ -9,7 +9,8 @@ export const WAY_OPTIONS = [
   { value: 'frames', label: 'No signal' },
 ] as const;
 
-export const TOO_MANY_FRAMES = 'This map is too large to scan from a screen. Send it as a file, or share its link.';
+export const TOO_MANY_FRAMES =
+  'This map is too large to scan from a screen. Send it as a file, or share its link.';
 
 const KEPT_COPIES = 'Anyone who has opened it keeps their copy, but gets no more changes.';
 

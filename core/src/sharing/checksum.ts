@@ -4,10 +4,12 @@ import { ShareProblem } from './problems';
 const CHECKSUM_BYTES = 4;
 
 const checksumOf = (bytes: Uint8Array): number => crc32.buf(bytes) >>> 0;
-export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+export const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** The CRC-32 that `sealed` ends with. */
-export const sealOf = (sealed: Uint8Array): number => viewOf(sealed).getUint32(sealed.length - CHECKSUM_BYTES);
+export const sealOf = (sealed: Uint8Array): number =>
+  viewOf(sealed).getUint32(sealed.length - CHECKSUM_BYTES);
 
 /** Joins `parts` and appends their CRC-32. */
 export function seal(parts: readonly Uint8Array[]): Uint8Array {

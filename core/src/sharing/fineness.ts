@@ -3,7 +3,15 @@ import { lineFigures, type MeasuredLine } from '../maps/lineFigures';
 import { formatAcres, formatGrade, formatHeight, formatLength } from '../maps/wording';
 import type { Area, Line, LinePoint } from '../records/map';
 import type { UnitSystem } from '../units/measures';
-import { FINEST_ACROSS, FINEST_UP, gridOf, heightStepMm, STEPS_PER_HALVING, stepsIn, type Fineness } from './grid';
+import {
+  FINEST_ACROSS,
+  FINEST_UP,
+  gridOf,
+  heightStepMm,
+  STEPS_PER_HALVING,
+  stepsIn,
+  type Fineness,
+} from './grid';
 
 // Rounding moves a figure, and two people comparing phones must read the same one.
 // So each shape goes on the coarsest grid on which its sheet still reads as the owner's does.
@@ -36,7 +44,10 @@ function rounded({ points }: Line, stretch: number, { across, up }: Fineness): L
   const { cellOf, positionOf } = gridOf(stretch, across);
   return points.map((point, index) => {
     const stepMm = heightStepMm(up, index, points.length);
-    return [...positionOf(cellOf(point)), point[2] === null ? null : (stepsIn(point[2], stepMm) * stepMm) / 1000];
+    return [
+      ...positionOf(cellOf(point)),
+      point[2] === null ? null : (stepsIn(point[2], stepMm) * stepMm) / 1000,
+    ];
   });
 }
 
@@ -49,7 +60,8 @@ export function lineFineness(line: Line, stretch: number): Fineness {
     const isFarOff = Math.abs(lineFigures(tried).lengthM - lineFigures(line).lengthM) > FAR_OFF.lengthM;
     const isAcrossOff = reading.across !== wanted.across;
     if (reading.up !== wanted.up && fineness.up < FINEST_UP) fineness.up++;
-    else if (isAcrossOff && fineness.across < FINEST_ACROSS) fineness.across = finer(fineness.across, isFarOff);
+    else if (isAcrossOff && fineness.across < FINEST_ACROSS)
+      fineness.across = finer(fineness.across, isFarOff);
     // A short line's grade can hang on a millimetre of height.
     else if (isAcrossOff && fineness.up < FINEST_UP) fineness.up = FINEST_UP;
     else return fineness;

@@ -68,7 +68,8 @@ function decodeBase32(text: string): Uint8Array {
 
 function readFrame(text: string): EncodedBlock {
   const [, version, body = ''] = FRAME.exec(text) ?? [];
-  if (Number(version) !== FRAME_VERSION) throw new ShareProblem(Number(version) > FRAME_VERSION ? 'newer' : 'damaged');
+  if (Number(version) !== FRAME_VERSION)
+    throw new ShareProblem(Number(version) > FRAME_VERSION ? 'newer' : 'damaged');
   const frame = unseal(decodeBase32(body));
   if (frame.length <= HEADER_BYTES) throw new ShareProblem('damaged');
   const view = viewOf(frame);

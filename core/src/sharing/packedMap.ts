@@ -12,16 +12,28 @@ import { MAX_SHARED_POINTS, readShapes, writeShapes, type Shape } from './shapes
 import { SHARED_FIELDS, sharedDocumentSchema, sharedFeature } from './sharedCopy';
 
 export const MAX_SHARED_FEATURES = 20_000;
-const TOO_LARGE_TO_PACK = 'This map is too large to travel without a server. Share its link, or export it as GeoJSON.';
+const TOO_LARGE_TO_PACK =
+  'This map is too large to travel without a server. Share its link, or export it as GeoJSON.';
 const NULLABLE_FIELD = 'taps';
 
 const columns = z.array(z.array(z.unknown())).min(1);
-const listSchema = z.tuple([z.string(), z.string(), z.string(), z.int().min(16).max(200), columns, columns, columns]);
+const listSchema = z.tuple([
+  z.string(),
+  z.string(),
+  z.string(),
+  z.int().min(16).max(200),
+  columns,
+  columns,
+  columns,
+]);
 
 function shapeOf(feature: Feature, stretch: number): Shape {
   if (feature.kind === 'line') return { points: feature.points, fineness: lineFineness(feature, stretch) };
   if (feature.kind === 'pin')
-    return { points: [[feature.lat, feature.lon, feature.elevM]], fineness: { across: 0, up: FINEST_UP - 1 } };
+    return {
+      points: [[feature.lat, feature.lon, feature.elevM]],
+      fineness: { across: 0, up: FINEST_UP - 1 },
+    };
   return {
     points: feature.polygon.map(([lat, lon]) => [lat, lon, null]),
     fineness: areaFineness(feature, stretch),
@@ -42,14 +54,24 @@ const columnsOf = (kind: Feature['kind'], features: readonly Feature[]): unknown
 export function packMap(copy: MapDocument): Uint8Array {
   const features = featuresOf(copy);
   const pointCount = features.reduce((sum, feature) => sum + positionsOf(feature).length, 0);
-  if (features.length > MAX_SHARED_FEATURES || pointCount > MAX_SHARED_POINTS) throw new Error(TOO_LARGE_TO_PACK);
+  if (features.length > MAX_SHARED_FEATURES || pointCount > MAX_SHARED_POINTS)
+    throw new Error(TOO_LARGE_TO_PACK);
 
   const { map, lines, pins, areas } = copy;
   const stretch = stretchFor(documentBounds(copy));
-  const list = [map.id, map.name, map.terrain, stretch, columnsOf('line', lines), columnsOf('pin', pins), columnsOf('area', areas)];
+  const list = [
+    map.id,
+    map.name,
+    map.terrain,
+    stretch,
+    columnsOf('line', lines),
+    columnsOf('pin', pins),
+    columnsOf('area', areas),
+  ];
   const shapes = features.map((feature) => shapeOf(feature, stretch));
   const sections = [strToU8(JSON.stringify(list)), ...writeShapes(shapes, stretch)];
-  if (sections.reduce((sum, { length }) => sum + length, 0) > MAX_PACKED_BYTES) throw new Error(TOO_LARGE_TO_PACK);
+  if (sections.reduce((sum, { length }) => sum + length, 0) > MAX_PACKED_BYTES)
+    throw new Error(TOO_LARGE_TO_PACK);
   return wrapSections(sections);
 }
 
@@ -66,7 +88,10 @@ function readSections([list, places, heights]: Uint8Array[]): MapDocument {
       const fields = SHARED_FIELDS[kind]
         .map((field, at) => [field, from[at]?.[index]])
         .filter(([field, value]) => value !== null || field === NULLABLE_FIELD);
-      return sharedFeature(kind, id, index, { ...Object.fromEntries(fields), ...placeOf(kind, shapes[taken++]!) });
+      return sharedFeature(kind, id, index, {
+        ...Object.fromEntries(fields),
+        ...placeOf(kind, shapes[taken++]!),
+      });
     });
   return sharedDocumentSchema.parse({
     map: unsaved({ kind: 'map', id, name, center: null, terrain: terrain as 'server' }),

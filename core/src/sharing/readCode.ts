@@ -21,7 +21,8 @@ export function readCode(untrimmed: string, source: 'camera' | 'typed'): Code {
   const text = untrimmed.trim();
   if (text.length > MAX_CODE_LENGTH) throw new ShareProblem('foreign');
   if (text.startsWith(FRAME_PREFIX)) return { kind: 'frame', text };
-  if (isLabelCode(text)) throw new ShareProblem(text.startsWith(SAMPLE_LABEL) ? 'sampleLabel' : 'barrelLabel');
+  if (isLabelCode(text))
+    throw new ShareProblem(text.startsWith(SAMPLE_LABEL) ? 'sampleLabel' : 'barrelLabel');
 
   const link = LINK.exec(text);
   const shareId = tidyShareId(link?.[2] ?? text);

@@ -1,14 +1,6 @@
 import type { Position } from '../maps/geodesy';
 import { MAX_POINTS, type LinePoint } from '../records/map';
-import {
-  FINEST_ACROSS,
-  FINEST_UP,
-  gridOf,
-  heightStepMm,
-  stepsIn,
-  type Cell,
-  type Fineness,
-} from './grid';
+import { FINEST_ACROSS, FINEST_UP, gridOf, heightStepMm, stepsIn, type Cell, type Fineness } from './grid';
 import { ShareProblem } from './problems';
 import { ByteReader, unzigzag, writeVarints, zigzag } from './varints';
 

@@ -37,7 +37,12 @@ const sharedIdOf = (mapId: string): string =>
   SHARED_ID.test(mapId) ? mapId : `shared-${(crc32.str(mapId) >>> 0).toString(36)}`;
 
 /** Makes a record of a feature's fields. Its id is its place in the list, and sorts in that order. */
-export const sharedFeature = (kind: Feature['kind'], mapId: string, index: number, fields: object): object => ({
+export const sharedFeature = (
+  kind: Feature['kind'],
+  mapId: string,
+  index: number,
+  fields: object,
+): object => ({
   ...fields,
   kind,
   id: `${kind}-${String(index).padStart(6, '0')}`,

@@ -33,7 +33,9 @@ export function wanderingWoods(lineCount = 25, seed = 1): MapDocument {
     });
     const name = index < 36 ? nameAt(index) : `${nameAt(index)} ${index}`;
     const diameterIn = [0.75, 1, 1.25, 1.5][Math.floor(between(0, 4))];
-    return unsaved(newLine({ id: `line-${1000 + index}`, mapId, name, points, diameterIn, heightSource: 'terrain' }));
+    return unsaved(
+      newLine({ id: `line-${1000 + index}`, mapId, name, points, diameterIn, heightSource: 'terrain' }),
+    );
   });
   const pins = times(15, (index) => {
     const [lat, lon, elevM] = onGround(between(0, 900), between(0, 900));

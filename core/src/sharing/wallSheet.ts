@@ -30,7 +30,8 @@ function codeSection(code: PrintedCode, qrMarkup: (value: string) => string): st
   }
   const { frames } = code;
   const figures = frames.map(
-    (frame, at) => `<figure>${qrMarkup(frame)}<figcaption>${at + 1} of ${frames.length}</figcaption></figure>`,
+    (frame, at) =>
+      `<figure>${qrMarkup(frame)}<figcaption>${at + 1} of ${frames.length}</figcaption></figure>`,
   );
   const what = frames.length === 1 ? 'this code' : `all ${frames.length} codes, in any order`;
   return `<p>In Sugarhouse, tap Import via QR and scan ${what}. It needs no signal.</p>${figures.join('')}`;

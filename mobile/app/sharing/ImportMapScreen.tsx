@@ -48,7 +48,13 @@ export default function ImportMapScreen(): ReactElement {
           </Card>
         )}
       </QrScanner>
-      <Button label="Open a shared map file" icon={FileUp} look="outline" busy={picking.isBusy} onPress={picking.run} />
+      <Button
+        label="Open a shared map file"
+        icon={FileUp}
+        look="outline"
+        busy={picking.isBusy}
+        onPress={picking.run}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,11 @@ function Share({ document }: { document: MapDocument }): ReactElement {
   const share = useShare(document);
   if (share.code.state === 'empty') {
     return (
-      <EmptyState icon={PenLine} title="Nothing to share yet" message="Draw a line, a pin or an area first." />
+      <EmptyState
+        icon={PenLine}
+        title="Nothing to share yet"
+        message="Draw a line, a pin or an area first."
+      />
     );
   }
   return (

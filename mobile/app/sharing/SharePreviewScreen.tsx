@@ -12,7 +12,10 @@ const NOTICE = 'Preview. They see their own prices here, never yours.';
 export default function SharePreviewScreen(): ReactElement {
   const { previewId, notes } = useParams<'SharePreview'>();
   const document = useMapDocument(previewId);
-  const copy = useMemo(() => document && sharedCopy(document, { withNotes: notes === 'yes' }), [document, notes]);
+  const copy = useMemo(
+    () => document && sharedCopy(document, { withNotes: notes === 'yes' }),
+    [document, notes],
+  );
   if (copy) return <CopyViewer copy={copy} notice={NOTICE} />;
   return (
     <Screen title="Preview">

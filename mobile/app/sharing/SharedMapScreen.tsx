@@ -31,7 +31,9 @@ export default function SharedMapScreen(): ReactElement {
   return (
     <Screen title="Shared map" footer={view.state !== 'loading' && scan}>
       {view.state === 'loading' && <LoadingState label="Fetching the map…" />}
-      {view.state === 'failed' && <ErrorState title="This map did not open" message={view.message} onRetry={view.retry} />}
+      {view.state === 'failed' && (
+        <ErrorState title="This map did not open" message={view.message} onRetry={view.retry} />
+      )}
       {view.state === 'waiting' && (
         <EmptyState
           icon={CloudOff}

@@ -12,7 +12,12 @@ declare module '@/navigation/routes' {
 
 export const sharingRoutes: Route[] = [
   { name: 'ShareMap', path: 'maps/:mapId/share', load: () => import('./ShareMapScreen'), readOnly: 'too' },
-  { name: 'SharePreview', path: 'preview/:previewId', load: () => import('./SharePreviewScreen'), readOnly: 'host' },
+  {
+    name: 'SharePreview',
+    path: 'preview/:previewId',
+    load: () => import('./SharePreviewScreen'),
+    readOnly: 'host',
+  },
   { name: 'ImportMap', path: 'scan', load: () => import('./ImportMapScreen') },
   { name: 'SharedMap', path: 's/:code', load: () => import('./SharedMapScreen'), readOnly: 'host' },
 ];

@@ -19,7 +19,12 @@ const LARGEST_LINK_CODE = 280;
 function Stopped({ share }: { share: ShareView }): ReactElement {
   const starting = useAction(share.replace);
   return (
-    <EmptyState icon={Link2Off} tone="neutral" title="Not shared" message="Its old code no longer opens this map.">
+    <EmptyState
+      icon={Link2Off}
+      tone="neutral"
+      title="Not shared"
+      message="Its old code no longer opens this map."
+    >
       <Button label="Share with a new code" busy={starting.isBusy} onPress={starting.run} />
     </EmptyState>
   );
@@ -35,7 +40,9 @@ export function CodeCard({ share }: { share: ShareView }): ReactElement {
     return (
       <Card style={[styles.waiting, { minHeight: size }]}>
         {code.state === 'stopped' && <Stopped share={share} />}
-        {code.state === 'failed' && <ErrorState title="No code" message={code.message} onRetry={code.retry} />}
+        {code.state === 'failed' && (
+          <ErrorState title="No code" message={code.message} onRetry={code.retry} />
+        )}
         {code.state === 'preparing' && (
           <LoadingState label={way === 'link' ? 'Syncing your latest edits…' : 'Packing the map…'} />
         )}

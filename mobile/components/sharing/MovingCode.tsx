@@ -37,6 +37,12 @@ export function MovingCode({ cycle, size }: { cycle: FrameCycle; size: number })
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', paddingLeft: space.gutter, paddingRight: space.xs },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    paddingLeft: space.gutter,
+    paddingRight: space.xs,
+  },
   words: { flex: 1 },
 });

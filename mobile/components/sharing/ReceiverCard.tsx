@@ -53,7 +53,9 @@ export function ReceiverCard({ share, mapId }: { share: ShareView; mapId: string
           label="See it as they will"
           icon={Eye}
           look="outline"
-          onPress={() => navigation.navigate('SharePreview', { previewId: mapId, ...(withNotes && { notes: 'yes' }) })}
+          onPress={() =>
+            navigation.navigate('SharePreview', { previewId: mapId, ...(withNotes && { notes: 'yes' }) })
+          }
         />
       )}
     </Card>

@@ -45,7 +45,9 @@ export function OtherWays({ share: { code, copy, sheet, file } }: { share: Share
             icon={Download}
             title="Save the sheet"
             subtitle="To print somewhere else"
-            onPress={withSheet((content) => saveFile({ name: `${copy.map.name}.html`, mimeType: 'text/html', content }))}
+            onPress={withSheet((content) =>
+              saveFile({ name: `${copy.map.name}.html`, mimeType: 'text/html', content }),
+            )}
           />
         </>
       )}
@@ -73,8 +75,22 @@ export function LinkControls({ share }: { share: ShareView }): ReactElement {
   });
   return (
     <ButtonRow>
-      <Button label="Replace code" icon={RefreshCw} look="outline" grow={1} busy={replacing.isBusy} onPress={replacing.run} />
-      <Button label="Stop sharing" icon={Link2Off} look="quietDanger" grow={1} busy={stopping.isBusy} onPress={stopping.run} />
+      <Button
+        label="Replace code"
+        icon={RefreshCw}
+        look="outline"
+        grow={1}
+        busy={replacing.isBusy}
+        onPress={replacing.run}
+      />
+      <Button
+        label="Stop sharing"
+        icon={Link2Off}
+        look="quietDanger"
+        grow={1}
+        busy={stopping.isBusy}
+        onPress={stopping.run}
+      />
     </ButtonRow>
   );
 }

@@ -32,7 +32,10 @@ export function SharedWithMe(): ReactElement | null {
   const { received, maps, readError } = useReceivedMaps();
   const open = ({ key }: Received): void => navigation.navigate('SharedMap', { code: key });
   useRefreshing(useIsFocused(), undefined, (arrived) =>
-    showToast({ message: `${nameOf(arrived)} has arrived.`, action: { label: 'Open', onPress: () => open(arrived) } }),
+    showToast({
+      message: `${nameOf(arrived)} has arrived.`,
+      action: { label: 'Open', onPress: () => open(arrived) },
+    }),
   );
   const removing = useAction(async (map: Received) => {
     const isSure = await confirm({
@@ -46,7 +49,13 @@ export function SharedWithMe(): ReactElement | null {
   });
 
   if (readError)
-    return <Banner tone="danger" message={readError} action={{ label: 'Retry', onPress: () => void received.load() }} />;
+    return (
+      <Banner
+        tone="danger"
+        message={readError}
+        action={{ label: 'Retry', onPress: () => void received.load() }}
+      />
+    );
   if (!maps?.length) return null;
   return (
     <>
@@ -62,7 +71,12 @@ export function SharedWithMe(): ReactElement | null {
           subtitle={statusOf(map)}
           trailing={map.isChanged && <Chip label="Changed" tone="info" />}
           action={
-            <IconButton icon={Trash} label={`Remove ${nameOf(map)}`} look="quiet" onPress={() => removing.run(map)} />
+            <IconButton
+              icon={Trash}
+              label={`Remove ${nameOf(map)}`}
+              look="quiet"
+              onPress={() => removing.run(map)}
+            />
           }
           onPress={() => open(map)}
         />
