@@ -1,22 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { CamelCasePlugin, Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
 import { migrate } from './migrate';
+import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
 export const sqliteFileOf = (config: Config): string => path.join(config.dataDir, 'sugarhouse.db');
-
-export function sqliteDialect(file: string): Dialect {
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  // WAL's default does not flush each commit, and an acknowledged record must survive a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return new SqliteDialect({ database });
-}
 
 // Stamps and counts are bigint columns, all far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -26,6 +17,8 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({ connectionString });
   // The pool replaces an idle connection that drops; with no listener the event would end the process.
   pool.on('error', (error) => console.error(`Database connection lost: ${error.message}`));
+  // A connection that drops while in use fails its query too, which is where that is reported.
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }
 

@@ -19,7 +19,7 @@ export async function startServerProcess(
 ): Promise<ServerProcess> {
   const [command, ...args] = [...wrapper, process.execPath, BUILT_COMMAND, 'serve', '--json'];
   const child = spawn(command!, args, { env: { PATH: process.env.PATH, PORT: '0', ...settings } });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   let errors = '';
   child.stderr.on('data', (chunk) => (errors += chunk));
   const [announcement] = await Promise.race([

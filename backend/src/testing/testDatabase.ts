@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import pg from 'pg';
-import { connect, postgresDialect, sqliteDialect } from '../db/open';
+import { connect, postgresDialect } from '../db/open';
+import { sqliteDialect } from '../db/sqlite';
 import type { Database } from '../db/tables';
 
 async function runAsAdministrator(serverUrl: string, statement: string): Promise<void> {
