@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import { requiredName } from '@sugarhouse/core/records/fields';
 import {
   HEIGHT_UNITS,
@@ -11,6 +9,7 @@ import {
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
+import { saveBody } from '../http/saveBody';
 import { JobThread } from '../workers';
 import { listFiles, removeFile } from './catalog';
 import type { Conversion } from './convert';
@@ -77,7 +76,7 @@ export const fileRoutes: Routes = async (app, services) => {
       const intake = new Intake(services, accountId, name);
       const file = await intake.begin();
       try {
-        await pipeline(raw, fs.createWriteStream(intake.paths.upload));
+        await saveBody(raw, intake.paths.upload);
       } catch (error) {
         await intake.abandon();
         await removeFile(services, accountId, intake.id);
