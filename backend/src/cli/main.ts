@@ -9,8 +9,11 @@ import { addSampleCommand } from './sample';
 import { addUserCommand } from './user';
 import { addFeedbackCommand } from './feedback';
 import { addBackupCommand } from './backup';
+import { asOneLine, errorLine } from './errorLine';
 
-const program = new Command('sugarhouse').option('--json', 'print one JSON document and nothing else');
+const program = new Command('sugarhouse')
+  .configureOutput({ outputError: (text) => console.error(asOneLine(text)) })
+  .option('--json', 'print one JSON document and nothing else');
 
 addServeCommand(program);
 addCalcCommand(program);
@@ -26,6 +29,6 @@ addBackupCommand(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+  console.error(errorLine(error));
   process.exit(1);
 }
