@@ -14,7 +14,7 @@ export class TestDevice {
   api!: ApiClient;
 
   constructor(
-    readonly serverUrl: string,
+    public serverUrl: string,
     readonly tokens: TokenReply,
     readonly storage: DeviceStorage = createMemoryStorage(),
     private readonly trueTime = () => Date.now(),
@@ -33,6 +33,12 @@ export class TestDevice {
     this.api = new ApiClient({ baseUrl: this.serverUrl, credentials });
     this.store = new RecordStore({ storage: this.storage, owner: this.accountId, newId: randomUUID, now });
     this.engine = new SyncEngine({ store: this.store, api: this.api, now });
+  }
+
+  /** Restarts the device, for a server that has come back at another address. */
+  connectTo(serverUrl: string) {
+    this.serverUrl = serverUrl;
+    this.restart();
   }
 
   sync() {
