@@ -7,22 +7,34 @@ import { HttpError } from '../http/errors';
 import type { Services } from '../http/routes';
 import { fireAlerts } from './alerts';
 import { addToRollUps } from './rollUps';
-import { readSensors } from './sites';
+import { endReadings, readSensors } from './sites';
 import type { SiteRow } from './tables';
 
 export const UNKNOWN_KEY = 'This gateway key is unknown or revoked.';
 
-/** Returns those that were new. The first value for a sensor and time stands. */
-async function insertNew(db: Database, accountId: string, readings: readonly Reading[]): Promise<Reading[]> {
+/**
+ * Returns those that were new. The first value for a sensor and time stands. Nearly every batch is all new and in
+ * order, and is spared asking the database which rows it took.
+ */
+async function insertNew(db: Database, site: SiteRow, readings: readonly Reading[]): Promise<Reading[]> {
+  const { accountId } = site;
+  const lastAt = new Map((await endReadings(db, site, 'desc')).map(({ sensorId, at }) => [sensorId, at]));
+  const isAllNew = readings.every(
+    ({ sensorId, at }) => at > (lastAt.get(sensorId) ?? 0) && lastAt.set(sensorId, at),
+  );
   const added: Reading[] = [];
   for (const chunk of inChunks(readings)) {
-    const rows = await db
+    const insert = db
       .insertInto('readings')
-      .values(chunk.map(({ sensorId, at, value }) => ({ accountId, sensorId, at, value })))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(['sensorId', 'at', 'value'])
-      .execute();
-    added.push(...rows);
+      .values(chunk.map(({ sensorId, at, value }) => ({ accountId, sensorId, at, value })));
+    added.push(
+      ...(isAllNew
+        ? await insert.execute().then(() => chunk)
+        : await insert
+            .onConflict((conflict) => conflict.doNothing())
+            .returning(['sensorId', 'at', 'value'])
+            .execute()),
+    );
   }
   return added;
 }
@@ -61,7 +73,7 @@ export function ingest({ db, now }: Services, key: string, batch: Batch): Promis
       else accepted.push(checked);
     });
 
-    const added = await insertNew(transaction, site.accountId, accepted);
+    const added = await insertNew(transaction, site, accepted);
     if (added.length > 0) {
       await keepApart(transaction, site, batch.simulated ?? false);
       await addToRollUps(transaction, site.accountId, added);
