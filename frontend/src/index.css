@@ -40,3 +40,17 @@
 @utility panel {
   @apply rounded-row border border-border bg-card shadow-xs;
 }
+
+/* Leaflet's and Geoman's own styles are in no layer, so these must not be either. */
+[data-tool='pin'] .leaflet-container {
+  cursor: crosshair;
+}
+.leaflet-container .pin-handle {
+  cursor: move;
+  border-radius: 50%;
+  border: 2px dashed var(--selected);
+}
+.leaflet-container .marker-icon {
+  border: 2px solid var(--selected);
+  z-index: 100000 !important;
+}

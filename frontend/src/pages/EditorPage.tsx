@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Page } from '@/components/layout/Page';
+import { MapPage } from '@/components/map/MapPage';
+import { Workspace } from '@/components/map/Workspace';
 
 export default function EditorPage(): ReactElement {
-  return <Page title="Editor">This page is not built yet.</Page>;
+  return <MapPage fill>{(document) => <Workspace document={document} />}</MapPage>;
 }
