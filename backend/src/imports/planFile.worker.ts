@@ -1,0 +1,4 @@
+import { answerJobs } from '../workers';
+import { planFile } from './planFile';
+
+answerJobs(planFile);

@@ -1,0 +1,119 @@
+import { MAX_LOAD_GALLONS, SAP_BRIX_RANGE, type Load } from '../../records/load';
+import { formatDay } from '../../units/dates';
+import { formatMeasure } from '../../units/format';
+import { GALLONS } from '../../units/measures';
+import { looksLikeDate, parseTime } from '../cells/date';
+import { isNothing } from '../cells/quantity';
+import { optionsOf } from '../decisions';
+import { clipped, oneLine, quoted } from '../sheet';
+import type { Column } from '../tables/guessColumns';
+import { readPrice, type Price } from './loadPrice';
+import { readCents, readMeasure, readPercent } from './numbers';
+import { methodOf, readPaymentRow, type PaymentRow } from './paymentRow';
+import { noteOf, type RowReaders } from './rowReaders';
+import { RowFault, type FromRow, type TableReader } from './tableReader';
+
+export interface LoadRow extends FromRow, Price, Pick<Load, 'at' | 'gallons' | 'brix' | 'note'> {
+  kind: 'load';
+  supplierName: string;
+  /** The row is ticked as paid in full, with no amount. */
+  paidMark?: Pick<PaymentRow, 'at' | 'method'>;
+}
+
+/** Given to a load whose row has no time. */
+export const UNKNOWN_TIME = '12:00:00';
+
+const SAP_BRIX = { ...SAP_BRIX_RANGE, fractionsBelow: 0.1 };
+const USUAL_MAX_BRIX = 5;
+const OFF_SEASON = /^\d{4}-0[6-9]/;
+const UNPAID = /^(no?|non|false|faux|unpaid|not( yet)?( paid)?|owed?|owing|due|pending|open|☐)$/i;
+const PAID =
+  /^(y|yes|oui|o|x|[✓✔☑√✅]\uFE0F?|true|vrai|ok|done)$|^(paid|pd|pay[eé]|settled|cash|comptant|che(ck|que)|ch?[kq]|e-?transfer|venmo)(?![a-z])|^#\s*\d+$/i;
+
+function readTime(reader: TableReader): string | null {
+  const text = reader.text('time');
+  if (isNothing(text)) return null;
+  const time = parseTime(reader.cell(reader.column('time')));
+  if (!time) reader.doubts.push(`${quoted(text)} is not a time, and is not used.`);
+  return time;
+}
+
+/** Where nothing else prices the loads, the amounts paid may be their prices, or may be on account. */
+function isPaidThePrice(reader: TableReader): boolean {
+  if (reader.columns('value', 'rate').some(({ samples }) => samples.length > 0)) return false;
+  const answer = reader.decide('paidIs', () => ({
+    label: `What are the amounts under ${quoted(reader.column('paid')!.heading)}?`,
+    detail: 'The table has no other price for its loads.',
+    options: optionsOf({ price: 'The full price of the load on that row', account: 'Payments on account' }),
+  }));
+  return answer === 'price';
+}
+
+/** A Paid column holds amounts, which become payments, or marks. */
+function readPaid(readers: RowReaders, load: LoadRow): PaymentRow[] {
+  const { reader, dates } = readers;
+  const text = reader.text('paid');
+  const day = load.at.slice(0, 10);
+  const isDated = looksLikeDate(text);
+  const cents = isDated ? undefined : readCents(reader, 'paid');
+  const paidOn = dates.readOther(isDated ? 'paid' : 'paidOn', day);
+  if (cents && cents > 0) {
+    if (isPaidThePrice(reader)) load.valueCents = cents;
+    const { supplierName } = load;
+    const payment = { supplierName, at: paidOn ?? day, amountCents: cents, method: methodOf(reader) };
+    return [{ kind: 'payment', ...reader.source, doubts: [], ...payment }];
+  }
+  if (isDated || PAID.test(text) || (cents === null && paidOn)) {
+    const stated =
+      /cash|comptant|che|\d|transfer|venmo/i.test(text) && !isDated ? clipped(oneLine(text), 80) : '';
+    load.paidMark = { at: paidOn ?? day, method: methodOf(reader) || stated };
+  } else if (cents !== null && cents !== 0 && !UNPAID.test(text)) {
+    reader.doubts.push(`${quoted(text)} is neither an amount paid nor a yes, so the load counts as unpaid.`);
+  }
+  return [];
+}
+
+function readVolumes(reader: TableReader): { column: Column; gallons: number }[] {
+  const read = reader
+    .columns('volume', 'supplierVolume')
+    .map((column) => ({ column, gallons: readMeasure(reader, column, 'volume') }));
+  const volumes = read.flatMap(({ column, gallons }) => (gallons ? [{ column, gallons }] : []));
+  const tooLarge = volumes.find(({ gallons }) => gallons > MAX_LOAD_GALLONS);
+  if (tooLarge) {
+    const [size, most] = [tooLarge.gallons, MAX_LOAD_GALLONS].map((each) =>
+      formatMeasure(each, GALLONS, reader.reading.system),
+    );
+    throw new RowFault(`${size} is more than a load can hold, ${most}. Split it over several rows.`);
+  }
+  if (volumes.length > 0 || readCents(reader, 'paid')) return volumes;
+  throw new RowFault(read.some(({ gallons }) => gallons === 0) ? 'The volume is 0.' : 'No volume.');
+}
+
+/** A load for each volume in the row, and a payment where it gives one. */
+export function readLoadRow(readers: RowReaders): (LoadRow | PaymentRow)[] {
+  const { reader, dates, suppliers } = readers;
+  const volumes = readVolumes(reader);
+  if (volumes.length === 0) return [readPaymentRow(readers)];
+
+  const { day, time } = dates.read();
+  const at = `${day}T${readTime(reader) ?? time ?? UNKNOWN_TIME}`;
+  if (OFF_SEASON.test(day)) reader.doubts.push(`${formatDay(day)} is outside the sugaring season.`);
+  const brix = readPercent(reader, 'brix', SAP_BRIX);
+  if (brix !== null && brix > USUAL_MAX_BRIX)
+    reader.doubts.push(`${brix} Brix is high unless this was concentrate.`);
+  if (volumes.length > 1 && reader.text('value') + reader.text('paid') !== '') {
+    throw new RowFault('One value or payment cannot be shared out over several volumes.');
+  }
+
+  const note = noteOf(reader);
+  const loads = volumes.map(({ column, gallons }, index): LoadRow => {
+    const isNamed = reader.columns('supplierVolume').includes(column);
+    const supplierName = isNamed ? suppliers.ofHeading(column) : suppliers.read();
+    const price = readPrice(reader, { gallons, brix }, column);
+    const source = index === 0 ? reader.source : { ...reader.source, doubts: [] };
+    return { kind: 'load', ...source, supplierName, at, gallons, brix, note, ...price };
+  });
+  return reader.column('paid') || reader.column('paidOn')
+    ? [...loads, ...readPaid(readers, loads[0]!)]
+    : loads;
+}

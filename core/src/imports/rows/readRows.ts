@@ -1,0 +1,131 @@
+import { formatCount } from '../../units/format';
+import { looksLikeDate } from '../cells/date';
+import { parseQuantity } from '../cells/quantity';
+import { filledTexts, quoted, textOf, wordsOf } from '../sheet';
+import { looksLikeRecord, type Row } from '../tables/findTables';
+import type { TableKind } from '../tables/roles';
+import { readBarrelRow, type BarrelRow } from './barrelRow';
+import { DateReader } from './dates';
+import { readLoadRow, type LoadRow } from './loadRow';
+import { readPaymentRow, type PaymentRow } from './paymentRow';
+import type { RowReaders } from './rowReaders';
+import { SupplierReader } from './supplierName';
+import { RowFault, Unanswered, type TableReader } from './tableReader';
+import { TotalChecker } from './totalChecker';
+
+export type RecordRow = LoadRow | PaymentRow | BarrelRow;
+
+const READERS: Record<TableKind, (readers: RowReaders) => RecordRow[]> = {
+  loads: readLoadRow,
+  payments: (readers) => [readPaymentRow(readers)],
+  barrels: (readers) => [readBarrelRow(readers)],
+};
+
+const SUM = /\b((sub|sous)?totals?|totaux|sum|somme)\b/;
+const OTHER_SUMMARY = /\b(average|avg|mean|moyenne|balance|solde|ytd)\b/;
+const JUST_A_TOTAL = /^((grand|sub|sous|daily|day|weekly|week|monthly|month|season)[ -]?)?totals?:?$/i;
+const YEAR = /(?<!\d)(19[5-9]\d|20\d\d)(?!\d)/g;
+
+const rowText = ({ cells }: Row): string => filledTexts(cells).join(' ').slice(0, 300);
+
+function followTitle(reader: TableReader, row: number, text: string): void {
+  // Of "2023-2024" the season is the later.
+  const year = text.match(YEAR)?.pop();
+  if (year) reader.yearTitle = { row, year };
+  if (row > 0 && text !== year) reader.title = text;
+}
+
+/** Finds the rows in which a comma inside a number has pushed the later cells along: `1,250` with no quotes. */
+function splitNumberFinder(reader: TableReader): (row: Row) => boolean {
+  const { headings, rows, sheet } = reader.table;
+  if (sheet !== '' || headings.length === 0) return () => false;
+  const hasPlainRows = rows.some(({ cells }) => cells.length === headings.length);
+  const numeric = reader.columns(
+    'volume',
+    'brix',
+    'rate',
+    'value',
+    'paid',
+    'gross',
+    'tare',
+    'net',
+    'syrup',
+    'price',
+  );
+  return ({ cells }) =>
+    cells.length > headings.length &&
+    (hasPlainRows || filledTexts(cells.slice(headings.length)).length > 0) &&
+    numeric.some(
+      ({ index }) => /^\$?\d+$/.test(textOf(cells[index])) && /^\d/.test(String(cells[index + 1])),
+    );
+}
+
+/** Every row of the table ends up as a record or in the report. */
+export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
+  const { table } = reader;
+  const { report } = reader.reading;
+  const readers = { reader, dates: new DateReader(reader), suppliers: new SupplierReader(reader) };
+  const totals = new TotalChecker(reader);
+  const hasSplitNumber = splitNumberFinder(reader);
+  const quantities = reader.columns('volume', 'supplierVolume', 'paid', 'gross', 'net', 'syrup');
+  const records: RecordRow[] = [];
+  const waiting = new Map<string, number>();
+
+  followTitle(reader, 0, table.sheet);
+  for (const row of table.titles) {
+    const place = { sheet: table.sheet, row: row.number };
+    if (looksLikeRecord(row)) report.leaveOut(place, `${quoted(rowText(row))} is above the headings.`);
+    else report.passOver(place, `Title: ${quoted(rowText(row))}`);
+    followTitle(reader, row.number, rowText(row));
+  }
+  for (const { number } of table.extraHeadingRows)
+    report.passOver({ sheet: table.sheet, row: number }, 'Headings');
+
+  /** Reports a total or a title, and says whether the row was one. */
+  function passesOver(row: Row): boolean {
+    const isDated = readers.dates.parse(reader.cell(reader.column('date'))) !== null;
+    if (isDated && !JUST_A_TOTAL.test(reader.text('supplier'))) return false;
+    const noteless = row.cells.filter((_, index) => index === 0 || index !== reader.column('note')?.index);
+    const words = wordsOf(rowText(reader.text('date') === '' ? row : { ...row, cells: noteless }));
+    const isSum = SUM.test(words) || totals.isUnlabelledTotal();
+    if (isSum || OTHER_SUMMARY.test(words)) {
+      report.passOver(reader.source, `Total: ${quoted(rowText(row))}`);
+      if (isSum && waiting.size === 0) totals.check();
+      return true;
+    }
+    const texts = filledTexts(row.cells);
+    const hasFigures =
+      texts.length > 1 ? /\d/.test(words) : quantities.some((column) => parseQuantity(reader.cell(column)));
+    if (hasFigures || row.cells.some(looksLikeDate)) return false;
+    report.passOver(reader.source, `Title or remark: ${quoted(rowText(row))}`);
+    followTitle(reader, row.number, rowText(row));
+    return true;
+  }
+
+  for (const row of table.rows) {
+    reader.moveTo(row);
+    if (passesOver(row)) continue;
+    reader.moveTo(row);
+    readers.dates.noteRow();
+    readers.suppliers.noteRow();
+    try {
+      if (hasSplitNumber(row))
+        throw new RowFault('It has more cells than headings. Put a number with a comma in quotes.');
+      for (const record of READERS[kind](readers)) {
+        records.push(record);
+        if (record.kind === 'load') totals.add(record);
+      }
+    } catch (error) {
+      if (error instanceof Unanswered) waiting.set(error.message, (waiting.get(error.message) ?? 0) + 1);
+      else if (error instanceof RowFault) report.leaveOut(reader.source, error.message);
+      else throw error;
+    }
+  }
+  for (const [reason, count] of waiting) {
+    report.leaveOut(
+      { sheet: table.sheet, row: null },
+      `${formatCount(count, 'row waits', 'rows wait')} for your answer: ${reason}.`,
+    );
+  }
+  return records;
+}

@@ -1,0 +1,91 @@
+import { OWN_WOODS_NAME } from '../../log/suppliers';
+import { nameKey } from '../../maps/places/nameKey';
+import { isNothing } from '../cells/quantity';
+import { optionsOf, type Choice } from '../decisions';
+import { clipped, oneLine, quoted } from '../sheet';
+import { titleWords, type Column } from '../tables/guessColumns';
+import { isDitto } from './dates';
+import { RowFault, Unanswered, type TableReader } from './tableReader';
+
+const MAX_NAME_LENGTH = 120;
+const FROM_TITLES = '(titles)';
+
+function checked(name: string): string {
+  if (name.length > MAX_NAME_LENGTH) throw new RowFault(`${quoted(name)} is too long for a name.`);
+  const isSpreadsheetError = /^#[A-Z][A-Z/0]+[!?]?$/.test(name);
+  if (isSpreadsheetError || nameKey(name) === '') throw new RowFault(`${quoted(name)} is not a name.`);
+  return name;
+}
+
+/** Reads whose row it is: from its own cell, the row above, a title, or the user's answer. */
+export class SupplierReader {
+  private above = '';
+
+  constructor(private readonly reader: TableReader) {}
+
+  /** Call it for every row, so that a ditto mark means the row above even if that one was left out. */
+  noteRow(): void {
+    const text = this.reader.text('supplier');
+    if (!isNothing(text) && !isDitto(text)) this.above = text;
+  }
+
+  read(): string {
+    return checked(
+      oneLine(this.reader.column('supplier')?.samples.length ? this.inColumn() : this.ofTable()),
+    );
+  }
+
+  /** `North Lot (gal)` is North Lot. */
+  ofHeading({ heading }: Column): string {
+    return checked(heading.replace(/\s*\(?\b(gal(lon)?s?|L|lit(re|er)s?)\.?\)?$/i, ''));
+  }
+
+  private inColumn(): string {
+    const { reader, above } = this;
+    const text = reader.text('supplier');
+    if (isDitto(text) && above) return above;
+    if (!isNothing(text) && !isDitto(text)) return text;
+    const options = optionsOf({ own: OWN_WOODS_NAME, above: 'The supplier above' });
+    const choice = reader.decide('noSupplier', () => ({
+      label: 'Rows with no supplier',
+      options,
+      guess: 'own',
+    }));
+    const name = (choice === 'above' && above) || OWN_WOODS_NAME;
+    reader.doubts.push(`No supplier, so it goes to ${name}.`);
+    return name;
+  }
+
+  private ofTable(): string {
+    const { reader } = this;
+    const answer = reader.decide('supplier', () => this.describeTable());
+    if (answer === null) throw new Unanswered('the table names no supplier');
+    return answer === FROM_TITLES ? reader.title.replace(/^supplier\s*:?\s*/i, '') || OWN_WOODS_NAME : answer;
+  }
+
+  /** With no supplier named, sap is the producer's own, unless the table holds money or its title is a supplier's name. */
+  private describeTable(): Choice {
+    const { reader } = this;
+    const { supplierNames } = reader.reading;
+    const title = ` ${titleWords(reader.table)} `;
+    const named = supplierNames.filter((name) => title.includes(` ${nameKey(name)} `));
+    const holdsMoney = reader.columns('rate', 'value', 'paid').some(({ samples }) => samples.length > 0);
+    const isBought =
+      holdsMoney || named.length > 0 || / (bought|purchased?|supplier|achats?|achetee?) /.test(title);
+    const guess = named.length === 1 ? named[0] : isBought ? null : OWN_WOODS_NAME;
+    const names = new Set([OWN_WOODS_NAME, ...named, reader.table.sheet, ...supplierNames].filter(Boolean));
+    const options = [...names].map((name) => ({ value: name, label: name }));
+    if (reader.title) {
+      options.splice(1, 0, {
+        value: FROM_TITLES,
+        label: `The title above, such as ${quoted(clipped(reader.title, 30))}`,
+      });
+    }
+    return {
+      label: guess ? 'Supplier' : 'Who is the supplier?',
+      detail: 'The table has no supplier column.',
+      options,
+      guess,
+    };
+  }
+}
