@@ -1,3 +1,3 @@
 import type { DomainTesting } from '../testing/domainTesting';
 
-export const knowledgeTesting: DomainTesting = {};
+export const knowledgeTesting: DomainTesting = { publicRoutes: ['GET /api/articles'] };
