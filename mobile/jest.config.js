@@ -4,8 +4,6 @@ const lucideIcons = path.join(path.dirname(require.resolve('lucide-react-native'
 
 module.exports = {
   testTimeout: 180_000,
-  // Tests that mount the whole app leave timers running.
-  forceExit: true,
   projects: ['ios', 'android'].map((platform) => {
     const { watchPlugins: _rootOnly, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     const babel = [

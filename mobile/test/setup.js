@@ -30,3 +30,11 @@ jest.mock('@/services/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1:1' }));
 
 // Every call fails as it does with no signal, unless a test says otherwise.
 global.fetch = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
+
+// React Query keeps an unused result for five minutes, on a timer that must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (job, delay) => setTimeout(job, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (job, delay) => setInterval(job, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
