@@ -7,7 +7,7 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { qrMarkup } from '@/components/qr/qrMarkup';
+import { loadQr } from '@/components/qr/loadQr';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm, showToast } from '@/components/ui/overlays';
@@ -19,7 +19,8 @@ import { printHtml } from '@/services/print';
 
 export function OtherWays({ share: { code, copy, sheet, file } }: { share: ShareView }): ReactElement {
   const { run } = useAction((job: () => Promise<void>) => job());
-  const withSheet = (use: (html: string) => Promise<void>) => () => run(async () => use(sheet!(qrMarkup)));
+  const withSheet = (use: (html: string) => Promise<void>) => () =>
+    run(async () => use(sheet!((await loadQr()).qrMarkup)));
   return (
     <Card title="Other ways">
       {code.state === 'link' && (
@@ -37,7 +38,7 @@ export function OtherWays({ share: { code, copy, sheet, file } }: { share: Share
             flat
             icon={Printer}
             title="Print a sheet"
-            subtitle="Name, outline and code, for the pump-house wall"
+            subtitle="Outline and code, for the wall"
             onPress={withSheet(printHtml)}
           />
           <Row
@@ -55,7 +56,7 @@ export function OtherWays({ share: { code, copy, sheet, file } }: { share: Share
         flat
         icon={FileOutput}
         title="Send as a file"
-        subtitle="The map as it is now. It opens under Import via QR"
+        subtitle="The map as it is now"
         onPress={() => run(() => file().then(saveFile))}
       />
     </Card>
