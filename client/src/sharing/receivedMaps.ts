@@ -26,10 +26,11 @@ export class ReceivedMaps extends Observable<ReceivedState> {
   private readonly shelf: ReceivedShelf;
   /** Has no token, and calls only our own server, whatever server a code names. */
   private readonly api: ApiClient;
+  private loading?: Promise<void>;
 
   constructor(
     private readonly storage: DeviceStorage,
-    private readonly owner: string,
+    readonly owner: string,
     baseUrl: string,
   ) {
     super({});
@@ -37,20 +38,9 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     this.api = new ApiClient({ baseUrl });
   }
 
-  /** Reads the device's storage. What was received as a guest joins an account, as the guest's maps do. */
-  async load(): Promise<void> {
-    try {
-      await this.exclusive(async () => {
-        const guests = new ReceivedShelf(this.storage, GUEST);
-        for (const received of this.owner === GUEST ? [] : await guests.read()) {
-          await this.shelf.write(received);
-          await guests.remove(received.key);
-        }
-        this.show(await this.shelf.read());
-      });
-    } catch (error) {
-      this.set({ readError: `Maps shared with you could not be read. (${(error as Error).message})` });
-    }
+  /** Reads the device's storage, once unless it fails. */
+  load(): Promise<void> {
+    return (this.loading ??= this.read());
   }
 
   /** By its key or its share ID. */
@@ -63,8 +53,8 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     return this.exclusive(async () => {
       const key = document.map.id;
       const earlier = this.find(key);
-      // With its version forgotten, the link brings the owner's exact map back once there is signal.
-      const link = earlier?.link && !earlier.problem ? { ...earlier.link, version: undefined } : null;
+      // This copy may hold edits that the server lacks, so the link replaces it only once the server's changes.
+      const link = earlier && !earlier.problem ? earlier.link : null;
       return this.put({ key, document, link, receivedAt: Date.now(), isChanged: false, problem: null });
     });
   }
@@ -77,17 +67,17 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     return received;
   }
 
-  /** Asks after every live link, or one, and gives the maps whose IDs were waiting for signal. */
+  /** Asks after every link that has not been ended, or one, and gives the maps whose IDs were waiting for signal. */
   async refresh(code?: string): Promise<Received[]> {
     const arrived: Received[] = [];
     for (const asked of code ? [this.find(code)] : (this.state.maps ?? [])) {
-      if (!asked?.link || asked.problem) continue;
+      if (!asked?.link || asked.problem === 'revoked') continue;
       const { link } = asked;
       const answer = await this.ask(link, asked);
       await this.exclusive(async () => {
         // It may have been removed, or scanned again, meanwhile.
         const kept = this.find(link.shareId);
-        if (kept?.link !== link) return;
+        if (kept?.receivedAt !== asked.receivedAt) return;
         const received = await this.take(link, answer, kept);
         if (received.document && !kept.document) arrived.push(received);
       });
@@ -106,8 +96,25 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     return this.exclusive(() => this.drop(key));
   }
 
+  /** What was received as a guest joins an account, as the guest's maps do. */
+  private async read(): Promise<void> {
+    try {
+      await this.exclusive(async () => {
+        const guests = new ReceivedShelf(this.storage, GUEST);
+        for (const received of this.owner === GUEST ? [] : await guests.read()) {
+          await this.shelf.write(received);
+          await guests.remove(received.key);
+        }
+        this.show(await this.shelf.read());
+      });
+    } catch (error) {
+      this.loading = undefined;
+      this.set({ readError: `Maps shared with you could not be read. (${(error as Error).message})` });
+    }
+  }
+
   private async ask({ shareId, origin }: ShareAddress, kept: Received | undefined): Promise<Answer> {
-    const known = kept?.link?.version;
+    const known = kept?.problem ? undefined : kept?.link?.version;
     try {
       const reply = await this.api.get<SharedMapReply>(
         shareApiPath(shareId) + (known ? `?known=${known}` : ''),
@@ -134,7 +141,8 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     if (answer.kind === 'nothing') return kept ?? this.put(waiting);
     if (answer.kind === 'problem') {
       const { problem } = answer;
-      return kept ? this.put({ ...kept, problem }) : { ...waiting, problem };
+      if (!kept) return { ...waiting, problem };
+      return kept.problem === problem ? kept : this.put({ ...kept, problem });
     }
 
     const { document, version } = answer;

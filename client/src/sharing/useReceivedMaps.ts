@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import type { Runtime } from '../runtime';
 import { useIsOnline, useRuntime } from '../state/hooks';
 import { useOwnRecordStore } from '../store/hooks';
 import { ReceivedMaps, type ReceivedState } from './receivedMaps';
@@ -8,19 +9,20 @@ import type { Received } from './receivedShelf';
 const WAITING_POLL_MS = 15_000;
 const CHANGES_POLL_MS = 120_000;
 
+const current = new WeakMap<Runtime, ReceivedMaps>();
+
+/** One for all screens, made anew when the account changes. */
+function receivedMapsOf(runtime: Runtime, owner: string): ReceivedMaps {
+  if (current.get(runtime)?.owner !== owner)
+    current.set(runtime, new ReceivedMaps(runtime.storage, owner, runtime.api.baseUrl));
+  return current.get(runtime)!;
+}
+
 /** The maps shared with whoever is using the app. */
 export function useReceivedMaps(): ReceivedState & { received: ReceivedMaps } {
-  const { storage, api } = useRuntime();
-  const { owner } = useOwnRecordStore();
-  // Held by the query cache, which every screen shares and which is emptied when the account changes.
-  const { data: received } = useQuery({
-    queryKey: ['receivedMaps', owner],
-    queryFn: () => new ReceivedMaps(storage, owner, api.baseUrl),
-    initialData: () => new ReceivedMaps(storage, owner, api.baseUrl),
-    enabled: false,
-  });
+  const received = receivedMapsOf(useRuntime(), useOwnRecordStore().owner);
   const state = useSyncExternalStore(received.subscribe, received.getState);
-  useEffect(() => void (received.state.maps ?? received.load()), [received]);
+  useEffect(() => void received.load(), [received]);
   return { ...state, received };
 }
 

@@ -11,7 +11,7 @@ import { useIsReadOnly } from '../store/hooks';
 import type { PackedMap } from './codec';
 import { loadCodec } from './loadCodec';
 import { useShareLink, type ShareLink } from './useShareLink';
-import { explainWay, TOO_MANY_FRAMES, type ShareWay } from './wording';
+import { explainFrames, LINK_EXPLANATION, TOO_MANY_FRAMES, type ShareWay } from './wording';
 
 export type ShareCode =
   /** Nothing is drawn on the map. */
@@ -70,22 +70,23 @@ export function useShare(document: MapDocument): ShareView {
   const isGuest = useSession() === null;
   const isReadOnly = useIsReadOnly();
   const [chosen, chooseWay] = useState<ShareWay | null>(null);
+  const [linkTrouble, setLinkTrouble] = useState<string | null>(null);
   const [chosenNotes, setChosenNotes] = useState(false);
 
   const canLink = !isGuest && !isReadOnly;
   const isEmpty = featuresOf(document).length === 0;
-  const { query, change, stop } = useShareLink(
-    document.map.id,
-    canLink && chosen !== 'frames' && isOnline && !isEmpty,
-  );
-  const way = canLink ? (chosen ?? (isOnline && !query.error ? 'link' : 'frames')) : 'frames';
+  const way = canLink ? (chosen ?? (linkTrouble ? 'frames' : 'link')) : 'frames';
+  const { query, change, stop } = useShareLink(document.map.id, way === 'link' && isOnline && !isEmpty);
+  const linkError = query.isFetching ? undefined : query.error?.message;
+  // Once made, the fall back holds: a flicker of signal must not change the code under someone's scanner.
+  if (!linkTrouble && (linkError || !isOnline)) setLinkTrouble(linkError ?? 'There is no signal.');
+  const whyNoLink = isGuest ? 'You are not signed in.' : linkTrouble;
   const withNotes = way === 'link' ? (query.data?.withNotes ?? false) : chosenNotes;
   const copy = useMemo(() => sharedCopy(document, { withNotes }), [document, withNotes]);
   const frames = useFrames(copy, way === 'frames' && !isEmpty);
 
   function linkCode(): ShareCode {
-    if (query.error)
-      return { state: 'failed', message: query.error.message, retry: () => void query.refetch() };
+    if (linkError) return { state: 'failed', message: linkError, retry: () => void query.refetch() };
     if (query.data) return { state: 'link', link: query.data };
     if (query.data === null) return { state: 'stopped' };
     return isOnline ? { state: 'preparing' } : { state: 'failed', message: 'A link needs signal.' };
@@ -108,13 +109,7 @@ export function useShare(document: MapDocument): ShareView {
   return {
     code,
     way,
-    explanation: explainWay(way, {
-      isGuest,
-      isReadOnly,
-      isOnline,
-      isChosen: chosen !== null,
-      error: query.error,
-    }),
+    explanation: way === 'link' ? LINK_EXPLANATION : explainFrames(chosen || isReadOnly ? null : whyNoLink),
     chooseWay: canLink ? chooseWay : null,
     copy,
     noteCount: document.pins.filter(({ note }) => note !== '').length,

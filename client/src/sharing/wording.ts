@@ -26,24 +26,12 @@ export const STOP_QUESTION = {
   confirmLabel: 'Stop sharing',
 };
 
-interface Circumstances {
-  isGuest: boolean;
-  isReadOnly: boolean;
-  isOnline: boolean;
-  isChosen: boolean;
-  error: Error | null;
-}
+export const LINK_EXPLANATION =
+  'This code is a link. Any phone’s camera opens it, with no app or account, and it follows your changes.';
 
-function whyNoLink({ isGuest, isReadOnly, isOnline, isChosen, error }: Circumstances): string {
-  if (isReadOnly || isChosen) return '';
-  if (isGuest) return 'You have no account here. ';
-  return isOnline && error ? `${error.message} ` : 'There is no signal. ';
-}
-
-export const explainWay = (way: ShareWay, circumstances: Circumstances): string =>
-  way === 'link'
-    ? 'This code is a link. Any phone’s camera opens it, with no app or account, and it follows your changes.'
-    : `${whyNoLink(circumstances)}The map itself travels in this code. On the other phone, tap Import via QR.`;
+/** `whyNoLink` is a sentence, or null if the way was chosen. */
+export const explainFrames = (whyNoLink: string | null): string =>
+  `${whyNoLink ? `${whyNoLink} So the` : 'The'} map itself travels in this code. On the other phone, tap Import via QR.`;
 
 /** What a receiver will and will not see. */
 export function describeShare(copy: MapDocument, way: ShareWay): { seen: string[]; unseen: string } {
@@ -54,6 +42,6 @@ export function describeShare(copy: MapDocument, way: ShareWay): { seen: string[
       ...(copy.map.terrain === 'sample' ? ['The simulated hillside'] : ownTerrain),
       'The bill of materials',
     ],
-    unseen: 'Never your prices, your log or your other maps',
+    unseen: 'Not your prices, log or other maps',
   };
 }

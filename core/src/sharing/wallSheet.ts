@@ -12,7 +12,7 @@ export type PrintedCode = { url: string; shareId: string } | { frames: readonly 
 
 const STYLE = `
 @page { margin: 0.5in }
-body { max-width: 7.2in; margin: 0 auto; font: 13pt/1.35 system-ui, sans-serif; color: #111827; text-align: center }
+body { max-width: 7.2in; margin: 0.2in auto 0; font: 13pt/1.35 system-ui, sans-serif; color: #111827; text-align: center }
 h1 { margin: 0; font-size: 28pt; line-height: 1.15; color: #0F4A2F; overflow-wrap: anywhere }
 p { margin: 0.08in 0 }
 svg { display: block; width: 100% }
@@ -34,7 +34,7 @@ function codeSection(code: PrintedCode, qrMarkup: (value: string) => string): st
       `<figure>${qrMarkup(frame)}<figcaption>${at + 1} of ${frames.length}</figcaption></figure>`,
   );
   const what = frames.length === 1 ? 'this code' : `all ${frames.length} codes, in any order`;
-  return `<p>In Sugarhouse, tap Import via QR and scan ${what}. It needs no signal.</p>${figures.join('')}`;
+  return `<p>In Sugarhouse, tap Import via QR and scan ${what}.<br>It needs no signal.</p>${figures.join('')}`;
 }
 
 /** A page for the pump-house wall: the map's name, its outline and its code. */

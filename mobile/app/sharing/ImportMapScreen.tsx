@@ -35,7 +35,7 @@ export default function ImportMapScreen(): ReactElement {
     <Screen title="Import via QR" testID="import-map">
       <QrScanner
         onText={reader.read}
-        hint={fraction === null ? 'Point at a map’s share code' : 'Hold still while the code moves'}
+        hint={fraction === null ? 'Point at a map’s share code' : 'Keep scanning until the bar is full'}
         typedLabel="Or type the share ID, or paste the link"
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
       >

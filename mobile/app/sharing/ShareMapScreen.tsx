@@ -30,7 +30,7 @@ function Share({ document }: { document: MapDocument }): ReactElement {
         <Segmented label="Way to share" options={WAY_OPTIONS} value={share.way} onChange={share.chooseWay} />
       )}
       <CodeCard share={share} />
-      <ReceiverCard share={share} mapId={document.map.id} />
+      {share.code.state !== 'stopped' && <ReceiverCard share={share} mapId={document.map.id} />}
       <OtherWays share={share} />
       {share.code.state === 'link' && <LinkControls share={share} />}
     </>
