@@ -3,6 +3,7 @@ import { takeTerrainHeights, wantsTerrain } from '@sugarhouse/core/maps/heights'
 import { patched } from '@sugarhouse/core/maps/reshape';
 import type { LatLon } from '@sugarhouse/core/records/map';
 import type { RecordStore } from '../store/recordStore';
+import { saveDerived } from './saveDerived';
 
 export type ElevationsAt = (points: LatLon[]) => Promise<(number | null)[]>;
 
@@ -19,6 +20,7 @@ export class HeightFiller {
 
   constructor(
     private readonly store: RecordStore,
+    private readonly newId: () => string,
     private readonly onProgress: () => void,
   ) {}
 
@@ -56,7 +58,6 @@ export class HeightFiller {
       const patch = takeTerrainHeights(feature, heights.slice(read, (read += positionsOf(feature).length)));
       return patch ? [patched(feature, patch)] : [];
     });
-    if (filled.length === 0) return;
-    await this.store.save(() => filled.filter(({ id, rev }) => this.store.entry(id)?.record.rev === rev));
+    if (filled.length > 0) await saveDerived(this.store, filled, this.newId);
   }
 }

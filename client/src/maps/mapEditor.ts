@@ -79,7 +79,7 @@ export class MapEditor extends Observable<EditorState> {
       error: null,
     });
     this.edits = new FeatureEdits(store);
-    this.heights = new HeightFiller(store, () => this.set({}));
+    this.heights = new HeightFiller(store, newId, () => this.set({}));
   }
 
   get isReadOnly(): boolean {
