@@ -1,7 +1,7 @@
+import { roundTo } from '../arithmetic';
 import { MAX_AMOUNT, type BomCustomItem } from '../records/bom';
 import { findDraftProblems, type Draft } from '../records/record';
 import { COUNT, toShown, unitless, type UnitSystem } from '../units/measures';
-import { roundTo } from './arithmetic';
 import { amountText } from './list/itemText';
 import type { Item } from './list/materials';
 import { onHandRecord, packRecord, priceRecord } from './ownRecords';

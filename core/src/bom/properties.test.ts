@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { sumOf } from '../arithmetic';
 import type { MapDocument } from '../records/map';
-import { sumOf } from './arithmetic';
 import { checkDesign } from './check/checkDesign';
 import { summarise } from './export/summary';
 import { listMaterials, NO_PURCHASING } from './list/materials';

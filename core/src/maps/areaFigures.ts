@@ -1,5 +1,5 @@
-import { findStands } from '../bom/network/stands';
 import type { Area } from '../records/map';
+import { findStands } from './areas/stands';
 import { localPlane, pathLengthM } from './geodesy';
 import { newArea, unsaved } from './makers';
 

@@ -1,6 +1,6 @@
+import { groupBy } from '../../arithmetic';
 import type { Line } from '../../records/map';
 import { formatCount } from '../../units/format';
-import { groupBy } from '../arithmetic';
 import type { Place } from '../place';
 
 /** A `problem` keeps sap from arriving, a `caution` may make the list wrong, and a `need` is a size to buy. */

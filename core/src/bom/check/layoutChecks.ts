@@ -1,8 +1,8 @@
+import { groupBy, sumOf } from '../../arithmetic';
 import { featureName } from '../../maps/names';
+import { Nearby } from '../../maps/nearby';
 import { formatCount, formatNumber } from '../../units/format';
 import { METRES_PER_FOOT } from '../../units/measures';
-import { groupBy, sumOf } from '../arithmetic';
-import { Nearby } from '../network/nearby';
 import type { Network } from '../network/network';
 import { pumpCfmNeeded, tankGallonsNeeded } from '../network/outlets';
 import { gapM, pointAt, type Track } from '../network/track';

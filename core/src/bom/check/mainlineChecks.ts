@@ -1,3 +1,4 @@
+import { leastOf, roundTo, sumOf } from '../../arithmetic';
 import {
   mainlineCapacities,
   MAINLINE_TABLE,
@@ -7,7 +8,6 @@ import {
 import { ADVISED_GRADE_PCT } from '../../maps/lineFigures';
 import { diameterName, featureName } from '../../maps/names';
 import { METRES_PER_FOOT } from '../../units/measures';
-import { leastOf, roundTo, sumOf } from '../arithmetic';
 import { reachDropM, reachLengthM } from '../network/flow';
 import type { Mainline, Reach } from '../network/joints';
 import { reachAt } from '../network/laterals';

@@ -1,6 +1,6 @@
+import { roundTo } from '../../arithmetic';
 import { toCsv, type CsvCell } from '../../text/csv';
 import { toShown } from '../../units/measures';
-import { roundTo } from '../arithmetic';
 import { GROUP_NAMES } from '../list/catalogue';
 import { costLines, isSoldSingly, measureOf, NO_PRICE } from '../list/itemText';
 import type { Materials } from '../list/materials';

@@ -1,3 +1,4 @@
+import { sumOf } from '../../arithmetic';
 import { formatCents, formatCount, formatMeasure, formatNumber } from '../../units/format';
 import {
   ACRES,
@@ -8,7 +9,6 @@ import {
   type Measure,
   type UnitSystem,
 } from '../../units/measures';
-import { sumOf } from '../arithmetic';
 import type { Item, Materials, Subtotal } from './materials';
 
 export const NO_PRICE = 'no price';

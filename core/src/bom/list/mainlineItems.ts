@@ -1,5 +1,5 @@
+import { roundUp } from '../../arithmetic';
 import type { Line } from '../../records/map';
-import { roundUp } from '../arithmetic';
 import type { Joint, Mainline } from '../network/joints';
 import type { Network } from '../network/network';
 import type { Settings } from '../settings';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { sumOf } from '../../arithmetic';
 import type { Feature } from '../../maps/document';
 import { unsaved } from '../../maps/makers';
-import { sumOf } from '../arithmetic';
 import { readNetwork } from '../network/network';
 import { area, box, lateral, line, pin, woods } from '../testWoods';
 import { listMaterials, NO_PURCHASING, type Materials } from './materials';

@@ -1,6 +1,6 @@
+import { compareNumbers, roundTo, roundUp, sumOf } from '../../arithmetic';
 import type { BomCustomItem } from '../../records/bom';
 import type { UnitSystem } from '../../units/measures';
-import { compareNumbers, roundTo, roundUp, sumOf } from '../arithmetic';
 import type { Network } from '../network/network';
 import { wordingFor, type Wording } from '../wording';
 import { CATALOGUE, GROUP_NAMES, itemKey, type ItemGroup, type ItemKind, type ItemSpec } from './catalogue';

@@ -1,6 +1,7 @@
+import { roundUp } from '../../arithmetic';
+import { Nearby } from '../../maps/nearby';
 import type { Pin } from '../../records/map';
-import { roundUp } from '../arithmetic';
-import { Nearby, NearbyTracks } from '../network/nearby';
+import { NearbyTracks } from '../network/nearbyTracks';
 import type { Network } from '../network/network';
 import { pumpCfmNeeded, tankGallonsNeeded } from '../network/outlets';
 import type { ItemKind } from './catalogue';

@@ -1,4 +1,4 @@
-import { apportion, groupBy, roundUp, sumOf } from '../arithmetic';
+import { apportion, groupBy, roundUp, sumOf } from '../../arithmetic';
 import type { Lateral } from '../network/laterals';
 import type { Network } from '../network/network';
 import { pointAt } from '../network/track';

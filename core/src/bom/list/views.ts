@@ -1,7 +1,7 @@
+import { groupBy, sumOf } from '../../arithmetic';
 import type { Feature } from '../../maps/document';
 import { diameterName, featureName, PIN_TYPE_NAMES, STATUS_NAMES } from '../../maps/names';
 import type { UnitSystem } from '../../units/measures';
-import { groupBy, sumOf } from '../arithmetic';
 import { tapsCarried, type Network } from '../network/network';
 import type { Place } from '../place';
 import { compareNames, tapsText, wordingFor } from '../wording';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
+import { sumOf } from '../../arithmetic';
 import { readMapFile } from '../../maps/files/readMapFile';
-import { sumOf } from '../arithmetic';
 import { checkDesign } from '../check/checkDesign';
 import { summarise } from '../export/summary';
 import { readNetwork } from '../network/network';

@@ -1,5 +1,5 @@
-import { compareNumbers } from '../arithmetic';
-import { Nearby } from './nearby';
+import { compareNumbers } from '../../arithmetic';
+import { Nearby } from '../../maps/nearby';
 import { gapM, pointAt, type Track } from './track';
 
 export interface Duplicate {

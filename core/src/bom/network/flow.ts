@@ -1,4 +1,4 @@
-import { compareNumbers } from '../arithmetic';
+import { compareNumbers } from '../../arithmetic';
 import { LOOP_JOINS, type Joint, type Reach } from './joints';
 import { dropM, heightAt } from './track';
 

@@ -1,6 +1,7 @@
+import { leastOf } from '../../arithmetic';
 import type { PlanePoint } from '../../maps/geodesy';
-import { leastOf } from '../arithmetic';
-import { Nearby, type NearbyTracks } from './nearby';
+import { Nearby } from '../../maps/nearby';
+import { type NearbyTracks } from './nearbyTracks';
 import type { Outlet } from './outlets';
 import { pointAt, type Track } from './track';
 

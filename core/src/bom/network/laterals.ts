@@ -1,6 +1,7 @@
-import { intervalAt, leastOf } from '../arithmetic';
+import { intervalAt, leastOf } from '../../arithmetic';
+import { Nearby } from '../../maps/nearby';
 import type { Mainline, Reach } from './joints';
-import { Nearby, NearbyTracks } from './nearby';
+import { NearbyTracks } from './nearbyTracks';
 import type { Outlet } from './outlets';
 import { dropM, gapM, pointAt, type Track } from './track';
 

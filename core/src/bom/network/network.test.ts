@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { sumOf } from '../../arithmetic';
 import type { Feature } from '../../maps/document';
-import { sumOf } from '../arithmetic';
 import { area, box, largeWoods, lateral, line, pin, woods } from '../testWoods';
 import { readNetwork, tapsCarried } from './network';
 

@@ -1,16 +1,16 @@
+import { sumOf } from '../../arithmetic';
+import { findStands, type Stand } from '../../maps/areas/stands';
 import { positionsOf } from '../../maps/document';
 import { boundsOf, centerOf, localPlane, type LocalPlane } from '../../maps/geodesy';
 import type { Line, MapDocument, Pin } from '../../records/map';
 import { METRES_PER_FOOT } from '../../units/measures';
-import { sumOf } from '../arithmetic';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { withoutDuplicates, type Duplicate } from './duplicates';
 import { addTapsDownstream, routeSap } from './flow';
 import { joinMainlines, type Joint, type Mainline, type Reach } from './joints';
 import { joinLaterals, type Lateral } from './laterals';
-import { NearbyTracks } from './nearby';
+import { NearbyTracks } from './nearbyTracks';
 import { findOutlets, pairOutlets, type Outlet } from './outlets';
-import { findStands, type Stand } from './stands';
 import { shareTaps, type TapShare } from './taps';
 import { layTracks } from './track';
 

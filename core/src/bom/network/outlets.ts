@@ -1,9 +1,9 @@
+import { apportion, compareNumbers, roundUp } from '../../arithmetic';
 import { pumpCfmFor } from '../../calculators/pumpRule';
 import type { LocalPlane, PlanePoint } from '../../maps/geodesy';
+import { Nearby } from '../../maps/nearby';
 import type { Pin } from '../../records/map';
-import { apportion, compareNumbers, roundUp } from '../arithmetic';
 import type { Settings } from '../settings';
-import { Nearby } from './nearby';
 
 /** A tank or a pump house: where sap ends up. */
 export interface Outlet {

@@ -1,11 +1,12 @@
+import { apportion, groupBy, leastOf, sumOf } from '../../arithmetic';
+import { plotsOf, standHolds, type Stand } from '../../maps/areas/stands';
+import { Nearby } from '../../maps/nearby';
 import { METRES_PER_FOOT } from '../../units/measures';
-import { apportion, groupBy, leastOf, sumOf } from '../arithmetic';
 import { tapsPerLateral, type Settings } from '../settings';
 import { reachLengthM } from './flow';
 import type { Mainline, Reach } from './joints';
 import { reachAt, type Lateral } from './laterals';
-import { Nearby, type NearbyTracks } from './nearby';
-import { plotsOf, standHolds, type Stand } from './stands';
+import { type NearbyTracks } from './nearbyTracks';
 import { pointAt, type Track } from './track';
 
 /** Taps whose laterals are not drawn. They come from a stand or a typed count; no reach means no mainline near. */

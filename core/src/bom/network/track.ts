@@ -1,8 +1,8 @@
+import { compareNumbers, intervalAt, roundTo } from '../../arithmetic';
 import type { LocalPlane, PlanePoint } from '../../maps/geodesy';
 import { lineFigures } from '../../maps/lineFigures';
 import type { Line } from '../../records/map';
 import { METRES_PER_FOOT } from '../../units/measures';
-import { compareNumbers, intervalAt, roundTo } from '../arithmetic';
 
 /** A line laid on the map's flat grid. Places on it are metres from its first point. */
 export interface Track {

@@ -1,4 +1,4 @@
-import type { PlanePoint } from '../../maps/geodesy';
+import type { PlanePoint } from '../geodesy';
 
 /**
  * Areas are measured and shared out in west-to-east rows. Unlike polygon clipping, this cannot fail on a scribbled

@@ -1,8 +1,8 @@
-import { polygonAreaM2, type LocalPlane, type PlanePoint } from '../../maps/geodesy';
+import { compareNumbers, sumOf } from '../../arithmetic';
 import type { Area } from '../../records/map';
 import { SQUARE_METRES_PER_ACRE } from '../../units/measures';
-import { compareNumbers, sumOf } from '../arithmetic';
-import { boxAround, Nearby } from './nearby';
+import { polygonAreaM2, type LocalPlane, type PlanePoint } from '../geodesy';
+import { boxAround, Nearby } from '../nearby';
 import { rowsBetween, spansInside, spansOutside, type Span } from './rows';
 
 /** The part of an area that no denser area covers. */
