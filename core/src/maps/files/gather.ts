@@ -106,6 +106,9 @@ export class Gatherer {
         `has over ${formatNumber(MAX_POINTS)} points and was split into joined lines.`,
       );
     }
+    const gaps = lineSchema.shape.gaps.safeParse(shape.properties.gaps).data;
+    // Gaps go by the points' places in the list, so they mean nothing once a point is lost.
+    const keepsGaps = gaps && points.length === shape.positions.length && points.length <= MAX_POINTS;
     const taps = properties.number('taps', lineSchema.shape.taps, null);
     const wetDry = properties.choice('wetDry', [true, false], false);
     const status = properties.choice('status', STATUSES, 'planned');
@@ -113,6 +116,7 @@ export class Gatherer {
       const line = newLine({
         ...this.identity(name),
         ...source,
+        ...(keepsGaps && { gaps: [...points.keys()].slice(0, -1).filter((at) => gaps.includes(at)) }),
         lineKind,
         diameterIn,
         points: points.slice(from, from + MAX_POINTS),

@@ -132,6 +132,7 @@ describe('GeoJSON', () => {
       heightSource: fc.constantFrom('terrain', 'typed'),
       heightErrorM: between(0, 9),
       typedEndsM: fc.tuple(elevM, elevM),
+      gaps: fc.constantFrom([], [0]),
       taps: fc.option(fc.nat(900)),
       wetDry: fc.boolean(),
     });

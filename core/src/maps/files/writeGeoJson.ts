@@ -18,12 +18,13 @@ function lineFeature(line: Line): Feature {
     heightSource,
     heightErrorM,
     typedEndsM,
+    gaps,
     taps,
     wetDry,
     status,
   } = line;
   return feature(
-    { name, kind, diameterIn, heightSource, heightErrorM, typedEndsM, taps, wetDry, status },
+    { name, kind, diameterIn, heightSource, heightErrorM, typedEndsM, gaps, taps, wetDry, status },
     { type: 'LineString', coordinates: line.points.map(position) },
   );
 }
