@@ -1,4 +1,5 @@
 import type { TerrainDevice } from '@sugarhouse/client/terrain/device';
+import { limitSeenTiles } from '@sugarhouse/client/terrain/tileCache';
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** Among the documents, because the system empties the cache folder when it likes, and saved ground must last. */
@@ -18,7 +19,7 @@ function write(file: File, content: string | Uint8Array): void {
 
 /** Each tile is a file that the phone's map reads directly. */
 export const terrainDevice: TerrainDevice = {
-  cache: {
+  cache: limitSeenTiles({
     async stampOf(key) {
       const stamp = stampFile(key);
       return (stamp.exists && (await stamp.text())) || null;
@@ -32,7 +33,7 @@ export const terrainDevice: TerrainDevice = {
     },
     remove: async (key) => remove(stampFile(key), tileFile(key)),
     clear: async () => remove(terrainFolder()),
-  },
+  }),
   // On a phone, a picked file's blob is an expo-file-system File.
   sendFile: ({ url, blob, headers, onProgress, signal }) =>
     (blob as File).upload(url, {

@@ -1,5 +1,8 @@
 import { localPlane } from '@sugarhouse/core/maps/geodesy';
+import { heightTileAt } from '@sugarhouse/core/terrain/heightTiles';
+import { tileName } from '@sugarhouse/core/terrain/tiles';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { App } from '@/App';
@@ -121,4 +124,19 @@ test.each([
   await press('Walk line');
   await screen.findByText(message, {}, SLOW);
   expect(await screen.findByLabelText('Draw line', {}, SLOW)).toBeTruthy();
+});
+
+test('the app keeps the server’s terrain as files, where the map’s layer reads them', async () => {
+  const coverage = [{ id: 'lidar', bounds: { south: 44, west: -73, north: 45, east: -72 } }];
+  fetch.mockImplementation(async (url) =>
+    String(url).endsWith('/coverage')
+      ? new Response(JSON.stringify(coverage))
+      : new Response(Uint8Array.of(1, 2, 3)),
+  );
+  runtime.queryClient.clear();
+  await openNewMap();
+  const urlTemplate = await waitFor(() => screen.getByTestId('tiles').props.urlTemplate, SLOW);
+  const file = new File(urlTemplate.replace('{z}/{x}/{y}', tileName(heightTileAt([44.5, -72.8]))));
+  await waitFor(() => expect(file.exists).toBe(true), SLOW);
+  expect([...(await file.bytes())]).toEqual([1, 2, 3]);
 });

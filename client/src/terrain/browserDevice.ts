@@ -1,5 +1,6 @@
 import { openDB, type IDBPDatabase } from 'idb';
-import type { TerrainDevice, TileCache } from './device';
+import type { TerrainDevice } from './device';
+import { limitSeenTiles, type TileStore } from './tileCache';
 
 const STORES = ['stamps', 'tiles'];
 let connection: Promise<IDBPDatabase> | undefined;
@@ -26,7 +27,7 @@ async function changeBoth(change: (store: Store) => Promise<unknown>): Promise<v
   await Promise.all([...STORES.map((name) => change(transaction.objectStore(name))), transaction.done]);
 }
 
-const cache: TileCache = {
+const tiles: TileStore = {
   stampOf: async (key) => (await (await connect()).get('stamps', key)) ?? null,
   read: async (key) => (await connect()).get('tiles', key),
   write: (key, stamp, bytes) =>
@@ -48,4 +49,4 @@ const sendFile: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, s
     request.send(blob);
   });
 
-export const browserDevice: TerrainDevice = { cache, sendFile };
+export const browserDevice: TerrainDevice = { cache: limitSeenTiles(tiles), sendFile };

@@ -1,15 +1,6 @@
 import { createContext } from 'react';
 import { browserDevice } from './browserDevice';
-
-/** Tiles kept on the device, apart from its records. A stamp says what a tile was made from. */
-export interface TileCache {
-  /** Null if the tile is not there. */
-  stampOf: (key: string) => Promise<string | null>;
-  read: (key: string) => Promise<Uint8Array<ArrayBuffer>>;
-  write: (key: string, stamp: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
-  remove: (key: string) => Promise<void>;
-  clear: () => Promise<void>;
-}
+import type { TileCache } from './tileCache';
 
 export interface FileTransfer {
   url: string;

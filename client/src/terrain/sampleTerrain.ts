@@ -4,8 +4,8 @@ import { recordedHeight } from '@sugarhouse/core/terrain/heightGrid';
 import { TILE_POINTS, tileName, type Tile } from '@sugarhouse/core/terrain/tiles';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
 import { createLocks } from '../store/deviceStorage';
-import type { TileCache } from './device';
 import type { Terrain } from './terrain';
+import type { TileCache } from './tileCache';
 
 /** Change the id with the hillside's shape, so that phones draw it again. */
 const HILLSIDE = { id: 'hillside-1', bounds: HILLSIDE_BOUNDS };

@@ -5,8 +5,9 @@ import { unpackHeights } from '@sugarhouse/core/terrain/packing';
 import { tileName, type Tile } from '@sugarhouse/core/terrain/tiles';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
 import { ApiError, type ApiClient } from '../api/apiClient';
-import { OWN_TERRAIN_PATH, type TileCache } from './device';
+import { OWN_TERRAIN_PATH } from './device';
 import { inLanes, type Terrain, type TileKind } from './terrain';
+import type { TileCache } from './tileCache';
 
 export interface ServerTerrainOptions {
   api: ApiClient;
@@ -77,7 +78,7 @@ export class ServerTerrain implements Terrain {
     return (await this.options.cache.stampOf(this.keyOf(kind, tile))) === this.stampFor(kind, tile);
   }
 
-  private keyOf(kind: TileKind, tile: Tile): string {
+  keyOf(kind: TileKind, tile: Tile): string {
     return `${this.folder}/${kind}/${tileName(tile)}`;
   }
 

@@ -5,6 +5,7 @@ import { TerrainDeviceContext } from './device';
 import { planArea, TYPICAL_TILE_BYTES, type AreaPlan } from './savedArea';
 import { ServerTerrain } from './serverTerrain';
 import { inLanes } from './terrain';
+import type { TileCache } from './tileCache';
 import { useTerrain, type MapOnTerrain } from './useTerrain';
 
 export interface SavedArea {
@@ -21,9 +22,24 @@ export interface SavedArea {
   clear: () => Promise<void>;
 }
 
-async function missingFrom(terrain: ServerTerrain, { tiles }: AreaPlan): Promise<AreaPlan['tiles']> {
+interface Shortfall {
+  missing: AreaPlan['tiles'];
+  /** Tiles that were only looked at can be evicted, so an area that relies on them is not saved yet. */
+  isSaved: boolean;
+}
+
+async function shortfallOf(
+  terrain: ServerTerrain,
+  cache: TileCache,
+  { tiles }: AreaPlan,
+): Promise<Shortfall> {
   const isCurrent = await Promise.all(tiles.map((tile) => terrain.isCurrent(...tile).catch(() => false)));
-  return tiles.filter((_, at) => !isCurrent[at]);
+  const evictable = await cache.evictable().catch(() => null);
+  const missing = tiles.filter((_, at) => !isCurrent[at]);
+  return {
+    missing,
+    isSaved: missing.length === 0 && !tiles.some((tile) => evictable?.has(terrain.keyOf(...tile))),
+  };
 }
 
 /** Saves the terrain of `bounds` ahead of a day with no signal. Keep `bounds` stable. A save goes on after unmounting. */
@@ -38,7 +54,8 @@ export function useSavedArea(map: MapOnTerrain, bounds: Bounds | null): SavedAre
         : undefined,
     [bounds, coverage],
   );
-  const [missing, setMissing] = useState<AreaPlan['tiles'] | null>(null);
+  const [shortfall, setShortfall] = useState<Shortfall | null>(null);
+  const missing = shortfall?.missing;
   const [done, setDone] = useState<number | null>(null);
   const [error, setError] = useState<string | null>(null);
   const [changes, setChanges] = useState(0);
@@ -47,26 +64,29 @@ export function useSavedArea(map: MapOnTerrain, bounds: Bounds | null): SavedAre
   useEffect(() => {
     let isWanted = true;
     if (plan && terrain instanceof ServerTerrain && !saving.current) {
-      void missingFrom(terrain, plan).then((tiles) => isWanted && setMissing(tiles));
+      void shortfallOf(terrain, cache, plan).then((found) => isWanted && setShortfall(found));
     }
     return () => void (isWanted = false);
-  }, [terrain, plan, changes]);
+  }, [terrain, cache, plan, changes]);
 
   function recheck(): void {
-    setMissing(null);
+    setShortfall(null);
     setChanges((count) => count + 1);
   }
 
   async function save(): Promise<void> {
-    if (!missing || saving.current) return;
-    saving.current = new AbortController();
+    if (!plan || !missing || saving.current || !(terrain instanceof ServerTerrain)) return;
+    const { signal } = (saving.current = new AbortController());
     setError(null);
     setDone(0);
     const keep = async (tile: AreaPlan['tiles'][number]): Promise<void> => {
       await terrain.keep(...tile);
       setDone((count) => (count === null ? null : count + 1));
     };
-    await inLanes(missing, 4, keep, saving.current.signal).catch(({ message }: Error) => setError(message));
+    await cache
+      .reserve(plan.tiles.map((tile) => terrain.keyOf(...tile)))
+      .then(() => inLanes(missing, 4, keep, signal))
+      .catch(({ message }: Error) => setError(message));
     saving.current = null;
     setDone(null);
     recheck();
@@ -75,8 +95,8 @@ export function useSavedArea(map: MapOnTerrain, bounds: Bounds | null): SavedAre
   function state(): SavedArea['state'] {
     if (!plan) return plan === null ? 'tooLarge' : 'noTerrain';
     if (done !== null) return 'saving';
-    if (!missing) return 'checking';
-    return missing.length > 0 ? 'unsaved' : 'saved';
+    if (!shortfall) return 'checking';
+    return shortfall.isSaved ? 'saved' : 'unsaved';
   }
 
   return {

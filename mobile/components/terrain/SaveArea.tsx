@@ -29,7 +29,7 @@ export function SaveArea({ area, subject }: { area: SavedArea; subject: string }
       {state === 'tooLarge' && (
         <Banner
           tone="warning"
-          message={`There is too much ground in ${subject} to save at once. Terrain that you have looked at stays on this device.`}
+          message={`There is too much ground in ${subject} to save at once. Terrain that you looked at lately stays on this device.`}
         />
       )}
       {state === 'saved' && (
@@ -43,8 +43,9 @@ export function SaveArea({ area, subject }: { area: SavedArea; subject: string }
       {(state === 'checking' || state === 'unsaved') && (
         <>
           <Text variant="caption">
-            What you have looked at stays on this device. Save the rest of {subject} before you walk out
-            {state === 'unsaved' && ` (about ${formatMegabytes(area.missingBytes)})`}.
+            This device keeps only the terrain that you looked at lately. Save all of {subject} before you
+            walk out
+            {area.missingBytes > 0 && ` (about ${formatMegabytes(area.missingBytes)})`}.
           </Text>
           <Button label="Save this area" icon={Download} busy={state === 'checking'} onPress={area.save} />
         </>
