@@ -3,7 +3,7 @@ import { midpoint, type Bounds, type Position } from '@sugarhouse/core/maps/geod
 import { lineFigures, type Flow } from '@sugarhouse/core/maps/lineFigures';
 import { featureName } from '@sugarhouse/core/maps/names';
 import type { Area, Line, MapDocument, Pin } from '@sugarhouse/core/records/map';
-import { INK } from './inks';
+import { CASING_WIDTH, DASHES, INK } from './inks';
 
 export interface SceneLine {
   id: string;
@@ -113,23 +113,26 @@ export const sceneOf = (document: MapDocument, style?: SceneStyle): MapScene => 
 
 export interface Stroke {
   points: readonly Position[];
-  dashed: boolean;
+  color: string;
+  width: number;
+  dashes?: number[];
 }
 
-/** A line cut at its gaps. */
-export function strokesOf({
-  points,
-  gaps = [],
-  dashed = false,
-}: Pick<SceneLine, 'points' | 'gaps' | 'dashed'>): Stroke[] {
-  const strokes: Stroke[] = [];
+export type LineLook = Pick<SceneLine, 'points' | 'gaps' | 'dashed' | 'color' | 'width'>;
+
+/** What to paint for a line, from the bottom up: a pale casing, then its stretches, with each gap dashed. */
+export function strokesOf({ points, gaps = [], dashed, color, width }: LineLook): Stroke[] {
+  const stretch = (from: number, to: number, isDashed = dashed): Stroke => ({
+    points: points.slice(from, to + 1),
+    color,
+    width,
+    dashes: isDashed ? DASHES : undefined,
+  });
+  const strokes: Stroke[] = [{ points, color: INK.paper, width: width + CASING_WIDTH }];
   let from = 0;
   for (const gap of gaps) {
-    strokes.push(
-      { points: points.slice(from, gap + 1), dashed },
-      { points: points.slice(gap, gap + 2), dashed: true },
-    );
+    strokes.push(stretch(from, gap), stretch(gap, gap + 1, true));
     from = gap + 1;
   }
-  return [...strokes, { points: points.slice(from), dashed }].filter((stroke) => stroke.points.length > 1);
+  return [...strokes, stretch(from, points.length - 1)].filter((stroke) => stroke.points.length > 1);
 }

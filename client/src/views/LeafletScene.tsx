@@ -10,13 +10,14 @@ import {
 } from 'leaflet';
 import { memo, useMemo, useRef, type ReactElement } from 'react';
 import { Marker, Polygon, Polyline } from 'react-leaflet';
-import { AREA_FILL_OPACITY, CASING_WIDTH, DASHES, INK } from '../maps/inks';
-import { LABEL_HEIGHT, LAYERS, placeMarkers, type GlyphMarker, type LabelMarker } from '../maps/markers';
-import { strokesOf, type MapScene, type SceneArea, type SceneLine } from '../maps/scene';
+import { AREA_FILL_OPACITY, INK } from '../maps/inks';
+import { LABEL_HEIGHT, LAYERS, type GlyphMarker, type LabelMarker } from '../maps/markers';
+import { type MapScene, type SceneArea, type Stroke } from '../maps/scene';
 import type { HandleEvents } from '../maps/surface';
 import type { Viewport } from '../maps/viewport';
+import { sceneView } from './sceneView';
 
-type Drawn = { renderer?: Renderer };
+type Drawn = { layer: Renderer | undefined };
 
 /** The phone app's name for the face, then the planner's. */
 const LABEL_FONTS = 'DMSansSemiBold, "DM Sans", sans-serif';
@@ -25,54 +26,26 @@ const LAYER_DEPTH = 10_000;
 const latLngOf = ([lat, lon]: Position): LatLngTuple => [lat, lon];
 export const latLonOf = ({ lat, lng }: LatLng): LatLon => [lat, lng];
 
-const LineShape = memo(function LineShape({
-  points,
-  gaps,
-  dashed,
-  color,
-  width,
-  renderer,
-}: SceneLine & Drawn) {
-  const shared = { interactive: false, renderer };
-  return (
-    <>
-      <Polyline
-        {...shared}
-        positions={points.map(latLngOf)}
-        pathOptions={{ color: INK.paper, weight: width + CASING_WIDTH }}
-      />
-      {strokesOf({ points, gaps, dashed }).map((stroke, at) => (
-        <Polyline
-          key={at}
-          {...shared}
-          positions={stroke.points.map(latLngOf)}
-          pathOptions={{ color, weight: width, dashArray: stroke.dashed ? DASHES.join(' ') : undefined }}
-        />
-      ))}
-    </>
-  );
-});
+const StrokeShape = ({ points, color, width, dashes, layer }: Stroke & Drawn): ReactElement => (
+  <Polyline
+    positions={points.map(latLngOf)}
+    interactive={false}
+    renderer={layer}
+    pathOptions={{ color, weight: width, dashArray: dashes?.join(' ') }}
+  />
+);
 
-const AreaShape = memo(function AreaShape({ polygon, color, renderer }: SceneArea & Drawn) {
-  return (
-    <Polygon
-      positions={polygon.map(latLngOf)}
-      interactive={false}
-      renderer={renderer}
-      pathOptions={{ color, weight: 2, fillOpacity: AREA_FILL_OPACITY }}
-    />
-  );
-});
+const AreaShape = ({ polygon, color, layer }: SceneArea & Drawn): ReactElement => (
+  <Polygon
+    positions={polygon.map(latLngOf)}
+    interactive={false}
+    renderer={layer}
+    pathOptions={{ color, weight: 2, fillOpacity: AREA_FILL_OPACITY }}
+  />
+);
 
-function GlyphPoint({
-  id,
-  position,
-  svg,
-  size,
-  layer,
-  handleName,
-  ...events
-}: GlyphMarker & HandleEvents): ReactElement {
+function GlyphPoint({ events, ...glyph }: GlyphMarker & { events: HandleEvents }): ReactElement {
+  const { id, position, svg, size, layer, handleName } = glyph;
   const icon = useMemo(
     () => divIcon({ html: svg, iconSize: [size, size], className: 'map-glyph' }),
     [svg, size],
@@ -130,6 +103,13 @@ function LabelPoint({ position, text, color, below }: LabelMarker): ReactElement
   );
 }
 
+const Painted = sceneView<Drawn['layer'], HandleEvents>({
+  Area: AreaShape,
+  Stroke: StrokeShape,
+  Label: LabelPoint,
+  Glyph: GlyphPoint,
+});
+
 interface Props extends HandleEvents {
   scene: MapScene;
   viewport: Viewport;
@@ -139,21 +119,5 @@ interface Props extends HandleEvents {
 
 export const LeafletScene = memo(function LeafletScene({ scene, viewport, pane, ...events }: Props) {
   const renderer = useMemo(() => (pane ? svg({ pane }) : undefined), [pane]);
-  const { glyphs, labels } = useMemo(() => placeMarkers(scene, viewport), [scene, viewport]);
-  return (
-    <>
-      {scene.areas.map((area) => (
-        <AreaShape key={area.id} {...area} renderer={renderer} />
-      ))}
-      {scene.lines.map((line) => (
-        <LineShape key={line.id} {...line} renderer={renderer} />
-      ))}
-      {labels.map((label) => (
-        <LabelPoint key={label.id} {...label} />
-      ))}
-      {glyphs.map((glyph) => (
-        <GlyphPoint key={glyph.id} {...glyph} {...events} />
-      ))}
-    </>
-  );
+  return <Painted scene={scene} viewport={viewport} layer={renderer} events={events} />;
 });

@@ -76,9 +76,14 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
       }
     >
       <TerrainTiles map={props.map} viewport={viewport} />
-      {viewport && <NativeScene scene={scene} viewport={viewport} depth={1} onPress={press} />}
+      {viewport && <NativeScene scene={scene} viewport={viewport} layer={1} events={{ onPress: press }} />}
       {viewport && overlay && (
-        <NativeScene {...handlers} scene={overlay} viewport={viewport} depth={10} onPress={press} />
+        <NativeScene
+          scene={overlay}
+          viewport={viewport}
+          layer={10}
+          events={{ ...handlers, onPress: press }}
+        />
       )}
     </MapView>
   );

@@ -1,17 +1,11 @@
-import { AREA_FILL_OPACITY, CASING_WIDTH, DASHES, INK } from '@sugarhouse/client/maps/inks';
-import {
-  LABEL_HEIGHT,
-  LAYERS,
-  placeMarkers,
-  type GlyphMarker,
-  type LabelMarker,
-} from '@sugarhouse/client/maps/markers';
-import { strokesOf, type MapScene, type SceneArea, type SceneLine } from '@sugarhouse/client/maps/scene';
+import { AREA_FILL_OPACITY, INK } from '@sugarhouse/client/maps/inks';
+import { LABEL_HEIGHT, LAYERS, type GlyphMarker, type LabelMarker } from '@sugarhouse/client/maps/markers';
+import type { SceneArea, Stroke } from '@sugarhouse/client/maps/scene';
 import type { HandleEvents } from '@sugarhouse/client/maps/surface';
-import type { Viewport } from '@sugarhouse/client/maps/viewport';
+import { sceneView } from '@sugarhouse/client/views/sceneView';
 import type { Position } from '@sugarhouse/core/maps/geodesy';
 import type { LatLon } from '@sugarhouse/core/records/map';
-import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Marker, Polygon, Polyline, type LatLng, type MapMarkerProps } from 'react-native-maps';
 import { SvgXml } from 'react-native-svg';
@@ -20,53 +14,31 @@ import { typeStyles } from '@/constants/theme';
 export const coordinateOf = ([latitude, longitude]: Position): LatLng => ({ latitude, longitude });
 export const latLonOf = ({ latitude, longitude }: LatLng): LatLon => [latitude, longitude];
 
-type Stacked = { depth: number };
-type Pressable = { onPress(position: Position): void };
+type Stacked = { layer: number };
+type Pressable = { events: HandleEvents & { onPress(position: Position): void } };
 
 const FILL_ALPHA = Math.round(AREA_FILL_OPACITY * 255).toString(16);
 const SETTLE_MS = 500;
 
-const LineShape = memo(function LineShape({
-  points,
-  gaps,
-  dashed,
-  color,
-  width,
-  depth,
-}: SceneLine & Stacked) {
-  return (
-    <>
-      <Polyline
-        coordinates={points.map(coordinateOf)}
-        strokeColor={INK.paper}
-        strokeWidth={width + CASING_WIDTH}
-        zIndex={depth + 1}
-      />
-      {strokesOf({ points, gaps, dashed }).map((stroke, at) => (
-        <Polyline
-          key={at}
-          coordinates={stroke.points.map(coordinateOf)}
-          strokeColor={color}
-          strokeWidth={width}
-          lineDashPattern={stroke.dashed ? DASHES : undefined}
-          zIndex={depth + 2}
-        />
-      ))}
-    </>
-  );
-});
+const StrokeShape = (stroke: Stroke & Stacked & { isCasing: boolean }): ReactElement => (
+  <Polyline
+    coordinates={stroke.points.map(coordinateOf)}
+    strokeColor={stroke.color}
+    strokeWidth={stroke.width}
+    lineDashPattern={stroke.dashes}
+    zIndex={stroke.layer + (stroke.isCasing ? 1 : 2)}
+  />
+);
 
-const AreaShape = memo(function AreaShape({ polygon, color, depth }: SceneArea & Stacked) {
-  return (
-    <Polygon
-      coordinates={polygon.map(coordinateOf)}
-      strokeColor={color}
-      strokeWidth={2}
-      fillColor={color + FILL_ALPHA}
-      zIndex={depth}
-    />
-  );
-});
+const AreaShape = ({ polygon, color, layer }: SceneArea & Stacked): ReactElement => (
+  <Polygon
+    coordinates={polygon.map(coordinateOf)}
+    strokeColor={color}
+    strokeWidth={2}
+    fillColor={color + FILL_ALPHA}
+    zIndex={layer}
+  />
+);
 
 /** Google Maps shows a snapshot of a marker's view, and retakes it every frame until told to stop. */
 function SnapshotMarker({ look, ...marker }: MapMarkerProps & { look: string }): ReactElement {
@@ -92,8 +64,8 @@ function GlyphPoint({
   size,
   layer,
   handleName,
-  ...events
-}: GlyphMarker & HandleEvents & Pressable): ReactElement {
+  events,
+}: GlyphMarker & Pressable): ReactElement {
   // While it is held, the finger places the marker and the scene must not.
   const [heldAt, setHeldAt] = useState<Position | null>(null);
   return (
@@ -116,13 +88,13 @@ function GlyphPoint({
   );
 }
 
-function LabelPoint({ position, text, color, below, onPress }: LabelMarker & Pressable): ReactElement {
+function LabelPoint({ position, text, color, below, events }: LabelMarker & Pressable): ReactElement {
   return (
     <SnapshotMarker
       look={text + color}
       coordinate={coordinateOf(position)}
       zIndex={LAYERS.label}
-      onPress={() => onPress(position)}
+      onPress={() => events.onPress(position)}
     >
       <View collapsable={false} style={{ paddingTop: below * 2 }}>
         <Text allowFontScaling={false} style={[styles.label, { borderColor: color }]}>
@@ -133,29 +105,13 @@ function LabelPoint({ position, text, color, below, onPress }: LabelMarker & Pre
   );
 }
 
-type Props = { scene: MapScene; viewport: Viewport } & Stacked & Pressable & HandleEvents;
-
-export function NativeScene({ scene, viewport, depth, ...events }: Props): ReactElement {
-  const { glyphs, labels } = useMemo(() => placeMarkers(scene, viewport), [scene, viewport]);
-  const shapes = useMemo(
-    () => [
-      ...scene.areas.map((area) => <AreaShape key={area.id} {...area} depth={depth} />),
-      ...scene.lines.map((line) => <LineShape key={line.id} {...line} depth={depth} />),
-    ],
-    [scene, depth],
-  );
-  return (
-    <>
-      <>{shapes}</>
-      {labels.map((label) => (
-        <LabelPoint key={label.id} {...label} onPress={events.onPress} />
-      ))}
-      {glyphs.map((glyph) => (
-        <GlyphPoint key={glyph.id} {...glyph} {...events} />
-      ))}
-    </>
-  );
-}
+/** A scene on react-native-maps. Its `layer` is the zIndex of its lowest shapes. */
+export const NativeScene = sceneView<number, Pressable['events']>({
+  Area: AreaShape,
+  Stroke: StrokeShape,
+  Label: LabelPoint,
+  Glyph: GlyphPoint,
+});
 
 const styles = StyleSheet.create({
   label: {
