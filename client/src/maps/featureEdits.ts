@@ -5,15 +5,13 @@ import type { RecordStore } from '../store/recordStore';
 
 const UNDO_DEPTH = 200;
 
-/** The fields that an edit changed, as they were. Undoing it leaves alone what another device changed since. */
-interface UndoStep {
-  id: string;
-  before: FeaturePatch;
-}
+/** Changed fields, by feature id. */
+export type Patches = readonly (readonly [id: string, patch: FeaturePatch])[];
 
-/** Saves edits to single features, each applied to the latest stored version, and undoes them. */
+/** Saves edits, each applied to the latest stored versions, and undoes them. */
 export class FeatureEdits {
-  private readonly steps: UndoStep[] = [];
+  /** The fields that each edit changed, as they were. Undoing it leaves alone what another device changed since. */
+  private readonly steps: Patches[] = [];
 
   constructor(private readonly store: RecordStore) {}
 
@@ -23,27 +21,31 @@ export class FeatureEdits {
 
   async add(draft: Draft<Feature>): Promise<void> {
     await this.store.save([draft]);
-    this.remember({ id: draft.id, before: { deleted: true } });
+    this.remember([[draft.id, { deleted: true }]]);
   }
 
-  async change(id: string, plan: (feature: Feature) => FeaturePatch): Promise<void> {
-    let before: FeaturePatch = {};
+  /** `alongside` gives the changes to other features that are part of the same edit. */
+  async change(
+    id: string,
+    plan: (feature: Feature) => FeaturePatch,
+    alongside?: (feature: Feature, patch: FeaturePatch) => Patches,
+  ): Promise<void> {
+    let before: Patches = [];
     await this.store.save(() => {
       const feature = this.stored(id);
       const patch = plan(feature);
-      before = Object.fromEntries(
-        Object.keys(patch).map((field) => [field, feature[field as keyof Feature]]),
-      );
-      return [patched(feature, patch)];
+      const patches: Patches = [[id, patch], ...(alongside?.(feature, patch) ?? [])];
+      before = patches.map(([changedId, changes]) => [changedId, this.fieldsOf(changedId, changes)]);
+      return this.applied(patches);
     });
-    this.remember({ id, before });
+    this.remember(before);
   }
 
   async undo(): Promise<void> {
     const step = this.steps.pop();
     if (!step) return;
     try {
-      await this.store.save(() => [patched(this.stored(step.id), step.before)]);
+      await this.store.save(() => this.applied(step));
     } catch (error) {
       this.steps.push(step);
       throw error;
@@ -54,7 +56,16 @@ export class FeatureEdits {
     return this.store.entry(id)!.record as Feature;
   }
 
-  private remember(step: UndoStep): void {
+  private fieldsOf(id: string, patch: FeaturePatch): FeaturePatch {
+    const feature = this.stored(id);
+    return Object.fromEntries(Object.keys(patch).map((field) => [field, feature[field as keyof Feature]]));
+  }
+
+  private applied(patches: Patches): Feature[] {
+    return patches.map(([id, patch]) => patched(this.stored(id), patch));
+  }
+
+  private remember(step: Patches): void {
     if (this.steps.push(step) > UNDO_DEPTH) this.steps.shift();
   }
 }

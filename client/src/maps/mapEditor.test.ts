@@ -1,3 +1,4 @@
+import { positionsOf } from '@sugarhouse/core/maps/document';
 import { boundsAround, localPlane } from '@sugarhouse/core/maps/geodesy';
 import { lineFigures } from '@sugarhouse/core/maps/lineFigures';
 import { describe, expect, test, vi } from 'vitest';
@@ -82,6 +83,57 @@ describe('drawing', () => {
       picked.push(editor.state.selected?.kind);
     }
     expect(picked).toEqual(['pin', 'line', 'area', undefined]);
+  });
+});
+
+describe('junctions', () => {
+  const first = { at: 0, isNew: false };
+  async function openWith(...courses) {
+    const opened = await openEditor();
+    const ids = [];
+    for (const course of courses)
+      ids.push((await opened.draw(course.length === 1 ? 'pin' : 'line', ...course)).id);
+    opened.editor.select(ids[0]);
+    const shapes = () => ids.map((id) => positionsOf(opened.editor.index.get(id)).map(xy).join(' '));
+    return { ...opened, ids, shapes };
+  }
+  const line = (x1, y1, x2, y2) => [
+    [x1, y1],
+    [x2, y2],
+  ];
+
+  test('lines that meet move together, even a short way, and one undo takes all back', async () => {
+    const { editor, shapes } = await openWith(line(0, 0, 0, 100), line(100, 0, 0, 0), line(0, 0, -100, 0));
+    const drawn = shapes();
+    await editor.drop(first, at(3, -4));
+    expect(shapes()).toEqual(['3,-4 0,100', '100,0 3,-4', '3,-4 -100,0']);
+    await editor.undo();
+    expect(shapes()).toEqual(drawn);
+  });
+
+  test('laterals stay on a mainline that swings, and their own branches on them', async () => {
+    const { editor, shapes } = await openWith(
+      line(0, 0, 0, 100),
+      line(0, 50, 100, 150),
+      line(50, 100, 150, 100),
+    );
+    await editor.drop(first, at(-100, 0));
+    expect(shapes()).toEqual(['-100,0 0,100', '-25,75 100,150', '41,115 150,100']);
+  });
+
+  test('a pin takes its lines along, and holds the others when one is pulled off it', async () => {
+    const { editor, ids, shapes } = await openWith([[0, 0]], line(0, 0, 0, 100), line(0, 0, 100, 0));
+    await editor.drop(first, at(-20, -20));
+    editor.select(ids[1]);
+    await editor.drop(first, at(-80, 40));
+    expect(shapes()).toEqual(['-20,-20', '-80,40 0,100', '-20,-20 100,0']);
+  });
+
+  test('a line can be taken off a junction', async () => {
+    const { editor, shapes } = await openWith(line(0, 0, 0, 100), line(0, 0, 100, 0));
+    editor.setKeepsJoined(false);
+    await editor.drop(first, at(-50, 0));
+    expect(shapes()).toEqual(['-50,0 0,100', '0,0 100,0']);
   });
 });
 

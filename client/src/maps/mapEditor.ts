@@ -1,6 +1,7 @@
 import { positionsOf, type Feature } from '@sugarhouse/core/maps/document';
 import { FeatureIndex } from '@sugarhouse/core/maps/featureIndex';
 import { boundsAround, distanceM, padBounds, type Position } from '@sugarhouse/core/maps/geodesy';
+import { keepJoined, linesJoinedAt } from '@sugarhouse/core/maps/junctions';
 import { newArea, newLine, newPin } from '@sugarhouse/core/maps/makers';
 import { nextName } from '@sugarhouse/core/maps/names';
 import {
@@ -39,6 +40,8 @@ export interface EditorState {
   selected: Feature | null;
   /** The point that the next tap moves, and that can be deleted. */
   activePoint: number | null;
+  /** Whether lines that end on the selected feature stay on it when it is reshaped. True at each new selection. */
+  keepsJoined: boolean;
   /** The selected feature as it would be if the dragged handle were dropped now. */
   held: { handle: Handle; feature: Feature } | null;
   /** The other features in and around the view. It stays the same while only the selected one changes. */
@@ -72,6 +75,7 @@ export class MapEditor extends Observable<EditorState> {
       sketch: [],
       selected: null,
       activePoint: null,
+      keepsJoined: true,
       held: null,
       background: [],
       viewport: null,
@@ -133,7 +137,15 @@ export class MapEditor extends Observable<EditorState> {
   select(id: string | null): void {
     const selected = id === null ? null : (this.index.get(id) ?? null);
     const background = this.around(this.state.viewport, selected);
-    this.set({ tool: 'select', sketch: [], selected, background, activePoint: null, error: null });
+    this.set({
+      tool: 'select',
+      sketch: [],
+      selected,
+      background,
+      activePoint: null,
+      keepsJoined: true,
+      error: null,
+    });
   }
 
   async tap(position: LatLon): Promise<void> {
@@ -171,7 +183,7 @@ export class MapEditor extends Observable<EditorState> {
   addLine(given: Pick<Line, 'points'> & Partial<Omit<Line, 'kind'>>, reachM?: number): Promise<boolean> {
     const last = given.points.length - 1;
     const snapped = given.points.map((point, at): LinePoint =>
-      at === 0 || at === last ? [...this.snap(point, given.id, reachM), point[2]] : point,
+      at === 0 || at === last ? [...this.snap(point, [given.id], reachM), point[2]] : point,
     );
     const points = distanceM(snapped[0]!, snapped[last]!) > 0 ? snapped : given.points;
     return this.add(newLine({ ...this.fresh('Line'), ...given, points }));
@@ -208,7 +220,7 @@ export class MapEditor extends Observable<EditorState> {
 
   async drop(handle: Handle, position: LatLon): Promise<void> {
     const { selected } = this.state;
-    if (selected) await this.change(selected.id, (feature) => this.reshape(feature, handle, position));
+    if (selected) await this.changeShape(selected.id, (feature) => this.reshape(feature, handle, position));
     this.set({ held: null, activePoint: null });
   }
 
@@ -216,24 +228,44 @@ export class MapEditor extends Observable<EditorState> {
     this.set({ activePoint: at === this.state.activePoint ? null : at });
   }
 
+  setKeepsJoined = (keepsJoined: boolean): void => this.set({ keepsJoined });
+
   async deleteActivePoint(): Promise<void> {
     const { selected, activePoint } = this.state;
     if (!selected || activePoint === null) return;
     this.set({ activePoint: null });
-    await this.change(selected.id, (feature) =>
+    await this.changeShape(selected.id, (feature) =>
       feature.kind !== 'pin' && canDeletePoint(feature) ? deletePoint(feature, activePoint) : {},
+    );
+  }
+
+  private changeShape(id: string, plan: (feature: Feature) => FeaturePatch): Promise<boolean> {
+    const { keepsJoined } = this.state;
+    return this.attempt(
+      this.edits.change(id, plan, (feature, patch) =>
+        keepsJoined ? [...keepJoined(this.index, feature, patch)] : [],
+      ),
     );
   }
 
   private reshape(feature: Feature, { at, isNew }: Handle, position: LatLon): FeaturePatch {
     if (isNew && feature.kind !== 'pin') return insertPoint(feature, at, position);
     const isEnd = feature.kind === 'line' && (at === 0 || at === feature.points.length - 1);
-    return movePoint(feature, at, isEnd ? this.snap(position, feature.id) : position);
+    if (!isEnd) return movePoint(feature, at, position);
+    const comingAlong = this.state.keepsJoined ? linesJoinedAt(this.index, feature, at) : [];
+    return movePoint(
+      feature,
+      at,
+      this.snap(
+        position,
+        [feature, ...comingAlong].map(({ id }) => id),
+      ),
+    );
   }
 
-  private snap(position: Position, ownId?: string, reachM?: number): LatLon {
+  private snap(position: Position, ignoredIds?: (string | undefined)[], reachM?: number): LatLon {
     const thumbM = Math.min(MAX_SNAP_M, SNAP_PX * (this.state.viewport?.metresPerPixel ?? 0));
-    return snapEnd(this.index, position, reachM ?? thumbM, ownId);
+    return snapEnd(this.index, position, reachM ?? thumbM, ignoredIds);
   }
 
   private fresh(stem: string): { id: string; mapId: string; name: string } {

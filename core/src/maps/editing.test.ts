@@ -39,7 +39,7 @@ describe('snapping', () => {
     unsaved(newPin({ id: 'pin', mapId: 'map', lat, lon })),
   ]);
   const snapped = (x, y, ownId?) =>
-    plane.toXY(snapEnd(index, at(x, y), 8, ownId)).map((value) => Math.round(value) + 0);
+    plane.toXY(snapEnd(index, at(x, y), 8, [ownId])).map((value) => Math.round(value) + 0);
 
   test('prefers a pin, then an end, then any spot on a line', () => {
     expect(snapped(50, 1)).toEqual([50, 6]);

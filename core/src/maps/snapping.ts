@@ -7,8 +7,13 @@ import { boundsAround, distanceM, nearestOnPath, type Position } from './geodesy
  * Where a line's end lands: on the nearest pin within reach, else on another line's end, else anywhere
  * along another line, else where it was put. Only the place is taken, never a height.
  */
-export function snapEnd(index: FeatureIndex, position: Position, reachM: number, ownId?: string): LatLon {
-  const nearby = index.within(boundsAround(position, reachM)).filter(({ id }) => id !== ownId);
+export function snapEnd(
+  index: FeatureIndex,
+  position: Position,
+  reachM: number,
+  ignoredIds: readonly (string | undefined)[] = [],
+): LatLon {
+  const nearby = index.within(boundsAround(position, reachM)).filter(({ id }) => !ignoredIds.includes(id));
   const lines = nearby.filter((feature) => feature.kind === 'line');
   const nearest = (places: readonly Position[]): Position | undefined =>
     places

@@ -1,8 +1,9 @@
-import type { MapEditor } from '@sugarhouse/client/maps/mapEditor';
 import type { EditorView } from '@sugarhouse/client/maps/useMapEditor';
 import type { Feature } from '@sugarhouse/core/maps/document';
+import { linesJoinedAt } from '@sugarhouse/core/maps/junctions';
 import { canDeletePoint } from '@sugarhouse/core/maps/reshape';
 import { isAccurate, positionOfFix } from '@sugarhouse/core/maps/walk';
+import { formatCount } from '@sugarhouse/core/units/format';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Copy from 'lucide-react-native/icons/copy';
 import QrCode from 'lucide-react-native/icons/qr-code';
@@ -12,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { ToggleRow } from '@/components/ui/ToggleRow';
 import { colors, space } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 import { FeaturePanel } from './FeaturePanel';
@@ -50,10 +52,23 @@ function PinPanel({ view: { editor }, fieldwork: { fix, isSearching, locate } }:
   );
 }
 
-function PointPanel({ editor, feature }: { editor: MapEditor; feature: Feature }): ReactElement {
+function PointPanel({
+  editor,
+  state,
+  feature,
+  at,
+}: EditorView & { feature: Feature; at: number }): ReactElement {
+  const joined = linesJoinedAt(editor.index, feature, at).length;
   return (
     <>
       <Text variant="strong">Tap the map to move this {feature.kind === 'pin' ? 'pin' : 'point'} there.</Text>
+      {joined > 0 && (
+        <ToggleRow
+          label={`Move ${formatCount(joined, 'joined line')} too`}
+          value={state.keepsJoined}
+          onChange={editor.setKeepsJoined}
+        />
+      )}
       <ButtonRow>
         {canDeletePoint(feature) && (
           <Button
@@ -97,7 +112,7 @@ function Panel(props: Props): ReactElement {
   if (fieldwork.walk) return <WalkPanel walk={fieldwork.walk} fieldwork={fieldwork} />;
   if (tool === 'pin') return <PinPanel {...props} />;
   if (tool !== 'select') return <SketchPanel {...view} tool={tool} />;
-  if (selected && activePoint !== null) return <PointPanel editor={view.editor} feature={selected} />;
+  if (selected && activePoint !== null) return <PointPanel {...view} feature={selected} at={activePoint} />;
   return (
     <>
       {selected ? (
