@@ -1,6 +1,7 @@
 import type { EntryErrors, EntryReading } from '@sugarhouse/core/log/entry';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { useRescuedEntry } from '@/components/crash/unsavedWork';
 import { showToast } from '@/components/ui/overlays';
 import type { TextFieldProps } from '@/components/ui/TextField';
 
@@ -30,7 +31,7 @@ export function useEntry<Entry extends object, Reading extends EntryReading<unkn
   read: (entry: Entry) => Reading,
 ): EntryForm<Entry, Reading> {
   const [opened] = useState(initial);
-  const [entry, setEntry] = useState(opened);
+  const [entry, setEntry] = useRescuedEntry(opened);
   const [left, setLeft] = useState<readonly string[]>([]);
   const [wasSubmitted, setSubmitted] = useState(false);
   const inputs = useRef(new Map<string, TextInput | null>()).current;

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useRescuedText } from '@/components/crash/unsavedWork';
 import { colors, tones, typeStyles } from '@/constants/theme';
 import { Field, inputBox, inputText, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
@@ -54,6 +55,8 @@ function Input({
 export type TextFieldProps = FieldProps & InputProps;
 
 export function TextField({ label, hint, warning, error, grow, ...input }: TextFieldProps): ReactElement {
+  // A password field sets secureTextEntry even while its text is shown.
+  useRescuedText(label, input.secureTextEntry === undefined ? input.value : undefined);
   return (
     <Field {...{ label, hint, warning, error, grow }}>
       <Input aria-label={label} isInvalid={Boolean(error)} {...input} />
