@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppBoundary } from '@/components/crash/AppBoundary';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ErrorState, LoadingState } from '@/components/ui/States';
 import { colors, FONT_FILES } from '@/constants/theme';
@@ -37,27 +38,29 @@ export function App(): ReactElement {
   const isReady = startup === 'ready' && (hasFonts || fontError !== null);
   return (
     <SafeAreaProvider>
-      <RuntimeProvider runtime={runtime}>
-        <StatusBar style="dark" />
-        {isReady ? (
-          <TerrainDeviceContext value={terrainDevice}>
-            <RootNavigator />
-          </TerrainDeviceContext>
-        ) : (
-          <View style={styles.launch}>
-            {typeof startup === 'string' ? (
-              <LoadingState />
-            ) : (
-              <ErrorState
-                title="This device’s storage could not be opened"
-                message={startup.message}
-                onRetry={start}
-              />
-            )}
-          </View>
-        )}
-        <OverlayHost />
-      </RuntimeProvider>
+      <AppBoundary>
+        <RuntimeProvider runtime={runtime}>
+          <StatusBar style="dark" />
+          {isReady ? (
+            <TerrainDeviceContext value={terrainDevice}>
+              <RootNavigator />
+            </TerrainDeviceContext>
+          ) : (
+            <View style={styles.launch}>
+              {typeof startup === 'string' ? (
+                <LoadingState />
+              ) : (
+                <ErrorState
+                  title="This device’s storage could not be opened"
+                  message={startup.message}
+                  onRetry={start}
+                />
+              )}
+            </View>
+          )}
+          <OverlayHost />
+        </RuntimeProvider>
+      </AppBoundary>
     </SafeAreaProvider>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { AlertListener } from '@/components/alerts/AlertListener';
+import { Boundary } from '@/components/crash/Boundary';
 import { FeedbackSender } from '@/components/feedback/FeedbackSender';
 import { colors } from '@/constants/theme';
 import { HomeTabs } from './HomeTabs';
@@ -30,8 +31,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      <AlertListener />
-      <FeedbackSender />
+      <Boundary>
+        <AlertListener />
+      </Boundary>
+      <Boundary>
+        <FeedbackSender />
+      </Boundary>
     </NavigationContainer>
   );
 }
