@@ -88,10 +88,9 @@ class Season {
 
 /** Runs `interruption` once the server has done the next call's work, before the device hears of it. */
 function afterNextReply({ api }: TestDevice, interruption: () => Promise<unknown>) {
-  const post = api.post.bind(api);
-  const spy = vi.spyOn(api, 'post').mockImplementation(async (path, body) => {
+  const spy = vi.spyOn(api, 'send').mockImplementation(async (path, options, read) => {
     spy.mockRestore();
-    const reply = await post(path, body);
+    const reply = await api.send(path, options, read);
     await interruption();
     return reply;
   });

@@ -6,7 +6,11 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type Dialect,
+  type SqliteDatabase,
 } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const PREPARED_SQL_CHARACTERS = 500_000;
 
 class LockingDriver extends SqliteDriver {
   /** Waits for the write lock first. A transaction that has read cannot wait for it, and fails if another process writes. */
@@ -22,12 +26,23 @@ class AtomicMigrationAdapter extends SqliteAdapter {
   }
 }
 
+/** Kysely prepares each query afresh, which for an insert of 1,000 rows is a good part of its cost. */
+function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: PREPARED_SQL_CHARACTERS,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
+}
+
 export function sqliteDialect(file: string): Dialect {
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
   // WAL's default does not flush each commit, and an acknowledged record must survive a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  const database = keepingStatements(connection);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new LockingDriver({ database }),
     createAdapter: () => new AtomicMigrationAdapter(),

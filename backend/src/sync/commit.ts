@@ -3,7 +3,7 @@ import { groupOf, type Draft, type RecordKind, type SyncedRecord } from '@sugarh
 import { nextStamp } from '@sugarhouse/core/sync/version';
 import { inChunks } from '../db/chunks';
 import type { Database } from '../db/tables';
-import { readRecordsById } from './records';
+import { bodyOf, readRecordsById } from './records';
 import { SYNC_RULES } from './rules';
 
 const KINDS_WITH_HISTORY = new Set<RecordKind>(['load', 'payment', 'barrel']);
@@ -78,7 +78,7 @@ export class Commit {
             id: record.id,
             rev: record.rev,
             updatedAt: record.updatedAt,
-            body: JSON.stringify(record),
+            body: bodyOf(record),
           })),
         )
         .onConflict((conflict) => conflict.doNothing())
@@ -97,7 +97,7 @@ export class Commit {
       updatedAt: record.updatedAt,
       rev: record.rev,
       deleted: record.deleted ? (1 as const) : (0 as const),
-      body: JSON.stringify(record),
+      body: bodyOf(record),
     }));
     await this.db
       .insertInto('records')

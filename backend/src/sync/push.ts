@@ -1,9 +1,10 @@
-import { findProblems, type SyncedRecord } from '@sugarhouse/core/records/record';
+import { findProblems, recordSchema, type SyncedRecord } from '@sugarhouse/core/records/record';
 import { MAX_RECORD_CHARACTERS, type PushOutcome } from '@sugarhouse/core/sync/protocol';
 import { isNewer, nextStamp } from '@sugarhouse/core/sync/version';
+import { z } from 'zod';
 import type { Services } from '../http/routes';
 import { Commit } from './commit';
-import { readRecordsById } from './records';
+import { bodyOf, readRecordsById } from './records';
 
 /** Devices correct for their clocks, so a stamp further ahead than this comes from a clock that has since changed. */
 const FUTURE_TOLERANCE_MS = 10_000;
@@ -16,17 +17,24 @@ export interface PushResult extends PushOutcome {
   ownSeqs?: { after: number; through: number };
 }
 
-const nestsDeeperThan = (value: unknown, depth: number): boolean =>
-  typeof value === 'object' &&
-  value !== null &&
-  (depth === 0 || Object.values(value).some((child) => nestsDeeperThan(child, depth - 1)));
+// Only the server compiles the schema: that takes `eval`, which the web app's security policy forbids.
+const compiledSchema = z.compile(recordSchema);
 
-function reasonToRefuse(candidate: unknown): string | undefined {
-  const [problem] = findProblems(candidate);
+function nestsDeeperThan(value: object, depth: number): boolean {
+  if (depth === 0) return true;
+  for (const key in value) {
+    const child: unknown = value[key as keyof object];
+    if (typeof child === 'object' && child !== null && nestsDeeperThan(child, depth - 1)) return true;
+  }
+  return false;
+}
+
+function reasonToRefuse(candidate: object): string | undefined {
+  const [problem] = compiledSchema.safeParse(candidate).success ? [] : findProblems(candidate);
   if (problem) return `${problem.field}: ${problem.message}`;
   // Fields of a later version pass through unchecked, so the whole is bounded instead.
   const isTooLarge =
-    nestsDeeperThan(candidate, MAX_NESTING) || JSON.stringify(candidate).length > MAX_RECORD_CHARACTERS;
+    nestsDeeperThan(candidate, MAX_NESTING) || bodyOf(candidate).length > MAX_RECORD_CHARACTERS;
   return isTooLarge ? 'This record is too large.' : undefined;
 }
 

@@ -3,6 +3,15 @@ import type { RecordKind, RecordOf, SyncedRecord } from '@sugarhouse/core/record
 import { inChunks } from '../db/chunks';
 import type { Database } from '../db/tables';
 
+const bodies = new WeakMap<object, string>();
+
+/** A record's JSON. Kept, since a pushed record is measured first and stored later. */
+export function bodyOf(record: object): string {
+  let body = bodies.get(record);
+  if (body === undefined) bodies.set(record, (body = JSON.stringify(record)));
+  return body;
+}
+
 export interface RecordFilter {
   /** A season id or a map id. */
   groupId?: string;

@@ -1,8 +1,5 @@
-import { gzipSync, strToU8 } from 'fflate';
-
 export const TIMEOUT_MS = 20_000;
 const SLOW_CALL_MS = 700;
-const COMPRESS_ABOVE_CHARACTERS = 2048;
 
 /** `status` is 0 when the server could not be reached or took too long. The message is fit to show. */
 export class ApiError extends Error {
@@ -127,12 +124,7 @@ export async function readJson<Reply>(response: Response): Promise<Reply> {
   return text === '' ? (undefined as Reply) : JSON.parse(text);
 }
 
-function jsonBody(value: unknown): SendOptions {
-  const text = JSON.stringify(value);
-  const headers = { 'content-type': 'application/json' };
-  if (text.length <= COMPRESS_ABOVE_CHARACTERS) return { headers, body: text };
-  return {
-    headers: { ...headers, 'content-encoding': 'gzip' },
-    body: gzipSync(strToU8(text), { level: 1 }) as BodyInit,
-  };
-}
+const jsonBody = (value: unknown): SendOptions => ({
+  headers: { 'content-type': 'application/json' },
+  body: JSON.stringify(value),
+});

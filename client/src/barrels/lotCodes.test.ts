@@ -8,7 +8,7 @@ import { startStandIn, type StandIn } from '../../../backend/src/testing/standIn
 import { ApiClient } from '../api/apiClient';
 import { createMemoryStorage } from '../store/deviceStorage';
 import { RecordStore } from '../store/recordStore';
-import { syncRound } from '../sync/syncRound';
+import { SyncEngine } from '../sync/syncEngine';
 import { reissueLotCode, saveBarrel } from './saveBarrels';
 
 let server: StandIn;
@@ -35,9 +35,7 @@ function phone(tokens: TokenReply, storage = createMemoryStorage()) {
     },
     edit: (id: string, changes: Partial<Barrel>) => saveBarrel(store, { ...get(id), ...changes }, lotLetter),
     relabel: (id: string) => reissueLotCode(store, id, lotLetter),
-    async sync() {
-      while (await syncRound({ store, api, now: Date.now, batchSize: 100 }));
-    },
+    sync: () => new SyncEngine({ store, api, now: Date.now }).sync(),
     codes: async () => new Map((await store.all('barrel')).map(({ id, lotCode }) => [id, lotCode])),
   };
 }

@@ -17,8 +17,10 @@ export class PageWrite {
 
   put(entry: Entry, shelf: Shelf, home: Page | undefined): void {
     const { id } = entry.record;
-    const moves = home?.entries.get(id)?.moves;
-    const characters = JSON.stringify(entry).length;
+    const held = home?.entries.get(id);
+    const moves = held?.moves;
+    // An entry whose sync state alone changes takes no more room.
+    const characters = held?.record === entry.record ? 0 : JSON.stringify(entry).length;
     const stays = home?.shelf === shelf && this.canGrow(home, id, characters);
     const page = stays ? home : this.pageWithRoom(shelf, characters);
     const left = page === home ? undefined : home;

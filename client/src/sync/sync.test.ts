@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readRecords } from '@sugarhouse/backend/sync/records';
 import { startStandIn } from '@sugarhouse/backend/testing/standIn';
 import { aLoad, aPayment, aSupplier } from '@sugarhouse/core/log/fixtures/records';
@@ -136,9 +137,26 @@ test('records go up oldest first, over as many batches as it takes, and an idle 
   expect(rows.map(({ id }) => id)).toEqual(ids);
   expect(await b.everything()).toEqual(await a.everything());
 
-  const post = vi.spyOn(b.api, 'post');
+  const send = vi.spyOn(b.api, 'send');
   await b.sync();
-  expect(post).toHaveBeenCalledTimes(1);
+  expect(send).toHaveBeenCalledTimes(1);
+});
+
+test('an edit to a record already packed for the next batch is not lost', async () => {
+  const [phone] = await devices(1);
+  const loads = Array.from({ length: 2000 }, (_, index) => aLoad({ id: `load-${index}`, gallons: 5 }));
+  await phone.store.save(loads);
+  const slowCall = vi.spyOn(phone.api, 'send').mockImplementation(async (...call) => {
+    slowCall.mockRestore();
+    await sleep(50);
+    await phone.store.save([{ ...loads[1500], gallons: 9 }]);
+    return phone.api.send(...call);
+  });
+  await phone.sync();
+  const stored = await onServer(phone);
+  expect(stored).toHaveLength(2000);
+  expect(stored.filter(({ gallons }) => gallons === 9)).toMatchObject([{ id: 'load-1500' }]);
+  expect(phone.store.unsent.queued.size).toBe(0);
 });
 
 test('a refused record stays with its reason and holds up no other, until it is discarded', async () => {
@@ -210,7 +228,7 @@ test('failures are retried with a back-off that stops growing at a minute', asyn
   const [phone] = await devices(1);
   vi.useFakeTimers();
   const times = [];
-  const api = { post: () => Promise.reject(new Error(String(times.push(Date.now())))) };
+  const api = { send: () => Promise.reject(new Error(String(times.push(Date.now())))) };
   const engine = new SyncEngine({ store: phone.store, api, now: Date.now });
   engine.start(0);
   await vi.advanceTimersByTimeAsync(200_000);

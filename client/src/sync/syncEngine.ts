@@ -1,7 +1,7 @@
 import { MAX_BATCH_RECORDS } from '@sugarhouse/core/sync/protocol';
 import { ApiError, type ApiClient } from '../api/apiClient';
 import type { RecordStore } from '../store/recordStore';
-import { syncRound } from './syncRound';
+import { syncRound, type RoundResult } from './syncRound';
 
 const AFTER_EDIT_MS = 250;
 const POLL_MS = 30_000;
@@ -60,12 +60,11 @@ export class SyncEngine {
     clearTimeout(this.timer);
     onStatus?.({ isSyncing: true });
     try {
+      let round: RoundResult | undefined;
       do {
         this.isAskedAgain = false;
-      } while (
-        ((await syncRound({ ...this.options, batchSize: this.batchSize })) || this.isAskedAgain) &&
-        !this.isStopped
-      );
+        round = await syncRound({ ...this.options, batchSize: this.batchSize }, round?.next);
+      } while ((round.hasMore || this.isAskedAgain) && !this.isStopped);
       this.failures = 0;
       this.batchSize = Math.min(MAX_BATCH_RECORDS, this.batchSize * 2);
       onStatus?.({ isSyncing: false, error: null, lastSyncedAt: now() });

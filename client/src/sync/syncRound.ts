@@ -2,18 +2,19 @@ import type { SyncedRecord } from '@sugarhouse/core/records/record';
 import {
   SERVER_RESTORED_STATUS,
   START_POSITION,
-  takeBatch,
   type SyncReply,
   type SyncRequest,
 } from '@sugarhouse/core/sync/protocol';
 import { isNewer } from '@sugarhouse/core/sync/version';
-import { ApiError, type ApiClient } from '../api/apiClient';
+import { ApiError, readJson, type ApiClient } from '../api/apiClient';
 import type { Entry } from '../store/format';
 import type { RecordStore, StoreChange } from '../store/recordStore';
 import type { StoredRecords } from '../store/storedRecords';
+import { PackedBatch } from './packedBatch';
 
 /** Smaller drifts are the network's delay, and not worth a write. */
 const CLOCK_DRIFT_MS = 2000;
+const PACK_AFTER_MS = 5;
 
 export interface RoundOptions {
   store: RecordStore;
@@ -22,28 +23,59 @@ export interface RoundOptions {
   batchSize: number;
 }
 
-/** One request: pushes the oldest pending records and pulls a page. Resolves true while there is more to do. */
-export async function syncRound({ store, api, now, batchSize }: RoundOptions): Promise<boolean> {
-  await store.load();
-  const { position } = store.marks!;
-  const oldest = [...store.unsent.queued.values()].sort((a, b) => a.queued! - b.queued!).slice(0, batchSize);
-  const push = takeBatch(
-    oldest.map(({ record }) => record),
-    (record) => JSON.stringify(record).length,
-  );
-  const request: SyncRequest = { accountId: store.owner, position, limit: batchSize, push };
+export interface RoundResult {
+  hasMore: boolean;
+  /** The next round's records, packed while the server worked on this one's. */
+  next?: PackedBatch;
+}
 
+/** One request: pushes the oldest pending records and pulls a page. */
+export async function syncRound(
+  { store, api, now, batchSize }: RoundOptions,
+  packed?: PackedBatch,
+): Promise<RoundResult> {
+  await store.load();
+  const batch = packed ?? new PackedBatch(oldestPending(store, batchSize));
+  const fields = { accountId: store.owner, position: store.marks!.position, limit: batchSize };
+
+  let next: PackedBatch | undefined;
+  // On a timer, so that the request has left before packing takes the thread.
+  const packing = setTimeout(() => {
+    const waiting = oldestPending(store, batchSize, batch.records);
+    if (waiting.length === batchSize) next = new PackedBatch(waiting);
+  }, PACK_AFTER_MS);
   let reply: SyncReply;
   try {
-    reply = await api.post<SyncReply>('/api/sync', request);
+    reply = await api.send('/api/sync', batch.toRequest(fields), readJson<SyncReply>);
   } catch (error) {
     if (!(error instanceof ApiError && error.status === SERVER_RESTORED_STATUS)) throw error;
     await store.update(queueEverything);
-    return true;
+    return { hasMore: true };
+  } finally {
+    clearTimeout(packing);
   }
   const clockOffsetMs = reply.now - now();
-  await store.update((stored) => applyReply(stored, request, reply, clockOffsetMs));
-  return reply.more || store.unsent.queued.size > 0;
+  await store.update((stored) =>
+    applyReply(stored, { ...fields, push: batch.records }, reply, clockOffsetMs),
+  );
+  return {
+    hasMore: reply.more || store.unsent.queued.size > 0,
+    // Records stamped in the future must go again first.
+    next: reply.early.length === 0 ? next : undefined,
+  };
+}
+
+function oldestPending(
+  store: RecordStore,
+  count: number,
+  except: readonly SyncedRecord[] = [],
+): SyncedRecord[] {
+  const sent = new Set(except);
+  return [...store.unsent.queued.values()]
+    .filter(({ record }) => !sent.has(record))
+    .sort((a, b) => a.queued! - b.queued!)
+    .slice(0, count)
+    .map(({ record }) => record);
 }
 
 function applyReply(

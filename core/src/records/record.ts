@@ -8,7 +8,7 @@ import { profileSchema } from './profile';
 import { seasonSchema } from './season';
 import { supplierSchema } from './supplier';
 
-const recordSchema = z.discriminatedUnion('kind', [
+export const recordSchema = z.discriminatedUnion('kind', [
   profileSchema,
   seasonSchema,
   supplierSchema,
