@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { aLoad } from '@sugarhouse/core/log/fixtures/records';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { makeSite, postReadings } from '../monitoring/testing';
 import { push } from '../sync/push';
 import { PRIVATE_TEXT } from '../testing/domainTesting';
 import { dumpTables, rowsHolding } from '../testing/dumpTables';
@@ -37,9 +38,15 @@ test('deleting an account leaves no row of it in any table, no file and no live 
   const { tokens, links } = await fillAccount(server);
   const { accountId, email } = tokens.session;
 
+  const site = await makeSite(server, accountId);
+  const postReading = () =>
+    postReadings(server.url, site.key, [{ sensor: 'air', at: Date.now(), value: 30 }]);
+  expect((await postReading()).status).toBe(200);
+
   const held = rowsHolding(await dumpTables(server.db), accountId);
   const tablesLeftEmpty = (await tablesOfAccounts(server.db)).filter((table) => held[table].length === 0);
   expect(tablesLeftEmpty, 'fillAccount must use every table').toEqual([]);
+  expect(links.join()).toMatch(/\/statement\/.*\/shares\//);
   for (const link of links) expect((await fetch(link)).status).toBe(200);
 
   expect((await call(tokens, 'POST', 'delete', { password: 'not my password' })).status).toBe(403);
@@ -54,6 +61,7 @@ test('deleting an account leaves no row of it in any table, no file and no live 
   for (const link of links) expect((await fetch(link)).status).toBe(404);
   for (const link of neighbour.links) expect((await fetch(link)).status).toBe(200);
   expect(await isSignedIn(tokens)).toBe(false);
+  expect((await postReading()).status).toBe(401);
   expect((await signUp(server.url, { email })).session.accountId).not.toBe(accountId);
 });
 
@@ -67,6 +75,10 @@ test('the download holds the account’s rows and files, and no secret or row of
   expect(load.body).toMatchObject({ gallons: 250, note: PRIVATE_TEXT });
   expect(files['files/uploads/note.txt']).toBe(PRIVATE_TEXT);
   const held = rowsHolding(await dumpTables(server.db), tokens.session.accountId);
+  const missing = Object.keys(held).filter((table) => held[table].length > 0 && !files[`${table}.json`]);
+  expect(missing.sort()).toEqual(['accounts', 'authorization_codes', 'roll_ups', 'tokens']);
+  const [{ id }] = JSON.parse(files['feedback.json']);
+  expect(Object.keys(files)).toContain(`files/feedback/${id}.jpg`);
   for (const [name, text] of Object.entries(files)) {
     expect(text).not.toMatch(/argon2|hash"/);
     expect(text).not.toContain(neighbour.tokens.session.deviceId);

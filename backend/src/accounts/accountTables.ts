@@ -1,4 +1,5 @@
-import { SqliteIntrospector, sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+import { SqliteIntrospector, sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/tables';
 
 export type Row = Record<string, unknown>;
@@ -33,16 +34,20 @@ export async function* readAccountRows(
   accountId: string,
 ): AsyncGenerator<Row[]> {
   const key = await primaryKeyOf(db, table);
-  const keyColumns = sql.join(key.map((column) => sql.id(column)));
+  // With the account's column in the comparison too, SQLite would read every page from the account's first row.
+  const restOfKey = key.filter((column) => column !== 'account_id');
+  const list = (columns: string[]): RawBuilder<unknown> => sql.join(columns.map((column) => sql.id(column)));
   let last: Row | undefined;
   do {
     const after = last
-      ? sql`and (${keyColumns}) > (${sql.join(key.map((column) => last?.[column]))})`
+      ? sql`and (${list(restOfKey)}) > (${sql.join(restOfKey.map((column) => last?.[column]))})`
       : sql``;
     const { rows } = await sql<Row>`
       select * from ${sql.table(table)} where account_id = ${accountId} ${after}
-      order by ${keyColumns} limit ${ROWS_PER_PAGE}`.execute(db.withoutPlugins());
+      order by ${list(key)} limit ${ROWS_PER_PAGE}`.execute(db.withoutPlugins());
     if (rows.length > 0) yield rows;
     last = rows[ROWS_PER_PAGE - 1];
+    // SQLite answers without waiting, so other requests get a turn only here.
+    await setImmediate();
   } while (last);
 }

@@ -5,10 +5,11 @@ import type { Services } from '../http/routes';
 import { accountFolder } from './accountFolder';
 import { readAccountRows, tablesOfAccounts, type Row } from './accountTables';
 
-const SIGN_IN_TABLES = new Set(['tokens', 'authorization_codes']);
+/** Sign-in secrets, and summaries that only repeat the readings. */
+const LEFT_OUT_TABLES = new Set(['tokens', 'authorization_codes', 'roll_ups']);
 const LEFT_OUT_COLUMN = /^account_id$|hash$/;
 /** Columns that hold a JSON document as text. */
-const JSON_COLUMN = /^(body|facts)$/;
+const JSON_COLUMNS = new Set(['body', 'facts']);
 /** A phone holds the download in memory, and an account's terrain can run to gigabytes. */
 const MAX_FILE_BYTES = 100e6;
 const LEFT_OUT_NOTE =
@@ -19,21 +20,23 @@ interface Entry {
   content: Iterable<string> | AsyncIterable<string | Buffer>;
 }
 
-function toJson(row: Row): string {
-  const fields = Object.entries(row)
-    .filter(([column]) => !LEFT_OUT_COLUMN.test(column))
-    .map(([column, value]) => {
-      if (Buffer.isBuffer(value)) return [column, value.toString('base64')];
-      return [column, JSON_COLUMN.test(column) && typeof value === 'string' ? JSON.parse(value) : value];
-    });
-  return JSON.stringify(Object.fromEntries(fields));
+function toJsonLines(rows: Row[]): string[] {
+  const columns = Object.keys(rows[0] ?? {}).filter((column) => !LEFT_OUT_COLUMN.test(column));
+  return rows.map((row) => {
+    const fields: Row = {};
+    for (const column of columns) {
+      const value = row[column];
+      fields[column] = typeof value === 'string' && JSON_COLUMNS.has(column) ? JSON.parse(value) : value;
+    }
+    return JSON.stringify(fields);
+  });
 }
 
 async function* asJsonArray(pages: AsyncIterable<Row[]>): AsyncGenerator<string> {
   let separator = '\n';
   yield '[';
   for await (const rows of pages) {
-    yield separator + rows.map(toJson).join(',\n');
+    yield separator + toJsonLines(rows).join(',\n');
     separator = ',\n';
   }
   yield '\n]\n';
@@ -61,7 +64,7 @@ async function* entriesOf({ db, config }: Services, accountId: string): AsyncGen
   yield { file: new ZipDeflate('account.json'), content: [JSON.stringify(account, null, 2)] };
 
   for (const table of await tablesOfAccounts(db)) {
-    if (SIGN_IN_TABLES.has(table)) continue;
+    if (LEFT_OUT_TABLES.has(table)) continue;
     const content = asJsonArray(readAccountRows(db, table, accountId));
     yield { file: new ZipDeflate(`${table}.json`, { level: 1 }), content };
   }
