@@ -26,6 +26,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-sensors', () => ({ Barometer: { isAvailableAsync: async () => false } }));
 jest.mock('@/services/serverUrl', () => ({ SERVER_URL: 'http://127.0.0.1:1' }));
 
 // Every call fails as it does with no signal, unless a test says otherwise.
