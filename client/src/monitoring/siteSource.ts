@@ -1,31 +1,16 @@
-import type { AlertRule, FiredAlert } from '@sugarhouse/core/monitoring/alerts';
+import type { AlertRule } from '@sugarhouse/core/monitoring/alerts';
 import type { Moment } from '@sugarhouse/core/monitoring/moment';
-import type { Series } from '@sugarhouse/core/monitoring/series';
-import type { Reading, Site } from '@sugarhouse/core/monitoring/site';
+import type { ServedSite, SiteAlerts, SiteHistory } from '@sugarhouse/core/monitoring/protocol';
 import type { Span, UtcOffset } from '@sugarhouse/core/monitoring/time';
 import type { MapDocument } from '@sugarhouse/core/records/map';
+import type { KeptCopies } from './keptCopies';
+
+export type { SiteAlerts, SiteHistory };
 
 /** A site as it stands now. */
-export interface LiveSite extends Site {
-  /** Each sensor's last known reading, however old. */
-  latest: readonly Reading[];
-  /** What the timeline covers. It should hold the source's `now()`. */
-  season: Span;
-  hasMap: boolean;
+export interface LiveSite extends ServedSite {
+  /** Told in advance. Without them, they are found in the site's readings. */
   moments?: readonly Moment[];
-}
-
-/** Every sensor's readings over a span, by sensor id, in buckets that start on multiples of `stepMs`. */
-export interface SiteHistory {
-  span: Span;
-  /** A multiple of `FINEST_STEP_MS`. Where a season comes back coarser, a zoomed timeline asks again for less. */
-  stepMs: number;
-  series: Readonly<Record<string, Series>>;
-}
-
-export interface SiteAlerts {
-  rules: readonly AlertRule[];
-  fired: readonly FiredAlert[];
 }
 
 export interface RuleEditor {
@@ -47,6 +32,10 @@ export interface SiteSource {
   /** What Live means here, if not the present. */
   liveNote?: string;
   clock: SiteClock;
+  /** Where its maps' terrain is served, if not with the viewer's own. */
+  terrainPath?: string;
+  /** Its last answers, for when the server is out of reach. */
+  kept?: KeptCopies;
   listSites(): Promise<LiveSite[]>;
   loadHistory(siteId: string, span: Span): Promise<SiteHistory>;
   loadMap(siteId: string): Promise<MapDocument | null>;
@@ -55,6 +44,9 @@ export interface SiteSource {
   /** Absent where the viewer may not change them. */
   rules?: RuleEditor;
 }
+
+export const badgeOf = (source: SiteSource, site: LiveSite): string | undefined =>
+  site.simulated ? 'Simulated' : source.badge;
 
 export const deviceClock: SiteClock = {
   now: () => Date.now(),

@@ -6,14 +6,17 @@ const CLOCK_TICK_MS = 10_000;
 
 /** A site's last known readings, ageing by its clock whether or not new ones arrive. */
 export function useLiveStatus(site: LiveSite, clock: SiteClock): { now: number; status: SiteStatus } {
-  const [now, setNow] = useState(() => clock.now());
+  const [ticks, setTicks] = useState(0);
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), CLOCK_TICK_MS);
+    const timer = setInterval(() => setTicks((count) => count + 1), CLOCK_TICK_MS);
     return () => clearInterval(timer);
-  }, [clock]);
+  }, []);
 
   return useMemo(() => {
+    void ticks;
+    // Read again with each new reading too, since the reply that brought it may have corrected the clock.
+    const now = clock.now();
     const latest = new Map(site.latest.map((reading) => [reading.sensorId, reading]));
     return { now, status: siteStatusAt(site, (sensorId) => latest.get(sensorId), now) };
-  }, [site, now]);
+  }, [site, clock, ticks]);
 }

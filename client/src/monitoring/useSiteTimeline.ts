@@ -1,6 +1,9 @@
-import { EMPTY_SERIES, lastReadingAt, spansAtOrUnder, type Series } from '@sugarhouse/core/monitoring/series';
-import type { Site } from '@sugarhouse/core/monitoring/site';
-import { FREEZING_F, siteStatusAt, type SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
+import { findMoments } from '@sugarhouse/core/monitoring/foundMoments';
+import { frameAt, seriesOf, type SiteFrame } from '@sugarhouse/core/monitoring/history';
+import type { Moment } from '@sugarhouse/core/monitoring/moment';
+import { isSeasonOver } from '@sugarhouse/core/monitoring/seasonSpan';
+import { FINEST_STEP_MS, spansAtOrUnder } from '@sugarhouse/core/monitoring/series';
+import { FREEZING_F } from '@sugarhouse/core/monitoring/siteStatus';
 import type { Span } from '@sugarhouse/core/monitoring/time';
 import {
   LIVE_TIMELINE,
@@ -11,24 +14,10 @@ import {
 } from '@sugarhouse/core/monitoring/timeline';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSiteHistory, type WindowHistory } from './queries';
-import type { LiveSite, SiteHistory, SiteSource } from './siteSource';
+import type { LiveSite, SiteSource } from './siteSource';
 import { useLiveStatus } from './useLiveStatus';
 
 const PLAY_TICK_MS = 120;
-
-export const seriesOf = (history: SiteHistory | undefined, sensorId: string | undefined): Series =>
-  history?.series[sensorId ?? ''] ?? EMPTY_SERIES;
-
-export interface SiteFrame {
-  at: number;
-  status: SiteStatus;
-}
-
-/** A roll-up knows each sensor's last reading only on its steps, so the frame stands on one and says so. */
-export function frameAt(site: Site, history: SiteHistory, cursor: number): SiteFrame {
-  const at = Math.floor(cursor / history.stepMs) * history.stepMs;
-  return { at, status: siteStatusAt(site, (sensorId) => lastReadingAt(seriesOf(history, sensorId), at), at) };
-}
 
 export interface SiteTimeline extends SiteFrame, WindowHistory {
   timeline: Timeline;
@@ -36,6 +25,7 @@ export interface SiteTimeline extends SiteFrame, WindowHistory {
   window: Span;
   /** When the air was at or below freezing. */
   freezes: readonly Span[];
+  moments: readonly Moment[];
   now: number;
   isLive: boolean;
   move: (action: TimelineAction) => void;
@@ -44,7 +34,9 @@ export interface SiteTimeline extends SiteFrame, WindowHistory {
 /** One cursor over a site's season, and how the site stood there. Every view of the site draws from it. */
 export function useSiteTimeline(source: SiteSource, site: LiveSite): SiteTimeline {
   const live = useLiveStatus(site, source.clock);
-  const [timeline, setTimeline] = useState(LIVE_TIMELINE);
+  const [timeline, setTimeline] = useState<Timeline>(() =>
+    isSeasonOver(site.season, live.now) ? { ...LIVE_TIMELINE, cursor: site.season.to - 1 } : LIVE_TIMELINE,
+  );
   const bounds = { season: site.season, now: live.now };
   const latestBounds = useRef(bounds);
   useEffect(() => void (latestBounds.current = bounds));
@@ -62,8 +54,10 @@ export function useSiteTimeline(source: SiteSource, site: LiveSite): SiteTimelin
   const { from, to } = windowOf(timeline, bounds);
   const window = useMemo(() => ({ from, to }), [from, to]);
   const loaded = useSiteHistory(source, site, window);
-  const { history } = loaded;
-  const { cursor } = timeline;
+  const { history, overview } = loaded;
+  // A running season ends on the step after now, and no reading can be known there yet.
+  const endsNow = site.season.to - live.now <= FINEST_STEP_MS;
+  const cursor = endsNow && (timeline.cursor ?? 0) > live.now ? null : timeline.cursor;
   const past = useMemo(
     () => (cursor === null || !history ? null : frameAt(site, history, cursor)),
     [site, history, cursor],
@@ -72,6 +66,12 @@ export function useSiteTimeline(source: SiteSource, site: LiveSite): SiteTimelin
   const air = seriesOf(history, site.sensors.find(({ kind }) => kind === 'temperature')?.id);
   const freezes = useMemo(() => spansAtOrUnder(air, FREEZING_F), [air]);
 
+  const { id, name, sensors, moments: told } = site;
+  const moments = useMemo(
+    () => told ?? (overview ? findMoments({ id, name, sensors }, overview) : []),
+    [told, id, name, sensors, overview],
+  );
+
   const frame = past ?? { at: live.now, status: live.status };
-  return { ...loaded, ...frame, timeline, window, freezes, now: live.now, isLive: !past, move };
+  return { ...loaded, ...frame, timeline, window, freezes, moments, now: live.now, isLive: !past, move };
 }

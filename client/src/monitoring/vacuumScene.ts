@@ -1,6 +1,11 @@
 import { midpoint } from '@sugarhouse/core/maps/geodesy';
-import type { LineCondition, SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
-import { formatFigure } from '@sugarhouse/core/monitoring/wording';
+import {
+  allStatuses,
+  type LineCondition,
+  type SensorStatus,
+  type SiteStatus,
+} from '@sugarhouse/core/monitoring/siteStatus';
+import { formatFigure, formatReading } from '@sugarhouse/core/monitoring/wording';
 import type { UnitSystem } from '@sugarhouse/core/units/measures';
 import { INK } from '../maps/inks';
 import type { MapScene, SceneLine, SceneMark } from '../maps/scene';
@@ -24,9 +29,13 @@ export const conditionInk = (condition: LineCondition): string =>
 
 const NAMED_CONDITIONS: LineCondition[] = ['leak', 'weak', 'stale'];
 
+const formatPinReading = ({ sensor, value, stale }: SensorStatus, system: UnitSystem): string =>
+  stale ? 'stale' : formatReading(value, sensor.kind, system);
+
 /**
  * A map's scene with each watched line coloured and labelled by its vacuum. A line in trouble is also marked and
- * named, under the line so that the label does not hide it. Width and dashes repeat what colour says.
+ * named, under the line so that the label does not hide it. Width and dashes repeat what colour says. A sensor
+ * on no line shows its reading at its pin.
  */
 export function vacuumScene(plain: MapScene, status: SiteStatus, system: UnitSystem): MapScene {
   const unwatched = new Map(plain.lines.map((line) => [line.id, line]));
@@ -54,11 +63,16 @@ export function vacuumScene(plain: MapScene, status: SiteStatus, system: UnitSys
       marks.push({ id: `${id}:mark`, position, shape: 'warning', color, label: `${sensor.name} ${figure}` });
     }
   }
+  const atPins = allStatuses(status).filter(({ sensor }) => !sensor.lineId);
   const others = [...unwatched.values()].map((line) => ({ ...line, color: INK.existing }));
   return {
     ...plain,
     lines: [...watched, ...others],
     marks,
-    pins: plain.pins.map((pin) => ({ ...pin, label: undefined })),
+    pins: plain.pins.flatMap((pin) => {
+      const here = atPins.filter(({ sensor }) => sensor.pinId === pin.id);
+      const label = here.map((each) => formatPinReading(each, system)).join(' · ') || undefined;
+      return label || pin.type === 'pumpHouse' ? [{ ...pin, label }] : [];
+    }),
   };
 }

@@ -87,6 +87,13 @@ export function groupIntoEpisodes(fired: readonly FiredAlert[]): AlertEpisode[] 
   return episodes.reverse();
 }
 
+/** `below 20 inHg`. A threshold keeps the decimals that it was typed with. */
+export function describeCondition(rule: Condition, kind: SensorKind, system: UnitSystem): string {
+  const measure = SENSOR_MEASURES[kind];
+  const decimals = measure[system].factor === 1 ? 2 : undefined;
+  return `${COMPARATOR_WORDS[rule.comparator]} ${formatMeasure(rule.threshold, measure, system, decimals)}`;
+}
+
 /** `Vacuum below 20 inHg` */
 export const describeRule = (rule: Condition, kind: SensorKind, system: UnitSystem): string =>
-  `${METRIC_NAMES[kind]} ${COMPARATOR_WORDS[rule.comparator]} ${formatMeasure(rule.threshold, SENSOR_MEASURES[kind], system)}`;
+  `${METRIC_NAMES[kind]} ${describeCondition(rule, kind, system)}`;

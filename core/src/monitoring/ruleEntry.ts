@@ -1,11 +1,19 @@
 import { formatMeasure } from '../units/format';
 import type { UnitSystem } from '../units/measures';
+import type { AlertRule } from './alerts';
 import { SENSOR_MEASURES, type SensorKind } from './site';
 
 const THRESHOLD_RANGES: Record<SensorKind, [number, number]> = {
   vacuum: [0, 30],
   tankLevel: [0, 100],
   temperature: [-58, 248],
+};
+
+/** Where a new rule starts: lost vacuum, a tank about to overflow, and frost. */
+export const USUAL_CONDITIONS: Record<SensorKind, Pick<AlertRule, 'comparator' | 'threshold'>> = {
+  vacuum: { comparator: 'lt', threshold: 20 },
+  tankLevel: { comparator: 'gt', threshold: 90 },
+  temperature: { comparator: 'lt', threshold: 32 },
 };
 
 /** Why a threshold, in its stored unit, cannot be used. The form and the server both ask. */

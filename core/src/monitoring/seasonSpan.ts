@@ -5,9 +5,10 @@ import { ceilTo, DAY_MS, floorTo, HOUR_MS, type Span } from './time';
 /** A site that has been silent this long has finished its season. */
 const OFF_SEASON_AFTER_MS = 7 * DAY_MS;
 
+const yearOf = (at: number): number => seasonYearOf(new Date(at).toISOString());
+
 /** The first of October before the spring that `at` counts towards. */
-export const seasonStartOf = (at: number): number =>
-  Date.UTC(seasonYearOf(new Date(at).toISOString()) - 1, 9, 1);
+export const seasonStartOf = (at: number): number => Date.UTC(yearOf(at) - 1, 9, 1);
 
 /** What the timeline covers, given the first and last reading of a site's latest season. */
 export function timelineSpan(readings: Span, now: number): Span {
@@ -18,3 +19,7 @@ export function timelineSpan(readings: Span, now: number): Span {
 
 export const isSeasonOver = (season: Span, now: number): boolean =>
   now - season.to > OFF_SEASON_AFTER_MS - FINEST_STEP_MS;
+
+/** `2025 season`, once it is over. */
+export const finishedSeasonName = (season: Span, now: number): string | undefined =>
+  isSeasonOver(season, now) ? `${yearOf(season.to - 1)} season` : undefined;

@@ -1,35 +1,59 @@
-import { sourceKey, useSiteAlerts } from '@sugarhouse/client/monitoring/queries';
-import { useUnits } from '@sugarhouse/client/state/hooks';
-import { describeRule, type AlertRule } from '@sugarhouse/core/monitoring/alerts';
-import { useQueryClient } from '@tanstack/react-query';
+import { useSiteAlerts } from '@sugarhouse/client/monitoring/queries';
+import { badgeOf } from '@sugarhouse/client/monitoring/siteSource';
+import { ALERT_CHECK_KEY } from '@sugarhouse/client/monitoring/sourceIds';
+import { useRuntime } from '@sugarhouse/client/state/hooks';
+import type { AlertRule } from '@sugarhouse/core/monitoring/alerts';
+import { USUAL_CONDITIONS } from '@sugarhouse/core/monitoring/ruleEntry';
+import type { Sensor } from '@sugarhouse/core/monitoring/site';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
-import { AlertHistory } from '@/components/monitor/AlertHistory';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { AlertHistory } from '@/components/alerts/AlertHistory';
+import { DeliveryCard } from '@/components/alerts/DeliveryCard';
+import { RuleList } from '@/components/alerts/RuleList';
+import { RuleSheet } from '@/components/alerts/RuleSheet';
+import { LastKnownBanner } from '@/components/monitor/LastKnownBanner';
 import { WithSite, type SiteProps } from '@/components/monitor/WithSite';
 import { Banner } from '@/components/ui/Banner';
-import { Card, SectionTitle } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Card';
+import { showError } from '@/components/ui/overlays';
 import { Screen } from '@/components/ui/Screen';
 import { QueryLoading } from '@/components/ui/States';
-import { ToggleRow } from '@/components/ui/ToggleRow';
-import { useAction } from '@/hooks/useAction';
 
 function AlertSettings({ source, site }: SiteProps): ReactElement {
-  const system = useUnits();
-  const queryClient = useQueryClient();
+  const { newId, queryClient } = useRuntime();
   const query = useSiteAlerts(source, site.id);
-  const save = useAction(async (rule: AlertRule) => {
-    await source.rules?.save(site.id, rule);
-    await queryClient.invalidateQueries({ queryKey: [...sourceKey(source), site.id, 'alerts'] });
-  });
+  const [editing, setEditing] = useState<{ rule: AlertRule; isNew?: boolean }>();
+  const { rules: editor } = source;
   const alerts = query.data;
+  const [firstSensor] = site.sensors;
+
+  async function change(call: Promise<void> | undefined): Promise<void> {
+    await call;
+    // An account that had no site when the app opened has been checking only now and then.
+    void queryClient.invalidateQueries({ queryKey: [ALERT_CHECK_KEY] });
+    await query.refetch();
+  }
+  const save = (rule: AlertRule): Promise<void> => change(editor?.save(site.id, rule));
+  const addFor = ({ id: sensorId, kind }: Sensor): void =>
+    setEditing({
+      isNew: true,
+      rule: { ...USUAL_CONDITIONS[kind], id: newId(), sensorId, enabled: true, lastFiredAt: null },
+    });
 
   return (
     <Screen
-      eyebrow={[site.name, source.badge].filter(Boolean).join(' · ')}
+      eyebrow={[site.name, badgeOf(source, site)].filter(Boolean).join(' · ')}
       title="Alert settings"
       testID="alert-settings"
+      footer={
+        editor &&
+        alerts &&
+        firstSensor && <Button label="Add a rule" icon={Plus} onPress={() => addFor(firstSensor)} />
+      }
     >
-      {!source.rules && (
+      {!editor && (
         <Banner
           icon={Lock}
           message="Alert settings are disabled here, and nothing is sent. On a site of your own, each rule notifies you at most once in 30 minutes."
@@ -37,32 +61,39 @@ function AlertSettings({ source, site }: SiteProps): ReactElement {
       )}
       {alerts ? (
         <>
-          <Card title="Rules">
-            {site.sensors.flatMap((sensor) =>
-              alerts.rules
-                .filter(({ sensorId }) => sensorId === sensor.id)
-                .map((rule) => (
-                  <ToggleRow
-                    key={rule.id}
-                    label={describeRule(rule, sensor.kind, system)}
-                    hint={sensor.name}
-                    value={rule.enabled}
-                    disabled={!source.rules || save.isBusy}
-                    onChange={(enabled) => save.run({ ...rule, enabled })}
-                  />
-                )),
-            )}
-          </Card>
-          <SectionTitle title={source.rules ? 'Fired alerts' : 'What they would have fired'} />
+          <LastKnownBanner query={query} />
+          <RuleList
+            sensors={site.sensors}
+            rules={alerts.rules}
+            onSwitch={editor && ((rule) => void save(rule).catch(showError))}
+            onEdit={editor && ((rule) => setEditing({ rule }))}
+          />
+          {editor && <DeliveryCard />}
+          <SectionTitle title={editor ? 'Fired alerts' : 'What they would have fired'} />
           <AlertHistory source={source} site={site} fired={alerts.fired} />
         </>
       ) : (
         <QueryLoading query={query} />
+      )}
+      {editing && (
+        <RuleSheet
+          site={site}
+          rule={editing.rule}
+          onSave={save}
+          onDelete={editing.isNew ? undefined : () => change(editor?.remove(site.id, editing.rule.id))}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Screen>
   );
 }
 
 export default function AlertSettingsScreen(): ReactElement {
-  return <WithSite title="Alert settings" screen={AlertSettings} />;
+  return (
+    <WithSite
+      title="Alert settings"
+      screen={AlertSettings}
+      allows={(source) => source.loadAlerts !== undefined}
+    />
+  );
 }

@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Loaded } from '@sugarhouse/client/monitoring/queries';
+import { badgeOf } from '@sugarhouse/client/monitoring/siteSource';
 import { useSiteTimeline } from '@sugarhouse/client/monitoring/useSiteTimeline';
 import { leakHuntHint } from '@sugarhouse/core/monitoring/leakHunt';
+import { finishedSeasonName } from '@sugarhouse/core/monitoring/seasonSpan';
 import Bell from 'lucide-react-native/icons/bell';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChartsView } from '@/components/monitor/ChartsView';
+import { LastKnownBanner } from '@/components/monitor/LastKnownBanner';
 import { GuideNote, MomentList, MomentNote } from '@/components/monitor/Moments';
 import { LinesView, ReadingsView } from '@/components/monitor/ReadingsView';
 import { TimelineDeck } from '@/components/monitor/TimelineDeck';
@@ -18,13 +23,12 @@ import { Segmented, type Option } from '@/components/ui/Segmented';
 import { space } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 
-function SiteDetail({ source, site }: SiteProps): ReactElement {
+function SiteDetail({ source, site, query }: SiteProps & { query: Loaded<unknown> }): ReactElement {
   const navigation = useNav();
   const view = useSiteTimeline(source, site);
   const { tab, sensor, moment, hunt, showTab, openSensor, openMoment, closeNote } = useSiteViews(site, view);
-  const { moments = [] } = site;
   const { utcOffsetAt } = source.clock;
-  const { move } = view;
+  const { moments, move } = view;
 
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -35,22 +39,42 @@ function SiteDetail({ source, site }: SiteProps): ReactElement {
     { value: 'readings', label: 'Readings' },
     ...(site.hasMap ? [{ value: 'map', label: 'Map' } as const] : []),
     { value: 'charts', label: 'Charts' },
-    ...(moments.length > 0 ? [{ value: 'moments', label: 'Moments' } as const] : []),
+    { value: 'moments', label: 'Moments' },
   ];
   const Readings = hunt === 'searching' ? LinesView : ReadingsView;
   const goLive = (): void => {
     move({ type: 'live' });
     if (moment) closeNote();
   };
-  const openAlerts = (): void =>
-    navigation.navigate('AlertSettings', { sourceId: source.id, siteId: site.id });
+  const address = { sourceId: source.id, siteId: site.id };
+  const actions = (
+    <>
+      {source.loadAlerts && (
+        <IconButton
+          icon={Bell}
+          label="Alert settings"
+          onPress={() => navigation.navigate('AlertSettings', address)}
+        />
+      )}
+      {site.setup && (
+        <IconButton
+          icon={Settings}
+          label="Site setup"
+          onPress={() => navigation.navigate('SiteSetup', address)}
+        />
+      )}
+    </>
+  );
 
   return (
     <ScreenFrame
-      eyebrow={source.badge}
+      eyebrow={
+        [badgeOf(source, site), finishedSeasonName(site.season, view.now)].filter(Boolean).join(' · ') ||
+        undefined
+      }
       title={site.name}
       testID="site-screen"
-      actions={source.loadAlerts && <IconButton icon={Bell} label="Alert settings" onPress={openAlerts} />}
+      actions={actions}
       footer={<TimelineDeck source={source} site={site} view={view} onLive={goLive} />}
     >
       <View style={styles.tabs}>
@@ -61,6 +85,7 @@ function SiteDetail({ source, site }: SiteProps): ReactElement {
         tabIndex={0}
         contentContainerStyle={styles.content}
       >
+        <LastKnownBanner query={query} />
         {moment && tab !== 'moments' && (
           <MomentNote
             moment={moment}
@@ -81,7 +106,7 @@ function SiteDetail({ source, site }: SiteProps): ReactElement {
         {tab === 'readings' && <Readings status={view.status} onOpen={openSensor} />}
         {tab === 'map' && <VacuumMap source={source} site={site} status={view.status} onOpen={openSensor} />}
         {tab === 'charts' && <ChartsView view={view} utcOffsetAt={utcOffsetAt} focus={sensor} />}
-        {tab === 'moments' && (
+        {tab === 'moments' && view.overview && (
           <MomentList moments={moments} utcOffsetAt={utcOffsetAt} onChoose={openMoment} />
         )}
       </ScrollView>

@@ -7,6 +7,8 @@ declare module '@/navigation/routes' {
     /** Opens on a sensor's chart, at a time in milliseconds, or with a guide, if given one. */
     Site: SiteAddress & { sensorId?: string; at?: string; guide?: 'leak' | 'moments' };
     AlertSettings: SiteAddress;
+    SiteSetup: SiteAddress;
+    PublishedWoods: undefined;
   }
 }
 
@@ -16,5 +18,12 @@ export const monitorRoutes: Route[] = [
     name: 'AlertSettings',
     path: 'monitor/:sourceId/:siteId/alerts',
     load: () => import('./AlertSettingsScreen'),
+  },
+  { name: 'SiteSetup', path: 'monitor/:sourceId/:siteId/setup', load: () => import('./SiteSetupScreen') },
+  {
+    name: 'PublishedWoods',
+    path: 'real-sugarbush',
+    load: () => import('./PublishedWoodsScreen'),
+    readOnly: 'host',
   },
 ];

@@ -15,7 +15,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, space, tones } from '@/constants/theme';
 import { Legend } from './Legend';
 import { FREEZE_GROUND } from './Plot';
-import { KIND_INKS, REFERENCE_INK, SensorChart } from './SensorChart';
+import { KIND_INKS, REFERENCE_INK } from './looks';
+import { SensorChart } from './SensorChart';
 
 /** Temperature explains the other two, so it sits next to whichever comes first. */
 const KINDS_AFTER_FOCUS: SensorKind[] = ['temperature', 'vacuum', 'tankLevel'];

@@ -19,6 +19,8 @@ interface ListProps {
 }
 
 export function MomentList({ moments, utcOffsetAt, onChoose }: ListProps): ReactNode {
+  if (moments.length === 0)
+    return <Text variant="caption">Nothing stands out in this season’s readings yet.</Text>;
   return moments.map((moment) => (
     <Row
       key={moment.id}

@@ -22,15 +22,18 @@ export interface InkedTrace {
   strokeWidth: number;
 }
 
-interface PlotProps {
-  window: Span;
-  width: number;
+export interface Drawing {
   height: number;
   yOf: (value: number) => number;
   traces: readonly InkedTrace[];
-  freezes: readonly Span[];
   /** Pixel rows to rule. */
   gridRows?: readonly number[];
+}
+
+interface PlotProps extends Drawing {
+  window: Span;
+  width: number;
+  freezes: readonly Span[];
   drag?: DragHandlers;
 }
 

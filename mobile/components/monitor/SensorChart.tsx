@@ -1,9 +1,10 @@
-import { seriesOf, type SiteTimeline } from '@sugarhouse/client/monitoring/useSiteTimeline';
+import type { SiteTimeline } from '@sugarhouse/client/monitoring/useSiteTimeline';
 import { useUnits } from '@sugarhouse/client/state/hooks';
+import { seriesOf } from '@sugarhouse/core/monitoring/history';
 import { rangeOf, traceOf } from '@sugarhouse/core/monitoring/series';
 import { SENSOR_MEASURES, type Sensor, type SensorKind } from '@sugarhouse/core/monitoring/site';
 import { FREEZING_F } from '@sugarhouse/core/monitoring/siteStatus';
-import type { UtcOffset } from '@sugarhouse/core/monitoring/time';
+import { isWithin, type UtcOffset } from '@sugarhouse/core/monitoring/time';
 import { formatReading } from '@sugarhouse/core/monitoring/wording';
 import { formatNumber } from '@sugarhouse/core/units/format';
 import { toShown } from '@sugarhouse/core/units/measures';
@@ -11,19 +12,13 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { linearScale, roundAxis } from '@/components/charts/scale';
 import { Text } from '@/components/ui/Text';
-import { colors, tones } from '@/constants/theme';
-import { AtTime, CursorLine, Plot, TimeAxis } from './Plot';
-import { useWidth } from './useWidth';
+import { colors } from '@/constants/theme';
+import { KIND_INKS, REFERENCE_INK } from './looks';
+import { AtTime, CursorLine } from './Plot';
+import { TimePlot } from './TimePlot';
 
 const HEIGHT = 112;
 const MARGIN = 8;
-
-export const KIND_INKS: Record<SensorKind, string> = {
-  vacuum: tones.success.text,
-  tankLevel: tones.info.text,
-  temperature: colors.syrup,
-};
-export const REFERENCE_INK = colors.inputBorder;
 
 /** What an axis shows at least, so that a steady sensor does not look restless. */
 const LEAST_RANGES: Record<SensorKind, [number, number]> = {
@@ -43,11 +38,10 @@ interface Props {
 }
 
 export function SensorChart({ sensor, reference, value, view, utcOffsetAt }: Props): ReactElement {
-  const { history, window, freezes, at } = view;
+  const { history, window, at, error } = view;
   const { id, kind } = sensor;
   const referenceId = reference?.id;
   const system = useUnits();
-  const [width, onLayout] = useWidth();
 
   const { traces, yOf, ticks, gridRows, range } = useMemo(() => {
     const unit = SENSOR_MEASURES[kind][system];
@@ -65,13 +59,15 @@ export function SensorChart({ sensor, reference, value, view, utcOffsetAt }: Pro
       yOf: (stored: number) => rowOf(toShown(stored, unit)),
       ticks: axis.ticks,
       gridRows: axis.ticks.map(rowOf),
-      range: rangeOf([own]),
+      // A trace also holds a point beyond each edge.
+      range: rangeOf([own.map((stretch) => stretch.filter((point) => isWithin(point.at, window)))]),
     };
   }, [history, window, id, referenceId, kind, system]);
 
+  const emptyNote = history ? 'No readings in this stretch' : error ? 'Not loaded' : 'Loading…';
   const summary = range
     ? `from ${formatReading(range.min, kind, system)} to ${formatReading(range.max, kind, system)}`
-    : 'no readings in this stretch';
+    : emptyNote;
   return (
     <View accessible role="img" aria-label={`Chart of ${sensor.name}: ${summary}`} style={styles.chart}>
       <View style={styles.labels}>
@@ -87,33 +83,24 @@ export function SensorChart({ sensor, reference, value, view, utcOffsetAt }: Pro
           </Text>
         ))}
       </View>
-      <View style={styles.plot} onLayout={onLayout}>
-        <View style={styles.area}>
-          {width > 0 && (
-            <Plot
-              window={window}
-              width={width}
-              height={HEIGHT}
-              yOf={yOf}
-              traces={traces}
-              freezes={freezes}
-              gridRows={gridRows}
-            />
+      <TimePlot
+        view={view}
+        utcOffsetAt={utcOffsetAt}
+        drawing={{ height: HEIGHT, yOf, traces, gridRows }}
+        style={styles.plot}
+      >
+        {!range && (
+          <Text variant="caption" center>
+            {emptyNote}
+          </Text>
+        )}
+        <AtTime at={at} window={window}>
+          <CursorLine />
+          {value !== null && (
+            <View style={[styles.dot, { top: yOf(value) - 6, backgroundColor: KIND_INKS[kind] }]} />
           )}
-          {history && !range && (
-            <Text variant="caption" center>
-              No readings in this stretch
-            </Text>
-          )}
-          <AtTime at={at} window={window}>
-            <CursorLine />
-            {value !== null && (
-              <View style={[styles.dot, { top: yOf(value) - 6, backgroundColor: KIND_INKS[kind] }]} />
-            )}
-          </AtTime>
-        </View>
-        <TimeAxis window={window} width={width} utcOffsetAt={utcOffsetAt} />
-      </View>
+        </AtTime>
+      </TimePlot>
     </View>
   );
 }
@@ -123,7 +110,6 @@ const styles = StyleSheet.create({
   labels: { width: 30 },
   label: { position: 'absolute', right: 6 },
   plot: { flex: 1 },
-  area: { height: HEIGHT, justifyContent: 'center' },
   dot: {
     position: 'absolute',
     width: 12,

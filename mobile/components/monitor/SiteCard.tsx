@@ -1,6 +1,7 @@
-import type { LiveSite, SiteSource } from '@sugarhouse/client/monitoring/siteSource';
+import { badgeOf, type LiveSite, type SiteSource } from '@sugarhouse/client/monitoring/siteSource';
 import { useLiveStatus } from '@sugarhouse/client/monitoring/useLiveStatus';
 import { useUnits } from '@sugarhouse/client/state/hooks';
+import { finishedSeasonName } from '@sugarhouse/core/monitoring/seasonSpan';
 import { allStatuses } from '@sugarhouse/core/monitoring/siteStatus';
 import { formatFreshness, formatReading } from '@sugarhouse/core/monitoring/wording';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -19,9 +20,12 @@ import { VerdictChip } from './VerdictChip';
 export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite }): ReactElement {
   const navigation = useNav();
   const system = useUnits();
-  const { status } = useLiveStatus(site, source.clock);
+  const { status, now } = useLiveStatus(site, source.clock);
   const [main] = allStatuses(status);
   const address = { sourceId: source.id, siteId: site.id };
+  const badge = badgeOf(source, site);
+  const finished = finishedSeasonName(site.season, now);
+  const note = finished ? `Off season. Open it to replay the ${finished}.` : source.liveNote;
   return (
     <View style={styles.site} testID="site-card">
       <Touchable onPress={() => navigation.navigate('Site', address)}>
@@ -32,11 +36,11 @@ export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite 
         >
           <View style={styles.chips}>
             <VerdictChip status={status} />
-            {source.badge && <Chip label={source.badge} tone="warning" />}
+            {badge && <Chip label={badge} tone={badge === 'Simulated' ? 'warning' : 'info'} />}
           </View>
-          {source.liveNote && (
+          {note && (
             <Text variant="caption" color={colors.onPrimaryMuted}>
-              {source.liveNote}
+              {note}
             </Text>
           )}
           <View style={styles.chevron}>

@@ -1,5 +1,6 @@
 import type { LiveSite, SiteSource } from '@sugarhouse/client/monitoring/siteSource';
 import type { SiteTimeline } from '@sugarhouse/client/monitoring/useSiteTimeline';
+import { METRIC_NAMES } from '@sugarhouse/core/monitoring/site';
 import { isWithin } from '@sugarhouse/core/monitoring/time';
 import type { Zoom } from '@sugarhouse/core/monitoring/timeline';
 import { formatInstant } from '@sugarhouse/core/monitoring/wording';
@@ -15,7 +16,7 @@ import { Segmented, type Option } from '@/components/ui/Segmented';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radii, space } from '@/constants/theme';
-import { TimelineTrack } from './TimelineTrack';
+import { TimelineTrack, trackedKind } from './TimelineTrack';
 
 const ZOOM_OPTIONS: Option<Zoom>[] = [
   { value: 'season', label: 'Season' },
@@ -33,8 +34,10 @@ interface Props {
 
 function captionOf({ source, site, view }: Props): string {
   if (!view.history) return 'Loading the season…';
+  if (view.lacksDetail) return 'Finer detail could not be loaded';
   if (view.isLive) return source.liveNote ?? 'Drag to look back';
-  return site.moments?.find(({ span }) => isWithin(view.at, span))?.title ?? 'Vacuum, with frost in blue';
+  const drawn = METRIC_NAMES[trackedKind(site)] + (view.freezes.length > 0 ? ', with frost in blue' : '');
+  return view.moments.find(({ span }) => isWithin(view.at, span))?.title ?? drawn;
 }
 
 /** The timeline and its controls, pinned under every view of a site. */

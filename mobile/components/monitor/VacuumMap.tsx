@@ -3,6 +3,7 @@ import { useSiteMap } from '@sugarhouse/client/monitoring/queries';
 import type { LiveSite, SiteSource } from '@sugarhouse/client/monitoring/siteSource';
 import { conditionInk, vacuumScene } from '@sugarhouse/client/monitoring/vacuumScene';
 import { useUnits } from '@sugarhouse/client/state/hooks';
+import { OWN_TERRAIN_PATH, TerrainPathContext } from '@sugarhouse/client/terrain/device';
 import { SENSOR_MEASURES, type Sensor } from '@sugarhouse/core/monitoring/site';
 import type { LineCondition, SiteStatus } from '@sugarhouse/core/monitoring/siteStatus';
 import { CONDITION_NAMES, formatReading } from '@sugarhouse/core/monitoring/wording';
@@ -34,13 +35,7 @@ export function VacuumMap({ source, site, status, onOpen }: Props): ReactElement
   const system = useUnits();
   const query = useSiteMap(source, site.id);
   const document = query.data;
-  const plain = useMemo(
-    () =>
-      document
-        ? sceneOf({ ...document, areas: [], pins: document.pins.filter(({ type }) => type === 'pumpHouse') })
-        : EMPTY_SCENE,
-    [document],
-  );
+  const plain = useMemo(() => (document ? sceneOf({ ...document, areas: [] }) : EMPTY_SCENE), [document]);
   const scene = useMemo(() => vacuumScene(plain, status, system), [plain, status, system]);
 
   if (document === undefined) return <QueryLoading query={query} />;
@@ -54,24 +49,29 @@ export function VacuumMap({ source, site, status, onOpen }: Props): ReactElement
     if (sensor) onOpen(sensor);
   };
   const { pump } = status;
+  const watchesLines = site.sensors.some(({ lineId }) => lineId);
   return (
     <View style={styles.view}>
       <View style={styles.summary}>
         <VerdictChip status={status} />
-        <Text variant="label">
-          {pump && !pump.stale
-            ? `Pump ${formatReading(pump.value, 'vacuum', system)}`
-            : SENSOR_MEASURES.vacuum[system].symbol}
-        </Text>
+        {watchesLines && (
+          <Text variant="label">
+            {pump && !pump.stale
+              ? `Pump ${formatReading(pump.value, 'vacuum', system)}`
+              : SENSOR_MEASURES.vacuum[system].symbol}
+          </Text>
+        )}
       </View>
-      <MapCanvas
-        map={document.map}
-        scene={scene}
-        padding={PADDING}
-        onSelect={openSensorAt}
-        style={styles.map}
-      />
-      <Legend entries={LEGEND} />
+      <TerrainPathContext value={source.terrainPath ?? OWN_TERRAIN_PATH}>
+        <MapCanvas
+          map={document.map}
+          scene={scene}
+          padding={PADDING}
+          onSelect={openSensorAt}
+          style={styles.map}
+        />
+      </TerrainPathContext>
+      {watchesLines && <Legend entries={LEGEND} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
-import { useSites } from '@sugarhouse/client/monitoring/queries';
+import { useIsFocused } from '@react-navigation/native';
+import { useSites, type Loaded } from '@sugarhouse/client/monitoring/queries';
 import type { LiveSite, SiteSource } from '@sugarhouse/client/monitoring/siteSource';
 import { useSiteSource } from '@sugarhouse/client/monitoring/siteSources';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -15,7 +16,9 @@ export interface SiteProps {
 interface Props {
   /** Shown until the site is there. */
   title: string;
-  screen: ComponentType<SiteProps>;
+  screen: ComponentType<SiteProps & { query: Loaded<unknown> }>;
+  /** Whether the screen is for this source's sites at all. */
+  allows?: (source: SiteSource) => boolean;
 }
 
 const NoSuchSite = ({ title }: Pick<Props, 'title'>): ReactElement => (
@@ -23,16 +26,16 @@ const NoSuchSite = ({ title }: Pick<Props, 'title'>): ReactElement => (
     <EmptyState
       icon={Gauge}
       title="This site is not here"
-      message="It may have been removed, or belong to another account. Go back to Monitor to see your sites."
+      message="It may have been removed or withdrawn, or belong to another account. Go back to Monitor to see your sites."
     />
   </Screen>
 );
 
 function FromSource({ source, title, screen: SiteScreen }: Props & { source: SiteSource }): ReactElement {
   const { siteId } = useParams<'Site'>();
-  const query = useSites(source);
+  const query = useSites(source, useIsFocused());
   const site = query.data?.find(({ id }) => id === siteId);
-  if (site) return <SiteScreen key={site.id} source={source} site={site} />;
+  if (site) return <SiteScreen key={site.id} source={source} site={site} query={query} />;
   if (query.data) return <NoSuchSite title={title} />;
   return (
     <Screen title={title}>
@@ -44,5 +47,9 @@ function FromSource({ source, title, screen: SiteScreen }: Props & { source: Sit
 /** Finds the site that the route names, and hands it to `screen`. */
 export function WithSite(props: Props): ReactElement {
   const source = useSiteSource(useParams<'Site'>().sourceId);
-  return source ? <FromSource source={source} {...props} /> : <NoSuchSite title={props.title} />;
+  return source && (props.allows?.(source) ?? true) ? (
+    <FromSource source={source} {...props} />
+  ) : (
+    <NoSuchSite title={props.title} />
+  );
 }

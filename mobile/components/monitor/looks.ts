@@ -1,4 +1,5 @@
 import type { Moment } from '@sugarhouse/core/monitoring/moment';
+import type { SensorKind } from '@sugarhouse/core/monitoring/site';
 import type { Verdict } from '@sugarhouse/core/monitoring/wording';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,7 +11,14 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Squirrel from 'lucide-react-native/icons/squirrel';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { Icon, Tone } from '@/constants/theme';
+import { colors, tones, type Icon, type Tone } from '@/constants/theme';
+
+export const KIND_INKS: Record<SensorKind, string> = {
+  vacuum: tones.success.text,
+  tankLevel: tones.info.text,
+  temperature: colors.syrup,
+};
+export const REFERENCE_INK = colors.inputBorder;
 
 interface Look {
   icon: Icon;

@@ -26,7 +26,7 @@ interface SiteViews extends Shown {
 }
 
 /** Which view of a site is showing, and the note over it. It starts from the route's params. */
-export function useSiteViews(site: LiveSite, { status, move }: SiteTimeline): SiteViews {
+export function useSiteViews(site: LiveSite, { status, moments, move }: SiteTimeline): SiteViews {
   const params = useParams<'Site'>();
   const [shown, setShown] = useState<Shown>({ tab: 'readings' });
   const sensorOf = (id?: string): Sensor | undefined => site.sensors.find((each) => each.id === id);
@@ -38,7 +38,7 @@ export function useSiteViews(site: LiveSite, { status, move }: SiteTimeline): Si
 
   function openSensor(sensor: Sensor): void {
     const isLeaking = status.lines.some((line) => line.sensor.id === sensor.id && line.condition === 'leak');
-    const leak = site.moments?.find(({ topic }) => topic === 'leak');
+    const leak = moments.find(({ topic }) => topic === 'leak');
     if (shown.hunt !== 'searching' || !isLeaking || !leak)
       return setShown({ ...shown, tab: 'charts', sensor });
     outcomeFeedback('success');
@@ -48,7 +48,7 @@ export function useSiteViews(site: LiveSite, { status, move }: SiteTimeline): Si
 
   const follow = useEffectEvent(({ guide, sensorId, at }: typeof params) => {
     if (guide === 'leak') setShown({ tab: 'readings', hunt: 'searching' });
-    if (guide === 'moments' && site.moments) setShown({ tab: 'moments' });
+    if (guide === 'moments') setShown({ tab: 'moments' });
     if (sensorOf(sensorId)) setShown({ tab: 'charts', sensor: sensorOf(sensorId) });
     if (Number(at) > 0) move({ type: 'jump', at: Number(at), zoom: 'day' });
   });

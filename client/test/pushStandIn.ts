@@ -1,0 +1,40 @@
+import { postReadings } from '@sugarhouse/backend/monitoring/testing';
+import type { AlertNotice, AlertTarget, PushChannel, PushPermission } from '../src/monitoring/pushChannel';
+
+/** Stands in for both ends: it emits readings as a gateway does, and records the notifications that come of them. */
+export class PushStandIn implements PushChannel {
+  readonly notices: AlertNotice[] = [];
+  private state: PushPermission = 'unasked';
+  private readonly listeners = new Set<(target: AlertTarget) => void>();
+
+  constructor(
+    private readonly server: { url: string; now: () => number },
+    private readonly gatewayKey: string,
+  ) {}
+
+  emit(sensor: string, value: number) {
+    return postReadings(this.server.url, this.gatewayKey, [{ sensor, at: this.server.now(), value }]);
+  }
+
+  async register() {
+    return (this.state = 'granted' as const);
+  }
+
+  async permission() {
+    return this.state;
+  }
+
+  async receive(notice: AlertNotice) {
+    if (this.state === 'granted') this.notices.push(notice);
+    return this.state === 'granted';
+  }
+
+  onOpen(listener: (target: AlertTarget) => void) {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  tap(notice: AlertNotice) {
+    this.listeners.forEach((listener) => listener(notice.target));
+  }
+}

@@ -1,0 +1,2 @@
+/* global jest */
+module.exports = { defineTask: jest.fn() };
