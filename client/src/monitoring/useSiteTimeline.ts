@@ -2,7 +2,7 @@ import { findMoments } from '@sugarhouse/core/monitoring/foundMoments';
 import { frameAt, seriesOf, type SiteFrame } from '@sugarhouse/core/monitoring/history';
 import type { Moment } from '@sugarhouse/core/monitoring/moment';
 import { isSeasonOver } from '@sugarhouse/core/monitoring/seasonSpan';
-import { FINEST_STEP_MS, spansAtOrUnder } from '@sugarhouse/core/monitoring/series';
+import { spansAtOrUnder } from '@sugarhouse/core/monitoring/series';
 import { FREEZING_F } from '@sugarhouse/core/monitoring/siteStatus';
 import type { Span } from '@sugarhouse/core/monitoring/time';
 import {
@@ -55,9 +55,7 @@ export function useSiteTimeline(source: SiteSource, site: LiveSite): SiteTimelin
   const window = useMemo(() => ({ from, to }), [from, to]);
   const loaded = useSiteHistory(source, site, window);
   const { history, overview } = loaded;
-  // A running season ends on the step after now, and no reading can be known there yet.
-  const endsNow = site.season.to - live.now <= FINEST_STEP_MS;
-  const cursor = endsNow && (timeline.cursor ?? 0) > live.now ? null : timeline.cursor;
+  const { cursor } = timeline;
   const past = useMemo(
     () => (cursor === null || !history ? null : frameAt(site, history, cursor)),
     [site, history, cursor],

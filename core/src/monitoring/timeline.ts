@@ -54,6 +54,9 @@ export function moveTimeline(timeline: Timeline, action: TimelineAction, bounds:
   const { stepMs, playMs } = SCALES[timeline.zoom];
   const movedTo = (wanted: number, playing = false): Timeline => {
     const cursor = clampTo(Math.round(wanted / FINEST_STEP_MS) * FINEST_STEP_MS, season);
+    // A running season ends on the step after now. Nothing is known there yet, so its end is Live.
+    if (cursor > now && season.to - now <= FINEST_STEP_MS)
+      return { ...timeline, cursor: null, playing: false };
     return { ...timeline, cursor, center: isWithin(cursor, window) ? middle : cursor, playing };
   };
 
@@ -67,7 +70,11 @@ export function moveTimeline(timeline: Timeline, action: TimelineAction, bounds:
     case 'zoom':
       return { ...timeline, zoom: action.zoom, center: at };
     case 'zoomBy':
-      return { ...timeline, zoom: ZOOMS[ZOOMS.indexOf(timeline.zoom) + action.levels] ?? timeline.zoom, center: at };
+      return {
+        ...timeline,
+        zoom: ZOOMS[ZOOMS.indexOf(timeline.zoom) + action.levels] ?? timeline.zoom,
+        center: at,
+      };
     case 'slide':
       return { ...movedTo(at + action.direction * playMs), center: middle + action.direction * playMs };
     case 'play':
