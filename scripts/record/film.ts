@@ -21,7 +21,8 @@ export class Film {
   poster?: { screen: Buffer; top: number };
   step = 0;
 
-  constructor(readonly page: Page) {}
+  /** Set `page` to cut to another device. */
+  constructor(public page: Page) {}
 
   /** Moves on to the next caption, and gives time to read it. */
   async nextStep(seconds = 1.8): Promise<void> {

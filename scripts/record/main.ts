@@ -2,13 +2,12 @@
 //   tsx scripts/record/main.ts videos|screenshots [name…]
 import fs from 'node:fs';
 import path from 'node:path';
-import type { Page } from '@playwright/test';
 import { PACKAGE_ROOT } from '@sugarhouse/backend/paths';
 import { BUNDLED_LIBRARY } from '@sugarhouse/core/knowledge/bundled.generated';
 import sharp from 'sharp';
 import { encodePoster, encodeVideo, FILMED_SCREEN } from './encode';
 import { Film } from './film';
-import { PHONE_SCREENS } from './screenshots';
+import { SCREENSHOTS } from './screenshots';
 import { onStage, stillOf } from './stage';
 import { SCENES } from './videos';
 
@@ -35,9 +34,13 @@ function captionsOf(video: string): string[] {
 
 async function recordVideos(): Promise<void> {
   for (const [name, play] of chosenOf(SCENES))
-    await onStage({ viewport: FILMED_SCREEN }, async (page) => {
-      const film = new Film(page);
-      await play(film);
+    await onStage({ viewport: FILMED_SCREEN }, async (stage) => {
+      const film = new Film(stage.page);
+      await play(film, stage).catch(async (cause) => {
+        const picture = path.join(PACKAGE_ROOT, `test-results/${name}.png`);
+        await film.page.screenshot({ path: picture });
+        throw new Error(`${name} stopped at step ${film.step}, as ${picture} shows.`, { cause });
+      });
       const captions = captionsOf(name);
       if (captions.length !== film.step)
         throw new Error(`${name} has ${film.step} steps, and its article ${captions.length}.`);
@@ -50,20 +53,16 @@ async function recordVideos(): Promise<void> {
     });
 }
 
-async function saveScreenshot(page: Page, name: string, width: number): Promise<void> {
-  const file = path.join(IMAGES, `${name}.webp`);
-  await sharp(await stillOf(page))
-    .resize(width)
-    .webp({ quality: 80, smartSubsample: true })
-    .toFile(file);
-  report(file);
-}
-
 async function takeScreenshots(): Promise<void> {
-  for (const [name, open] of chosenOf(PHONE_SCREENS))
-    await onStage({}, async (page) => {
+  for (const [name, { device = {}, width = 520, open }] of chosenOf(SCREENSHOTS))
+    await onStage(device, async ({ page }) => {
       await open(page);
-      await saveScreenshot(page, name, 520);
+      const file = path.join(IMAGES, `${name}.webp`);
+      await sharp(await stillOf(page))
+        .resize(width)
+        .webp({ quality: 80, smartSubsample: true })
+        .toFile(file);
+      report(file);
     });
 }
 

@@ -1,4 +1,7 @@
 // The real server and web build, with an account that holds the simulated sample sugarbush in mid-season.
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
 import { chromium, type BrowserContextOptions, type Page } from '@playwright/test';
 import { WEB_DIR } from '@sugarhouse/backend/paths';
 import { startStandIn } from '@sugarhouse/backend/testing/standIn';
@@ -8,8 +11,8 @@ import type { Draft } from '@sugarhouse/core/records/record';
 import { brookEastAt, heightAtOffset, toLatLon, type Offset } from '@sugarhouse/core/sample/hillside';
 import { generateSugarbush, recordsOfSugarbush } from '@sugarhouse/core/sample/sugarbush';
 import { seedRecords, signedIn } from '../../e2e/support/account';
-import { expectSynced } from '../../e2e/support/app';
 import { PHONE } from '../../e2e/support/phone';
+import { fakeCameraArgs } from '../../e2e/support/qr';
 import { browserLaunchOptions } from '../browser.mjs';
 
 const NOW = '2026-03-27T16:10:00';
@@ -40,15 +43,27 @@ function seasonSoFar(): Draft[] {
   });
 }
 
+export interface Stage {
+  /** Signed in, and at the Log tab if it is a phone. */
+  page: Page;
+  /** Opens a second device, with nothing on it. */
+  newGuest: () => Promise<Page>;
+  /** The film that every camera sees. */
+  cameraFile: string;
+}
+
 /** Runs `use` on a device that is signed in to a fresh copy of that account. */
 export async function onStage(
   { clientId, ...device }: BrowserContextOptions & { clientId?: ClientId },
-  use: (page: Page) => Promise<void>,
+  use: (stage: Stage) => Promise<void>,
 ): Promise<void> {
+  const cameraFile = path.join(os.tmpdir(), `sugarhouse-camera-${process.pid}.y4m`);
+  const launch = browserLaunchOptions();
+  const browser = await chromium.launch({ ...launch, args: [...launch.args, ...fakeCameraArgs(cameraFile)] });
   // With a public address, share screens look as they do on a real server.
   const server = await startStandIn({ webDir: WEB_DIR, config: { publicUrl: 'https://sugarhouse.example' } });
-  const browser = await chromium.launch(browserLaunchOptions());
-  try {
+
+  async function newGuest(): Promise<Page> {
     const page = await browser.newPage({
       ...PHONE,
       baseURL: server.url,
@@ -57,18 +72,25 @@ export async function onStage(
       serviceWorkers: 'block',
       ...device,
     });
+    page.setDefaultTimeout(90_000);
+    await page.clock.setSystemTime(`${NOW}-04:00`);
+    return page;
+  }
+
+  try {
+    const page = await newGuest();
     const { accountId } = await signedIn(page, server, { clientId });
     await seedRecords(server, accountId, [...seasonSoFar(), ...bareMap()]);
-    await page.clock.setSystemTime(`${NOW}-04:00`);
     if (!clientId) {
       await page.goto('/log');
       await page.getByTestId('load-row').first().waitFor();
-      await expectSynced(page);
+      await page.getByRole('button', { name: 'Sync: up to date' }).waitFor();
     }
-    await use(page);
+    await use({ page, newGuest, cameraFile });
   } finally {
     await browser.close();
     await server.close();
+    fs.rmSync(cameraFile, { force: true });
   }
 }
 

@@ -1,8 +1,11 @@
 // One scene for each video. `nextStep` moves to the next numbered step of the article that names the video.
 import type { Locator, Page } from '@playwright/test';
+import { SAMPLE_MAP_ID } from '@sugarhouse/core/sample/identity';
+import sharp from 'sharp';
 import { field, shown } from '../../e2e/support/app';
+import { filmImages } from '../../e2e/support/qr';
 import type { Film } from './film';
-import { BARE_MAP_ID, mapDrawn } from './stage';
+import { BARE_MAP_ID, mapDrawn, type Stage } from './stage';
 
 const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true }).filter({ visible: true }).first();
@@ -107,8 +110,43 @@ async function drawALine(film: Film): Promise<void> {
   await film.hold(2);
 }
 
-export const SCENES: Record<string, (film: Film) => Promise<void>> = {
+async function shareAMap(film: Film, { page, newGuest, cameraFile }: Stage): Promise<void> {
+  await page.goto(`/maps/${SAMPLE_MAP_ID}`);
+  await mapDrawn(page);
+  await film.nextStep(2.4);
+  await film.tap(button(page, 'Share QR'));
+  const shareCode = page.getByLabel('Share code').locator('svg');
+  await shareCode.waitFor();
+
+  await film.nextStep(3);
+  const margin = { top: 140, bottom: 140, left: 140, right: 140, background: 'white' };
+  const code = await sharp(await shareCode.screenshot())
+    .extend(margin)
+    .toBuffer();
+  film.usePoster(110);
+  await film.scroll(330);
+  await film.hold(3);
+
+  const guest = (film.page = await newGuest());
+  await guest.goto('/maps');
+  await button(guest, 'Import via QR').waitFor();
+  await film.nextStep(2.4);
+  // A sharp code is read before it can be pictured, so the camera first sees it out of focus.
+  await filmImages(cameraFile, [await sharp(code).blur(9).toBuffer()]);
+  await film.tap(button(guest, 'Import via QR'));
+  await guest.waitForFunction(() => document.querySelector('video')?.currentTime);
+
+  await film.nextStep(2.6);
+  await filmImages(cameraFile, [code]);
+  await guest.reload();
+  await mapDrawn(guest);
+
+  await film.nextStep(4);
+}
+
+export const SCENES: Record<string, (film: Film, stage: Stage) => Promise<void>> = {
   'log-a-load': logALoad,
   'print-a-label': printALabel,
   'draw-a-line': drawALine,
+  'share-a-map': shareAMap,
 };

@@ -28,7 +28,7 @@ test('there are at least 25 questions besides the how-tos, each under its own id
 
 test('each how-to has numbered steps and an H.264 video under 1 MB', () => {
   const howTos = articles.filter(({ video }) => video);
-  expect(howTos.length).toBeGreaterThanOrEqual(3);
+  expect(howTos.length).toBeGreaterThanOrEqual(4);
   for (const { video, body } of howTos) {
     const file = fs.readFileSync(path.join(PACKAGE_ROOT, `mobile/assets/videos/${video}.mp4`));
     expect(file.length, video).toBeLessThan(1e6);

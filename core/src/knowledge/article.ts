@@ -3,6 +3,12 @@ import { z } from 'zod';
 export const MAX_ARTICLES = 500;
 export const MAX_BODY_LENGTH = 10_000;
 
+const MAX_COLUMNS = 6;
+
+/** Markdown pads every row to the header's width, so a short text could otherwise make millions of cells. */
+const hasNarrowTables = (markdown: string): boolean =>
+  markdown.split('\n').every((row) => row.split('|').length <= MAX_COLUMNS + 2);
+
 const line = z.string().min(1).max(300);
 const slug = z.string().regex(/^[a-z0-9-]{1,80}$/);
 const facts = z.array(z.object({ label: line, value: line })).max(20);
@@ -27,7 +33,10 @@ export const articleSchema = z.object({
   /** The short answer, as plain text. */
   answer: z.string().min(1).max(500),
   /** The rest, as Markdown. */
-  body: z.string().max(MAX_BODY_LENGTH),
+  body: z
+    .string()
+    .max(MAX_BODY_LENGTH)
+    .refine(hasNarrowTables, `A table has at most ${MAX_COLUMNS} columns.`),
   tags: z.array(line).max(20),
   /** Decides between the app's copy and the server's. */
   updated: z.iso.date(),

@@ -21,6 +21,7 @@ test.each([
   ['a script for a source', { sources: [{ name: 'Go', url: 'javascript:void(0)' }] }],
   ['a video from elsewhere', { video: 'https://example.invalid/a.mp4' }],
   ['too long a body', { body: 'a'.repeat(MAX_BODY_LENGTH + 1) }],
+  ['too wide a table', { body: `${'|a'.repeat(1000)}|\n${'|-'.repeat(1000)}|` }],
   ['no source', { sources: [] }],
 ])('an article with %s is left out, and the rest are read', (_fault, fields) => {
   expect(readLibrary(listOf({ ...first, ...fields }, second))).toEqual(listOf(second));

@@ -39,6 +39,15 @@ const VIDEOS = new Map<string, HowToVideo>([
       seconds: seconds['draw-a-line'],
     },
   ],
+  [
+    'share-a-map',
+    {
+      name: 'Share a map',
+      file: require('@/assets/videos/share-a-map.mp4'),
+      poster: require('@/assets/videos/share-a-map.webp'),
+      seconds: seconds['share-a-map'],
+    },
+  ],
 ]);
 
 /** Videos ship with the app. An article from the server that names another is read as text. */
