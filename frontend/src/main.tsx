@@ -1,4 +1,5 @@
 import { watchConnection } from '@sugarhouse/client/browser/connection';
+import { TerrainDeviceContext } from '@sugarhouse/client/terrain/device';
 import { RuntimeProvider } from '@sugarhouse/client/views/RuntimeProvider';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
@@ -6,7 +7,7 @@ import { createBrowserRouter, RouterProvider } from 'react-router-dom';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { ErrorState } from '@/components/ui/States';
 import { ROUTES } from '@/routes';
-import { runtime } from '@/session/runtime';
+import { runtime, terrainDevice } from '@/session/runtime';
 import './index.css';
 
 const BASE = import.meta.env.BASE_URL;
@@ -24,7 +25,9 @@ async function start(): Promise<ReactElement> {
   if (import.meta.env.PROD) navigator.serviceWorker?.register(`${BASE}sw.js`).catch(() => undefined);
   return (
     <RuntimeProvider runtime={runtime}>
-      <RouterProvider router={createBrowserRouter(ROUTES, { basename: BASE.slice(0, -1) })} />
+      <TerrainDeviceContext value={terrainDevice}>
+        <RouterProvider router={createBrowserRouter(ROUTES, { basename: BASE.slice(0, -1) })} />
+      </TerrainDeviceContext>
       <OverlayHost />
     </RuntimeProvider>
   );

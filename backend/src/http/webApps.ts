@@ -15,6 +15,8 @@ export async function serveWebApps(app: FastifyInstance, webDir: string | undefi
       files.addHook('onRoute', (route) => {
         route.config = { ...route.config, public: true };
       });
+      // The planner's service worker answers only for addresses under the slash.
+      files.get('/planner', { schema: { hide: true } }, (_request, reply) => reply.redirect('/planner/'));
       await files.register(fastifyStatic, { root: webDir, preCompressed: true, cacheControl: false });
       files.addHook('onSend', async (request, reply) => {
         const isImmutable = reply.statusCode < 300 && HASHED_FILE.test(request.url);

@@ -3,17 +3,6 @@ import type { TerrainDevice } from './device';
 import { limitSeenTiles, type TileStore } from './tileCache';
 
 const STORES = ['stamps', 'tiles'];
-let connection: Promise<IDBPDatabase> | undefined;
-
-function connect(): Promise<IDBPDatabase> {
-  const forget = (): void => (connection = undefined);
-  connection ??= openDB('sugarhouse-terrain', 1, {
-    upgrade: (db) => STORES.forEach((name) => db.createObjectStore(name)),
-    terminated: forget,
-  });
-  connection.catch(forget);
-  return connection;
-}
 
 interface Store {
   name: string;
@@ -22,19 +11,33 @@ interface Store {
   clear: () => Promise<void>;
 }
 
-async function changeBoth(change: (store: Store) => Promise<unknown>): Promise<void> {
-  const transaction = (await connect()).transaction(STORES, 'readwrite');
-  await Promise.all([...STORES.map((name) => change(transaction.objectStore(name))), transaction.done]);
-}
+function openTiles(database: string): TileStore {
+  let connection: Promise<IDBPDatabase> | undefined;
 
-const tiles: TileStore = {
-  stampOf: async (key) => (await (await connect()).get('stamps', key)) ?? null,
-  read: async (key) => (await connect()).get('tiles', key),
-  write: (key, stamp, bytes) =>
-    changeBoth((store) => store.put(store.name === 'stamps' ? stamp : bytes, key)),
-  remove: (key) => changeBoth((store) => store.delete(key)),
-  clear: () => changeBoth((store) => store.clear()),
-};
+  function connect(): Promise<IDBPDatabase> {
+    const forget = (): void => (connection = undefined);
+    connection ??= openDB(database, 1, {
+      upgrade: (db) => STORES.forEach((name) => db.createObjectStore(name)),
+      terminated: forget,
+    });
+    connection.catch(forget);
+    return connection;
+  }
+
+  async function changeBoth(change: (store: Store) => Promise<unknown>): Promise<void> {
+    const transaction = (await connect()).transaction(STORES, 'readwrite');
+    await Promise.all([...STORES.map((name) => change(transaction.objectStore(name))), transaction.done]);
+  }
+
+  return {
+    stampOf: async (key) => (await (await connect()).get('stamps', key)) ?? null,
+    read: async (key) => (await connect()).get('tiles', key),
+    write: (key, stamp, bytes) =>
+      changeBoth((store) => store.put(store.name === 'stamps' ? stamp : bytes, key)),
+    remove: (key) => changeBoth((store) => store.delete(key)),
+    clear: () => changeBoth((store) => store.clear()),
+  };
+}
 
 // Unlike fetch, XMLHttpRequest tells how much has been sent.
 const sendFile: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, signal }) =>
@@ -49,4 +52,10 @@ const sendFile: TerrainDevice['sendFile'] = ({ url, blob, headers, onProgress, s
     request.send(blob);
   });
 
-export const browserDevice: TerrainDevice = { cache: limitSeenTiles(tiles), sendFile };
+/** The planner names a database of its own, so that clearing it leaves what the phone build saved for the woods. */
+export const createBrowserDevice = (database: string): TerrainDevice => ({
+  cache: limitSeenTiles(openTiles(database)),
+  sendFile,
+});
+
+export const browserDevice = createBrowserDevice('sugarhouse-terrain');

@@ -17,6 +17,7 @@ import { Fragment, type ReactElement } from 'react';
 import { NavLink, useMatch } from 'react-router-dom';
 import { ask } from '@/components/ui/overlays';
 import { useAction } from '@/hooks/useAction';
+import { terrainDevice } from '@/session/runtime';
 import { Mark } from './Mark';
 
 const GROUPS = {
@@ -35,9 +36,9 @@ const GROUPS = {
 
 // The sidebar's own width decides its layout: labels under icons on the rail, and beside them when wide.
 const ITEM =
-  'relative flex min-h-13 min-w-16 shrink-0 flex-col items-center justify-center gap-0.5 rounded-control text-xs font-semibold text-on-primary-muted hover:bg-on-primary/10 hover:text-on-primary sm:@[200px]:min-h-11 sm:@[200px]:flex-row sm:@[200px]:justify-start sm:@[200px]:gap-3 sm:@[200px]:px-4 sm:@[200px]:text-sm';
+  'relative flex min-h-13 shrink-0 max-sm:grow max-sm:px-1 flex-col items-center justify-center gap-0.5 rounded-control text-xs font-semibold text-on-primary-muted hover:bg-on-primary/10 hover:text-on-primary sm:@[200px]:min-h-11 sm:@[200px]:flex-row sm:@[200px]:justify-start sm:@[200px]:gap-3 sm:@[200px]:px-4 sm:@[200px]:text-sm';
 const ACTIVE =
-  'bg-on-primary/15 text-on-primary! before:absolute before:inset-y-2.5 before:left-0 before:w-1 before:rounded-r before:bg-accent';
+  'bg-on-primary/15 text-on-primary! before:absolute before:inset-y-2.5 before:left-0 before:w-1 before:rounded-r before:bg-accent max-sm:before:hidden';
 const WIDE_ONLY = 'hidden sm:@[200px]:block';
 
 export function Sidebar({ session }: { session: Session }): ReactElement {
@@ -45,14 +46,16 @@ export function Sidebar({ session }: { session: Session }): ReactElement {
   const [isCollapsed, setCollapsed] = usePreference('sidebar-collapsed', false);
   // An open map needs the room.
   const isOnMap = useMatch('/maps/:mapId/*') !== null;
-  const signOut = useAction(() => askAndSignOut(runtime, session.accountId, ask));
+  const signOut = useAction(() =>
+    askAndSignOut(runtime, session.accountId, ask, () => terrainDevice.cache.clear()),
+  );
   const Toggle = isCollapsed ? PanelLeftOpen : PanelLeftClose;
   return (
     <nav
       aria-label="Planner"
       className={`on-green @container shrink-0 bg-linear-to-b from-primary to-primary-deep max-sm:order-last sm:w-20 ${isCollapsed || isOnMap ? '' : 'lg:w-65'}`}
     >
-      <div className="flex h-full gap-1 overflow-auto p-2 sm:flex-col sm:pt-0 sm:@[200px]:px-3">
+      <div className="flex h-full overflow-auto p-1 sm:flex-col sm:gap-1 sm:p-2 sm:pt-0 sm:@[200px]:px-3">
         <div className="flex h-17 shrink-0 items-center gap-2 px-2 max-sm:hidden">
           <Mark className="size-12" />
           <p className={`${WIDE_ONLY} text-lg leading-5 font-bold text-on-primary`}>
@@ -75,7 +78,7 @@ export function Sidebar({ session }: { session: Session }): ReactElement {
             ))}
           </Fragment>
         ))}
-        <div className="flex-1" />
+        <div className="sm:flex-1" />
         {!isOnMap && (
           <button
             type="button"
