@@ -16,6 +16,7 @@ const PAGES: RouteObject[] = [
   { path: 'maps', Component: lazy(() => import('@/pages/MapsPage')) },
   { path: 'maps/:mapId', Component: lazy(() => import('@/pages/EditorPage')) },
   { path: 'maps/:mapId/materials', Component: lazy(() => import('@/pages/MaterialsPage')) },
+  { path: 'maps/:mapId/share', Component: lazy(() => import('@/pages/SharePage')) },
   { path: 'terrain', Component: lazy(() => import('@/pages/TerrainPage')) },
   { path: 'season', Component: lazy(() => import('@/pages/SeasonPage')) },
   { path: 'loads', Component: lazy(() => import('@/pages/LoadsPage')) },

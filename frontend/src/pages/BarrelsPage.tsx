@@ -62,6 +62,8 @@ function BarrelsTable({ barrels, empty }: { barrels: readonly Barrel[]; empty: R
   return (
     <Table
       label="Barrels"
+      fitsWindow
+      pageSize={100}
       rows={barrels}
       keyOf={({ id }) => id}
       empty={empty}

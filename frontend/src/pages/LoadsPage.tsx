@@ -33,6 +33,8 @@ function LoadsTable({ loads, empty }: { loads: readonly Load[]; empty: ReactNode
   return (
     <Table
       label="Loads"
+      fitsWindow
+      pageSize={100}
       rows={loads}
       keyOf={({ id }) => id}
       empty={empty}
@@ -88,7 +90,12 @@ export default function LoadsPage(): ReactElement {
   const suppliers = useSuppliers();
   const { records, all, scope } = useSeasonRecords('load');
   const [query, setQuery] = useSearchParams();
-  const supplierId = query.get('supplier') ?? '';
+  const choices = [
+    { id: '', name: 'All suppliers' },
+    { id: OWN_WOODS_ID, name: OWN_WOODS_NAME },
+    ...(suppliers ?? []),
+  ];
+  const supplierId = choices.find(({ id }) => id === query.get('supplier'))?.id ?? '';
   const [typed, setTyped] = useState('');
   const sought = nameKey(useDeferredValue(typed));
 
@@ -97,11 +104,6 @@ export default function LoadsPage(): ReactElement {
     const theirs = supplierId ? ofSupplier(ordered, supplierId) : ordered;
     return sought ? theirs.filter(({ note }) => note && nameKey(note).includes(sought)) : theirs;
   }, [ordered, supplierId, sought]);
-  const choices = [
-    { id: '', name: 'All suppliers' },
-    { id: OWN_WOODS_ID, name: OWN_WOODS_NAME },
-    ...(suppliers ?? []),
-  ];
 
   return (
     <Page title="Loads">

@@ -1,5 +1,6 @@
 import { homeCenter } from '@sugarhouse/client/maps/mapActions';
 import { useMapDocuments } from '@sugarhouse/client/maps/useMapDocument';
+import { useSharedMapIds } from '@sugarhouse/client/sharing/useSharedMapIds';
 import { useUnits } from '@sugarhouse/client/state/hooks';
 import { matchingName } from '@sugarhouse/core/log/suppliers';
 import { totalAcres } from '@sugarhouse/core/maps/areaFigures';
@@ -15,7 +16,7 @@ import { MapActions } from '@/components/map/MapActions';
 import { MapThumbnail } from '@/components/map/MapThumbnail';
 import { NewMapDialog } from '@/components/map/NameDialog';
 import { Button } from '@/components/ui/Button';
-import { SyncChip } from '@/components/ui/Chip';
+import { Chip, SyncChip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/Fields';
 import { EmptyState, RecordsLoading } from '@/components/ui/States';
 import { Table } from '@/components/ui/Table';
@@ -23,6 +24,7 @@ import { Table } from '@/components/ui/Table';
 export default function MapsPage(): ReactElement {
   const units = useUnits();
   const documents = useMapDocuments();
+  const sharedIds = useSharedMapIds();
   const [typed, setTyped] = useState('');
   const [isNaming, setNaming] = useState(false);
   const rows = useMemo(
@@ -78,6 +80,7 @@ export default function MapsPage(): ReactElement {
                     </strong>
                     {formatContents(document) || 'Nothing drawn yet'}
                   </span>
+                  {sharedIds.includes(document.map.id) && <Chip label="Shared" tone="info" />}
                 </Link>
               ),
             },

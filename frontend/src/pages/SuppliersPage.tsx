@@ -54,6 +54,8 @@ function SuppliersTable({
   return (
     <Table
       label="Suppliers"
+      fitsWindow
+      pageSize={100}
       rows={rows}
       keyOf={({ id }) => id}
       empty={empty}

@@ -1,7 +1,13 @@
 import type { Bom } from '@sugarhouse/client/bom/useBom';
 import { useItemForm } from '@sugarhouse/client/bom/useItemForm';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
-import { costText, needText, orderText, priceUnitText } from '@sugarhouse/core/bom/list/itemText';
+import {
+  costText,
+  isPlainCount,
+  needText,
+  orderText,
+  priceUnitText,
+} from '@sugarhouse/core/bom/list/itemText';
 import type { Item } from '@sugarhouse/core/bom/list/materials';
 import { byItem } from '@sugarhouse/core/bom/list/views';
 import { formatCents } from '@sugarhouse/core/units/format';
@@ -27,6 +33,7 @@ function ItemCell({
     <InlineNumber
       label={`${column === 'price' ? 'Price' : 'On hand'}: ${item.name}`}
       column={column}
+      placeholder={column === 'onHand' ? `0 ${fields.onHand.unit}`.trim() : undefined}
       field={fields[column]}
       error={errors[column]}
       // The form's other fields are as they were when this cell opened, and may be out of date.
@@ -53,6 +60,7 @@ export function ItemsTable({
   return (
     <Table
       label="Materials"
+      fitsWindow
       rows={byItem(materials).flatMap(({ items }) => items)}
       keyOf={({ key }) => key}
       pageSize={200}
@@ -61,11 +69,11 @@ export function ItemsTable({
         {
           title: 'Item',
           cell: (item) => (
-            <div className="min-w-44">
+            <div className="min-w-32">
               <button type="button" onClick={() => onOpen(item)} className="link">
                 {item.name}
               </button>
-              <Small>{needText(item, system)}</Small>
+              {!isPlainCount(item) && <Small>{needText(item, system)}</Small>}
             </div>
           ),
         },

@@ -34,9 +34,9 @@ export function LinesTable({
         {
           title: 'To carry, before allowances',
           cell: ({ shares }) => (
-            <ul className="py-2">
+            <ul className="gap-4 py-2 lg:columns-2">
               {shares.map((share) => (
-                <li key={share.item.key} className="flex gap-3">
+                <li key={share.item.key} className="flex break-inside-avoid gap-2">
                   <strong className="w-18 shrink-0 text-right tabular-nums">
                     {shareText(share, materials.system)}
                   </strong>

@@ -37,7 +37,7 @@ export function Order({ bom, isByLine }: { bom: Bom; isByLine: boolean }): React
 
   return (
     <div className="grid items-start gap-5 xl:grid-cols-[minmax(0,1fr)_22rem]">
-      <div className="min-w-0 space-y-3">
+      <div className="min-w-0">
         {isByLine ? (
           <LinesTable bom={bom} empty={empty} />
         ) : (
@@ -45,14 +45,6 @@ export function Order({ bom, isByLine }: { bom: Bom; isByLine: boolean }): React
             bom={bom}
             empty={empty}
             onOpen={({ key, kind }) => setOpen({ key, isCustom: kind === 'custom' })}
-          />
-        )}
-        {isBuild && !isByLine && (
-          <Button
-            label="Add your own item"
-            icon={Plus}
-            look="outline"
-            onClick={() => setOpen({ isCustom: true })}
           />
         )}
       </div>
@@ -71,6 +63,14 @@ export function Order({ bom, isByLine }: { bom: Bom; isByLine: boolean }): React
             </>
           ) : (
             <Banner message="Type your dealer’s prices into the list to see the cost. Enter moves down the column." />
+          )}
+          {isBuild && !isByLine && (
+            <Button
+              label="Add your own item"
+              icon={Plus}
+              look="outline"
+              onClick={() => setOpen({ isCustom: true })}
+            />
           )}
         </Card>
         {isBuild && <DesignCheck bom={bom} />}

@@ -70,7 +70,7 @@ export function Page({ title, tabs, fill, children }: Props): ReactElement {
         ) : (
           <div
             role="region"
-            aria-label={title}
+            aria-label="Page"
             tabIndex={0}
             className="relative flex-1 overflow-y-auto outline-none"
           >

@@ -1,4 +1,6 @@
 import { downloadFile } from '@sugarhouse/client/browser/download';
+import { useSeasonYears } from '@sugarhouse/client/log/useSeasonYears';
+import { useSeason } from '@sugarhouse/client/state/useSeason';
 import { Download, FileSpreadsheet, SearchX, type LucideIcon } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { Button, LinkButton } from '@/components/ui/Button';
@@ -35,6 +37,8 @@ export function NoRows({
   scope?: string;
   isFiltered?: boolean;
 }): ReactElement {
+  const { year, chooseYear } = useSeason();
+  const earlier = useSeasonYears().find((other) => other < year);
   if (isFiltered)
     return (
       <EmptyState
@@ -49,6 +53,7 @@ export function NoRows({
       title={`No ${noun} ${scope === 'all' ? '' : `in ${scope} `}yet`}
       message="What you log on the phone shows here. Past seasons can come from a spreadsheet."
     >
+      {scope !== 'all' && earlier && <Button label={`See ${earlier}`} onClick={() => chooseYear(earlier)} />}
       <LinkButton to="/import" label="Import a spreadsheet" icon={FileSpreadsheet} look="outline" />
     </EmptyState>
   );

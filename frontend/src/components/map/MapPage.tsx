@@ -1,6 +1,6 @@
 import { useMapDocument } from '@sugarhouse/client/maps/useMapDocument';
 import type { MapDocument } from '@sugarhouse/core/records/map';
-import { ClipboardList, Map, Waypoints } from 'lucide-react';
+import { ClipboardList, Map, QrCode, Waypoints } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 import { NavLink, useParams } from 'react-router-dom';
 import { Page } from '@/components/layout/Page';
@@ -12,6 +12,7 @@ import { MapActions } from './MapActions';
 const TABS = [
   { path: '', label: 'Editor', icon: Waypoints },
   { path: '/materials', label: 'Materials', icon: ClipboardList },
+  { path: '/share', label: 'Share code', icon: QrCode },
 ];
 
 /** The frame of every page about the map in the address. */
@@ -42,7 +43,7 @@ export function MapPage({
     );
   }
   const tabs = (
-    <div className="flex shrink-0 items-center gap-4 overflow-x-auto border-b border-border bg-card px-2 sm:px-4">
+    <div className="flex shrink-0 flex-wrap items-center gap-x-4 border-b border-border bg-card px-2 sm:px-4">
       <nav aria-label="Map" className="mr-auto flex">
         {TABS.map(({ path, label, icon: Icon }) => (
           <NavLink

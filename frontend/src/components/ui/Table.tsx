@@ -8,7 +8,7 @@ import {
   ChevronRight,
   ChevronsUpDown,
 } from 'lucide-react';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { IconButton } from './Button';
 import { sortRows, type SortKey } from './sortRows';
 
@@ -31,6 +31,8 @@ interface Props<Row> {
   /** Shown in place of no rows. */
   empty?: ReactNode;
   pageSize?: number;
+  /** For a page's main table: its rows scroll, and its headings, totals and paging stay in view. */
+  fitsWindow?: boolean;
 }
 
 interface Sort<Row> {
@@ -40,7 +42,7 @@ interface Sort<Row> {
 }
 
 const cellClass = ({ numeric }: { numeric?: boolean }): string =>
-  `px-3 first:pl-5 last:pr-5 ${numeric ? 'text-right whitespace-nowrap tabular-nums' : 'text-left'}`;
+  `px-3 first:sticky first:left-0 first:bg-inherit first:pl-5 last:pr-5 ${numeric ? 'text-right whitespace-nowrap tabular-nums' : 'text-left'}`;
 
 function Heading<Row>({
   column,
@@ -77,7 +79,15 @@ function Heading<Row>({
 }
 
 /** Sorts by a click on a heading, and draws one page at a time however many rows there are. */
-export function Table<Row>({ label, rows, columns, keyOf, empty, pageSize = 25 }: Props<Row>): ReactElement {
+export function Table<Row>({
+  label,
+  rows,
+  columns,
+  keyOf,
+  empty,
+  pageSize = 25,
+  fitsWindow,
+}: Props<Row>): ReactElement {
   const [sort, setSort] = useState<Sort<Row>>();
   const sorted = useMemo(() => (sort ? sortRows(rows, sort.by, sort.isDescending) : rows), [rows, sort]);
   // Another order or number of rows starts again from the first page.
@@ -86,6 +96,8 @@ export function Table<Row>({ label, rows, columns, keyOf, empty, pageSize = 25 }
   const turnTo = (next: number) => () => setTurned({ page: next, sort, count: rows.length });
   const lastPage = Math.ceil(rows.length / pageSize) - 1;
   const shown = sorted.slice(page * pageSize, (page + 1) * pageSize);
+  const scroller = useRef<HTMLDivElement>(null);
+  useEffect(() => void scroller.current?.scrollTo({ top: 0 }), [page, sort]);
 
   if (rows.length === 0) return <div className="panel">{empty}</div>;
   return (
@@ -94,11 +106,12 @@ export function Table<Row>({ label, rows, columns, keyOf, empty, pageSize = 25 }
         role="group"
         aria-label={`${label} table`}
         tabIndex={0}
-        className="relative overflow-x-auto -outline-offset-2"
+        ref={scroller}
+        className={`relative isolate scroll-py-14 overflow-auto -outline-offset-2 ${fitsWindow ? 'sm:max-h-[max(20rem,100dvh-15rem)]' : ''}`}
       >
         <table aria-label={label} className="w-full">
-          <thead className="on-green bg-primary/88 text-on-primary">
-            <tr>
+          <thead className="on-green sticky top-0 z-10 text-on-primary">
+            <tr className="bg-heading">
               {columns.map((column) => (
                 <Heading key={column.title} column={column} sort={sort} onSort={setSort} />
               ))}
@@ -106,7 +119,7 @@ export function Table<Row>({ label, rows, columns, keyOf, empty, pageSize = 25 }
           </thead>
           <tbody>
             {shown.map((row) => (
-              <tr key={keyOf(row)} className="even:bg-primary/4 hover:bg-tint">
+              <tr key={keyOf(row)} className="bg-card even:bg-stripe hover:bg-tint">
                 {columns.map((column) => (
                   <td key={column.title} className={`${cellClass(column)} h-11 py-1.5`}>
                     {column.cell(row)}
@@ -116,8 +129,8 @@ export function Table<Row>({ label, rows, columns, keyOf, empty, pageSize = 25 }
             ))}
           </tbody>
           {columns.some(({ total }) => total !== undefined) && (
-            <tfoot className="border-t-2 border-primary/20 font-bold">
-              <tr>
+            <tfoot className="sticky bottom-0 z-10 font-bold">
+              <tr className="bg-tint">
                 {columns.map((column) => (
                   <td key={column.title} className={`${cellClass(column)} h-12 whitespace-nowrap`}>
                     {column.total}
