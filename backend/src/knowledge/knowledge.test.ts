@@ -71,8 +71,8 @@ More.
     expect(article.example.metric.results).toContainEqual({ label: 'Syrup', value: '7.6 L' });
   });
 
-  test('reads the same with a byte-order mark and Windows line ends', () => {
-    expect(compile(`\uFEFF${FILE.replaceAll('\n', '\r\n')}`)).toEqual(compile(FILE));
+  test('reads the same with a byte-order mark, trailing spaces and Windows line ends', () => {
+    expect(compile(`\uFEFF${FILE.replaceAll('\n', ' \r\n')}`)).toEqual(compile(FILE));
   });
 
   test.each([

@@ -46,7 +46,8 @@ export function compileArticle(
   { id, topic, markdown }: { id: string; topic: string; markdown: string },
   knownSources: Record<string, Source>,
 ): Article {
-  const parts = LAYOUT.exec(markdown.replaceAll('\r\n', '\n').trim());
+  const lines = markdown.trim().split(/\r\n?|\n/);
+  const parts = LAYOUT.exec(lines.map((line) => line.trimEnd()).join('\n'));
   if (!parts) throw new Error('it needs front matter, then a "# Question", then a short answer');
   const [, head = '', title, answer = '', body = ''] = parts;
   const {
