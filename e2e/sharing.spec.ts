@@ -124,14 +124,17 @@ test('acceptance 8: a second device scans a synced map’s code and gets a read-
 
   await seedRecords(server, accountId, [pin('New gateway', 'gateway', [50, 50])]);
   await back(guest);
-  await expect(receivedRows(guest)).toContainText(/2 pins.*Changed/s);
+  await expect(receivedRows(guest)).toContainText(/Changed.*2 pins/s);
   await expectAccessible(guest);
   await press(guest, 'Import via QR');
   await expect(shown(guest, /Its owner has changed it/)).toBeVisible();
-  await press(guest, /^Terrain/);
-  await expect(shown(guest, 'Terrain for this map is saved on this device.')).toBeVisible({
-    timeout: 90_000,
-  });
+  // The terrain is saved unasked, and the sheet says how it stood when it opened.
+  await expect(async () => {
+    await press(guest, /^Terrain/);
+    await expect(shown(guest, 'Terrain for this map is saved on this device.'))
+      .toBeVisible({ timeout: 3000 })
+      .finally(() => press(guest, 'Close'));
+  }).toPass();
 
   await goOffline(guest);
   await guest.goto('/maps');

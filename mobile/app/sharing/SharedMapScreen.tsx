@@ -1,4 +1,5 @@
 import { useKeptTerrain, useReceivedMap } from '@sugarhouse/client/sharing/useReceivedMap';
+import { useIsOnline } from '@sugarhouse/client/state/hooks';
 import { TerrainPathContext } from '@sugarhouse/client/terrain/device';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import { formatShareId } from '@sugarhouse/core/sharing/shareId';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/States';
 import { useNav, useParams } from '@/navigation/hooks';
 
+/** Mounted anew when signal returns, so that a save that was cut off goes on. */
 function TerrainKeeper({ document }: { document: MapDocument }): null {
   useKeptTerrain(document);
   return null;
@@ -18,11 +20,12 @@ function TerrainKeeper({ document }: { document: MapDocument }): null {
 /** Where a share link lands, and where a map under "Shared with me" opens. */
 export default function SharedMapScreen(): ReactElement {
   const navigation = useNav();
+  const isOnline = useIsOnline();
   const view = useReceivedMap(useParams<'SharedMap'>().code);
   if (view.state === 'ready') {
     return (
       <TerrainPathContext value={view.terrainPath}>
-        <TerrainKeeper document={view.document} />
+        {isOnline && <TerrainKeeper document={view.document} />}
         <CopyViewer key={view.document.map.id} copy={view.document} notice={view.notice} />
       </TerrainPathContext>
     );

@@ -1,5 +1,5 @@
 // The only way into the QR libraries. Reach it through `loadQr`, so that they stay out of the first screen's code.
-import { qrModules, QUIET_MODULES, type ErrorCorrection } from '@sugarhouse/client/sharing/qrModules';
+import { qrSide, QUIET_MODULES, type ErrorCorrection } from '@sugarhouse/client/sharing/qrModules';
 import { useMemo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -15,7 +15,7 @@ export interface QrProps {
 
 /** Each module is a whole number of pixels, since blurred edges defeat cameras. */
 export function QrPicture({ value, size, level = 'M' }: QrProps): ReactElement {
-  const modules = useMemo(() => qrModules(value, level).size, [value, level]);
+  const modules = useMemo(() => qrSide(value, level), [value, level]);
   const ratio = PixelRatio.get();
   const modulePixels = Math.max(1, Math.floor((size * ratio) / (modules + 2 * QUIET_MODULES)));
   const codePixels = modules * modulePixels;

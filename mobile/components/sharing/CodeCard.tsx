@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  id: { paddingHorizontal: space.sm, paddingBottom: space.lg, letterSpacing: 1 },
+  id: { paddingHorizontal: space.sm, paddingBottom: space.lg },
   explanation: { alignSelf: 'stretch', padding: space.lg, backgroundColor: colors.primary },
 });
