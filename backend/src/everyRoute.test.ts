@@ -1,4 +1,6 @@
+import { gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, test } from 'vitest';
+import { makeSite } from './monitoring/testing';
 import { DOMAIN_TESTING } from './testing/domains';
 import { PRIVATE_TEXT } from './testing/domainTesting';
 import { dumpTables, rowsHolding } from './testing/dumpTables';
@@ -10,6 +12,7 @@ import { startStandIn } from './testing/standIn';
 const JSON_TYPE = 'application/json';
 const FORM_TYPE = 'application/x-www-form-urlencoded';
 const OVER_EVERY_LIMIT = 8 * 1024 * 1024 * 1024;
+const UNPACKS_TO_64_MB = gzipSync(Buffer.alloc(64e6, ' '));
 const MALFORMED_BODIES = ['{"cut off":', 'null', '[[]]', '"text"', '['.repeat(4000) + ']'.repeat(4000)];
 
 const PUBLIC_ROUTES = [
@@ -39,16 +42,16 @@ function encode(type, value) {
 let calls = 0;
 const newClient = () => `2001:db8:${(++calls).toString(16)}::1`;
 
-/** Calls the route with a request of the documented shape in which every id is `id`. */
-function send(route, { id = 'unknown', headers, payload } = {}) {
+/** Calls the route with a request of the documented shape that names `id`, and `otherId` after that. */
+function send(route, { id = 'unknown', otherId = id, headers, payload } = {}) {
   let url = route.path;
   const query = {};
   for (const { name, schema, required, in: place } of route.parameters ?? []) {
-    const value = String(exampleOf(schema, id));
-    if (place === 'path') url = url.replace(`{${name}}`, value);
-    else if (required) query[name] = value;
+    if (place === 'path')
+      url = url.replace(`{${name}}`, exampleOf(schema, url === route.path ? id : otherId));
+    else if (required) query[name] = String(exampleOf(schema, otherId));
   }
-  payload ??= route.bodySchema && encode(route.type, exampleOf(route.bodySchema, id));
+  payload ??= route.bodySchema && encode(route.type, exampleOf(route.bodySchema, otherId));
   headers = { ...(payload && { 'content-type': route.type }), ...headers };
   return server.app.inject({
     method: route.method,
@@ -61,7 +64,15 @@ function send(route, { id = 'unknown', headers, payload } = {}) {
 }
 
 const rowsOfOwner = async () => rowsHolding(await dumpTables(server.db), owner.tokens.session.accountId);
-const newStranger = async () => bearerOf(await signUp(server.url));
+
+async function newStranger() {
+  const tokens = await signUp(server.url);
+  const { id: siteId, key } = await makeSite(server, tokens.session.accountId);
+  return { siteId, withToken: bearerOf(tokens), withKey: { authorization: `Bearer ${key}` } };
+}
+
+const newHeadersFor = async ({ path }) =>
+  (await newStranger())[path.startsWith('/api/gateway/') ? 'withKey' : 'withToken'];
 
 test('the public routes are the ones meant to be', () => {
   const open = routes.filter(({ security }) => security.length === 0);
@@ -69,11 +80,11 @@ test('the public routes are the ones meant to be', () => {
 });
 
 describe.each(routes)('$name', (route) => {
-  async function expectNothingOfOwner(headers) {
+  async function expectNothingOfOwner(headers, attempts = owner.ids.map((id) => ({ id }))) {
     const before = await rowsOfOwner();
     const statuses = new Set();
-    for (const id of owner.ids) {
-      const reply = await send(route, { id, headers });
+    for (const ids of attempts) {
+      const reply = await send(route, { ...ids, headers });
       expect(reply.statusCode, reply.body).toBeLessThan(500);
       expect(reply.body).not.toContain(PRIVATE_TEXT);
       statuses.add(reply.statusCode);
@@ -82,19 +93,23 @@ describe.each(routes)('$name', (route) => {
     return [...statuses];
   }
 
-  test('with no token, or a made-up one', async () => {
-    for (const headers of [{}, { authorization: 'Bearer made-up' }]) {
+  test('with no token, a made-up one or a gateway’s key', async () => {
+    for (const headers of [{}, { authorization: 'Bearer made-up' }, (await newStranger()).withKey]) {
       const statuses = await expectNothingOfOwner(headers);
       if (route.security.length > 0) expect(statuses).toEqual([401]);
     }
   });
 
   test('with another account’s token', async () => {
-    await expectNothingOfOwner(await newStranger());
+    const { siteId, withToken } = await newStranger();
+    // A route that names two things is tried with every pair, and with the stranger's own site before the other.
+    const namesTwo = /{.*{\w+Id}/.test(route.path) || (route.path.includes('{') && route.bodySchema);
+    const pairs = [siteId, ...owner.ids].flatMap((id) => owner.ids.map((otherId) => ({ id, otherId })));
+    await expectNothingOfOwner(withToken, namesTwo ? pairs : undefined);
   });
 
   test('with a malformed request', async () => {
-    const headers = await newStranger();
+    const headers = await newHeadersFor(route);
     for (const id of ['%00', '\0', '..%2F..%2Fx', '%E0%A4%A', 'x'.repeat(5000)]) {
       const reply = await send(route, { id, headers });
       expect(reply.statusCode, `${id.slice(0, 20)}: ${reply.body}`).toBeLessThan(500);
@@ -111,9 +126,18 @@ describe.each(routes)('$name', (route) => {
 
   if (route.method !== 'get') {
     test('with an oversized body', async () => {
-      const headers = { ...(await newStranger()), 'content-length': OVER_EVERY_LIMIT };
-      const { statusCode } = await send(route, { headers, payload: '{}' });
-      expect(route.method === 'delete' ? [404, 413] : [413]).toContain(statusCode);
+      const headers = await newHeadersFor(route);
+      const declared = await send(route, {
+        headers: { ...headers, 'content-length': OVER_EVERY_LIMIT },
+        payload: '{}',
+      });
+      expect(route.method === 'delete' ? [404, 413] : [413]).toContain(declared.statusCode);
+      if (!route.bodySchema) return;
+      const packed = await send(route, {
+        headers: { ...headers, 'content-encoding': 'gzip' },
+        payload: UNPACKS_TO_64_MB,
+      });
+      expect(packed.statusCode).toBe(413);
     });
   }
 });
