@@ -16,6 +16,7 @@ import { knowledgeRoutes } from './knowledge/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { sendError } from './http/errors';
 import type { Services } from './http/routes';
+import { takeTurns } from './http/takeTurns';
 import { serveWebApps } from './http/webApps';
 
 const DOMAINS = [
@@ -56,6 +57,7 @@ export async function buildApp({ webDir, ...services }: AppOptions): Promise<Fas
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  takeTurns(app);
 
   await app.register(helmet, {
     contentSecurityPolicy: { directives: CONTENT_SECURITY_POLICY },

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { aLoad } from '@sugarhouse/core/log/fixtures/records';
 import type { Load } from '@sugarhouse/core/records/load';
 import type { SyncedRecord } from '@sugarhouse/core/records/record';
@@ -25,8 +25,8 @@ export class Hauler {
   constructor(readonly device: TestDevice) {}
 
   async log(count: number): Promise<void> {
-    const loads = Array.from({ length: count }, (_, index) =>
-      aLoad({ id: randomUUID(), supplierId: 'own-woods', gallons: 1 + ((this.logged.length + index) % 997) }),
+    const loads = Array.from({ length: count }, () =>
+      aLoad({ id: randomUUID(), supplierId: 'own-woods', gallons: randomInt(1, 1000) }),
     );
     await this.device.store.save(loads);
     this.logged.push(...loads);
