@@ -71,6 +71,12 @@ export function addImportCommand(program: Command): void {
           throw new Error(
             `${unused}=${answers[unused]} answers nothing in ${fileName}. Run without it to see the choices.`,
           );
+        const isUnread =
+          preview.tables.every(({ columns }) => columns.length === 0) && preview.questions.length === 0;
+        if (isUnread)
+          throw new Error(
+            `${fileName} has no table of loads, payments or barrels: no column of dates and quantities was found.`,
+          );
         print(command, preview, previewText(preview, system));
       },
     );

@@ -17,6 +17,7 @@ export class Decisions {
   readonly questions: Decision[] = [];
   private readonly made = new Map<string, string | null>();
   private readonly answers: Map<string, string>;
+  private readonly openFamilies = new Set<string>();
   private readonly usedAnswers = new Set<string>();
 
   constructor(answers: Answers) {
@@ -32,7 +33,8 @@ export class Decisions {
     if (known !== undefined) return known;
 
     const { options = [], check, guess = null, ...wording } = describe();
-    const key = this.answers.has(id) ? id : id.split('.')[0]!;
+    const family = id.split('.')[0]!;
+    const key = this.answers.has(id) ? id : family;
     const given = this.answers.get(key) || undefined;
     const error = given === undefined ? undefined : check?.(given);
     const isValid = given !== undefined && (check ? !error : options.some(({ value }) => value === given));
@@ -42,7 +44,13 @@ export class Decisions {
     const list = guess !== null && guesses ? guesses : this.questions;
     list.push({ id, ...wording, options, answer, ...(error && { error }) });
     this.made.set(id, answer);
+    if (answer === null) this.openFamilies.add(family);
     return answer;
+  }
+
+  /** Whether a question such as `year.1` is unanswered, given `year`. */
+  isOpen(family: string): boolean {
+    return this.openFamilies.has(family);
   }
 
   given(id: string): string | undefined {

@@ -3,6 +3,7 @@ import { formatCount } from '../units/format';
 import { optionsOf } from './decisions';
 import { describeRow } from './describeRow';
 import type { TablePreview } from './protocol';
+import { withoutRepeats, type ReadTable } from './repeatedTables';
 import { readRows, type RecordRow } from './rows/readRows';
 import { TableReader, type Reading } from './rows/tableReader';
 import {
@@ -135,7 +136,7 @@ export function readSheets(
   reading: Reading,
 ): { records: RecordRow[]; tables: TablePreview[] } {
   const previews: TablePreview[] = [];
-  const records: RecordRow[][] = [];
+  const read: ReadTable[] = [];
   sheets.forEach((sheet, sheetIndex) => {
     const guess = String(guessHeadingRow(sheet));
     const sheetGuesses: TablePreview['guesses'] = [];
@@ -171,7 +172,7 @@ export function readSheets(
         columns: [],
       };
       previews.push(preview);
-      if (table.rows.length > 0) records.push(readTable(table, preview, title, reading));
+      if (table.rows.length > 0) read.push({ preview, records: readTable(table, preview, title, reading) });
     });
   });
   if (previews.length === 0) {
@@ -179,5 +180,5 @@ export function readSheets(
       reading.report.otherRows.length > 0 ? 'has headings but no rows under them.' : 'is empty.',
     );
   }
-  return { records: records.flat(), tables: previews };
+  return { records: withoutRepeats(read, reading).flatMap(({ records }) => records), tables: previews };
 }

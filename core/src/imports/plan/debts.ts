@@ -161,6 +161,8 @@ export class Debts {
   /** A stored supplier's present rate is offered. A new supplier's has to be typed. */
   private askRate({ party, year, loads }: Account): Rate | null {
     const { decisions, system } = this.planning;
+    // The file may yet turn out to price these loads.
+    if (decisions.isOpen('rateBasis') || decisions.isOpen('paidIs')) return null;
     const present = party.stored?.rate;
     const key = `${year}.${nameKey(party.name)}`;
     const readRate = (rateAmount: string): ReturnType<typeof readSupplierEntry> =>

@@ -84,7 +84,7 @@ export function matchLoads(
       );
     }
     const isOwn = party.id === OWN_WOODS_ID;
-    if (isOwn && row.valueCents) {
+    if (isOwn && row.valueCents && !planning.decisions.isOpen('supplier')) {
       report.doubt(
         row,
         `Your own sap is owed nothing, so its value of ${formatCents(row.valueCents)} is not kept.`,

@@ -80,7 +80,8 @@ export function newPayments(rows: readonly FilePayment[], planning: Planning): D
     if (stored) {
       report.duplicate(row, describeRow(row, system));
     } else if (party.id === OWN_WOODS_ID) {
-      report.leaveOut(row, 'A payment needs a supplier: your own woods is never paid.');
+      const isAsked = planning.decisions.isOpen('supplier');
+      report.leaveOut(row, isAsked ? 'A payment needs a supplier.' : 'Your own woods is never paid.');
     } else if (closed.has(accountKey(party.id, at)) && !addsToClosedSeason(seasonYearOf(at), planning)) {
       report.leaveOut(row, 'This payment’s season is settled already.');
     } else {

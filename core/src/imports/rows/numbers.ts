@@ -19,6 +19,8 @@ const SMALL: Role[] = ['brix', 'rate', 'price', 'light'];
 
 const CURRENCY = /[$€]|\b(usd?|cad?|can|c|dollars?)\b/g;
 const PERCENT = /%|\b(brix|bx|b|deg\w*|percent|pct|sugar)\b/g;
+const NOT_VOLUMES =
+  /\b(lbs?|pounds|kgs?|buckets|pails|barrels|drums|tanks|totes|loads|inches|cm|ml|oz|cups|m3|hl)\b/;
 const MAX_DOLLARS = 10_000_000;
 
 const MEASURES = {
@@ -77,9 +79,12 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
   const inHeadings = [column, ...siblings].map(({ heading }) => namedIn(wordsOf(heading))).find(Boolean);
   // One "80 L" among plain numbers is as likely the exception as the rule.
   const inTheirCells = inCells.size === 1 && inCells.has(usual) ? usual : undefined;
-  const stated = inHeadings ?? namedIn(titleWords(reader.table)) ?? inTheirCells;
+  // A lone L in a title is more often an initial.
+  const inTitle = namedIn(titleWords(reader.table).replace(/\b\w\w?\b(?<!lb|kg)/g, ''));
+  const hasOtherUnit = measure === 'volume' && NOT_VOLUMES.test(wordsOf(column.heading));
+  const stated = inHeadings ?? (hasOtherUnit ? undefined : (inTitle ?? inTheirCells));
   const name = column.heading ? quoted(column.heading) : `the ${measure}`;
-  const isAsked = !stated && inCells.size > 0;
+  const isAsked = !stated && (hasOtherUnit || inCells.size > 0);
   if (!stated && !isAsked)
     reader.notice(`The file gives no unit for ${name}. Check the unit that was taken.`);
   return {

@@ -24,6 +24,7 @@ const READERS: Record<TableKind, (readers: RowReaders) => RecordRow[]> = {
 const SUM = /\b((sub|sous)?totals?|totaux|sum|somme)\b/;
 const OTHER_SUMMARY = /\b(average|avg|mean|moyenne|balance|solde|ytd)\b/;
 const JUST_A_TOTAL = /^((grand|sub|sous|daily|day|weekly|week|monthly|month|season)[ -]?)?totals?:?$/i;
+const ENDS_IN_TOTAL = /totals?( \d{4})?:? ?$/i;
 const YEAR = /(?<!\d)(19[5-9]\d|20\d\d)(?!\d)/g;
 
 const rowText = ({ cells }: Row): string => filledTexts(cells).join(' ').slice(0, 300);
@@ -84,10 +85,15 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
   /** Reports a total or a title, and says whether the row was one. */
   function passesOver(row: Row): boolean {
     const isDated = readers.dates.parse(reader.cell(reader.column('date'))) !== null;
-    if (isDated && !JUST_A_TOTAL.test(reader.text('supplier'))) return false;
+    const isDatedTotal =
+      JUST_A_TOTAL.test(reader.text('supplier')) ||
+      (row.cells.some((cell) => typeof cell === 'string' && ENDS_IN_TOTAL.test(cell)) &&
+        totals.isSumOfRowsAbove());
+    if (isDated && !isDatedTotal) return false;
     const noteless = row.cells.filter((_, index) => index === 0 || index !== reader.column('note')?.index);
     const words = wordsOf(rowText(reader.text('date') === '' ? row : { ...row, cells: noteless }));
-    const isSum = SUM.test(words) || totals.isUnlabelledTotal();
+    const isBare = reader.text('date') === '' && reader.text('supplier') === '';
+    const isSum = isDatedTotal || SUM.test(words) || (isBare && totals.isSumOfRowsAbove());
     if (isSum || OTHER_SUMMARY.test(words)) {
       report.passOver(reader.source, `Total: ${quoted(rowText(row))}`);
       if (isSum && waiting.size === 0) totals.check();

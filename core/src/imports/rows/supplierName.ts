@@ -2,13 +2,16 @@ import { OWN_WOODS_NAME } from '../../log/suppliers';
 import { nameKey } from '../../maps/places/nameKey';
 import { isNothing } from '../cells/quantity';
 import { optionsOf, type Choice } from '../decisions';
-import { clipped, oneLine, quoted } from '../sheet';
+import { clipped, filledTexts, oneLine, quoted, wordsOf } from '../sheet';
 import { titleWords, type Column } from '../tables/guessColumns';
 import { isDitto } from './dates';
-import { RowFault, Unanswered, type TableReader } from './tableReader';
+import { RowFault, type TableReader } from './tableReader';
 
 const MAX_NAME_LENGTH = 120;
 const FROM_TITLES = '(titles)';
+/** Any other name, in a workbook of several sheets, may be a supplier's. */
+const USUAL_SHEET_NAME =
+  /\d|\b(sap|seve|d?eau|logs?|loads?|data|daily|days?|runs?|collect\w*|season|own|totals?|summary|january|february|march|april|may)\b/;
 
 function checked(name: string): string {
   if (name.length > MAX_NAME_LENGTH) throw new RowFault(`${quoted(name)} is too long for a name.`);
@@ -59,11 +62,12 @@ export class SupplierReader {
   private ofTable(): string {
     const { reader } = this;
     const answer = reader.decide('supplier', () => this.describeTable());
-    if (answer === null) throw new Unanswered('the table names no supplier');
+    // The sap still counts in the preview. An open question keeps it from being imported as the producer's own.
+    if (answer === null) return OWN_WOODS_NAME;
     return answer === FROM_TITLES ? reader.title.replace(/^supplier\s*:?\s*/i, '') || OWN_WOODS_NAME : answer;
   }
 
-  /** With no supplier named, sap is the producer's own, unless the table holds money or its title is a supplier's name. */
+  /** With no supplier named, sap is the producer's own, unless the table holds money or may be titled with a supplier's name. */
   private describeTable(): Choice {
     const { reader } = this;
     const { supplierNames } = reader.reading;
@@ -72,7 +76,11 @@ export class SupplierReader {
     const holdsMoney = reader.columns('rate', 'value', 'paid').some(({ samples }) => samples.length > 0);
     const isBought =
       holdsMoney || named.length > 0 || / (bought|purchased?|supplier|achats?|achetee?) /.test(title);
-    const guess = named.length === 1 ? named[0] : isBought ? null : OWN_WOODS_NAME;
+    const hasLaterTitles = (): boolean =>
+      reader.table.rows.some(({ cells }) => filledTexts(cells).length === 1);
+    const mayBeBought =
+      isBought || (reader.reading.sheetCount > 1 && !USUAL_SHEET_NAME.test(wordsOf(reader.table.sheet)));
+    const guess = named.length === 1 && !hasLaterTitles() ? named[0] : mayBeBought ? null : OWN_WOODS_NAME;
     const names = new Set([OWN_WOODS_NAME, ...named, reader.table.sheet, ...supplierNames].filter(Boolean));
     const options = [...names].map((name) => ({ value: name, label: name }));
     if (reader.title) {

@@ -13,6 +13,7 @@ export interface Reading {
   report: Report;
   system: UnitSystem;
   today: string;
+  sheetCount: number;
   /** Of the suppliers that the log holds. */
   supplierNames: readonly string[];
 }

@@ -23,11 +23,9 @@ export class TotalChecker {
     this.since = { gallons: this.since.gallons + gallons, count: this.since.count + 1 };
   }
 
-  /** A row with no label, date or supplier, whose volume is the sum of those above. */
-  isUnlabelledTotal(): boolean {
-    const { reader, since } = this;
-    const isBare = reader.text('date') === '' && reader.text('supplier') === '';
-    const stated = isBare && since.count > 1 ? this.stated() : null;
+  isSumOfRowsAbove(): boolean {
+    const { since } = this;
+    const stated = since.count > 1 ? this.stated() : null;
     return stated !== null && (isClose(stated, since.gallons) || isClose(stated, this.all));
   }
 

@@ -61,6 +61,17 @@ const headingsOf = (cells: readonly Cell[]): string[] => cells.map((cell) => one
 const headingKey = (cells: readonly Cell[]): string =>
   wordsOf(cells.map(textOf).join('|')).replace(/\|+$/, '');
 
+/** Tells two "Gallons" apart by the "Sap" and "Syrup" above them, each of which may span several columns. */
+function withGroupNames(headings: string[], above: readonly Cell[]): string[] {
+  if (filledTexts(above).length < 2) return headings;
+  let group = '';
+  return headings.map((heading, index) => {
+    group = oneLine(textOf(above[index])) || group;
+    const isRepeated = heading !== '' && headings.indexOf(heading) !== headings.lastIndexOf(heading);
+    return isRepeated && !/\d/.test(group) ? `${group} ${heading}`.trim() : heading;
+  });
+}
+
 /** Seasons are often kept side by side, each starting with its own date column. */
 function splitSideBySide(table: Table): Table[] {
   const { headings } = table;
@@ -92,7 +103,7 @@ export function findTables(sheet: Sheet, headingRow: number): Table[] {
   let key = '';
   function start(number: number, titles: Row[]): Table {
     const cells = sheet.rows[number - 1] ?? [];
-    const headings = headingsOf(cells);
+    const headings = withGroupNames(headingsOf(cells), sheet.rows[number - 2] ?? []);
     key = headingKey(cells);
     tables.push({
       sheet: sheet.name,
