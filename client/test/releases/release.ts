@@ -32,6 +32,10 @@ export interface Contents {
   onDevice: Entry[];
   asGuest: Entry[];
   preferences: Record<string, unknown>;
+  /** The first release has neither of these. */
+  besideRecords?: object;
+  /** By route. */
+  replies?: Record<string, object>;
 }
 
 /** Opens the app on `files`, without its timed syncs. */

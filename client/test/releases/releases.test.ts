@@ -10,11 +10,12 @@ import { heightInTile, heightTileAt } from '@sugarhouse/core/terrain/heightTiles
 import { unpackHeights } from '@sugarhouse/core/terrain/packing';
 import { tileName } from '@sugarhouse/core/terrain/tiles';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { WalkRecorder } from '../../src/maps/walkRecorder';
+import { Outbox } from '../../src/feedback/outbox';
 import { GUEST } from '../../src/store/recordStore';
 import { SyncEngine } from '../../src/sync/syncEngine';
 import { TestDevice } from '../device';
-import { MAP_ID, WOODS } from './everyKind';
+import { readBesideRecords, tellAlerts } from './besideRecords';
+import { WOODS } from './everyKind';
 import { entriesOf, openApp, POSTGRES_DUMP, RELEASES, type Contents } from './release';
 
 const TWO_HOURS_MS = 7_200_000;
@@ -71,6 +72,8 @@ describe.each(fs.readdirSync(RELEASES))('what release %s stored', (name) => {
     expect(await api.get('/api/records/moved/history')).toMatchObject({
       versions: [{ seasonId: 'season-2026' }],
     });
+    for (const [route, reply] of Object.entries(contents.replies ?? {}))
+      expect(await api.get(route), route).toMatchObject(reply);
     for (const link of contents.links) expect((await fetch(server.url + link)).status, link).toBe(200);
     const tile = await api.send(`/api/terrain/tiles/heights/${tileName(heightTileAt(WOODS))}`, {}, (reply) =>
       reply.arrayBuffer(),
@@ -78,24 +81,30 @@ describe.each(fs.readdirSync(RELEASES))('what release %s stored', (name) => {
     expect(heightInTile(unpackHeights(new Uint8Array(tile)), WOODS)).toBe(400);
   });
 
-  test('the device opens signed in, with every record, choice and unfinished walk', async () => {
+  test('the device opens signed in, with every record, choice, walk, received map and message', async () => {
     const app = await openDevice();
     expect(app.session).toEqual(contents.session);
     expect(await entriesOf(app.storeOf(accountId))).toEqual(contents.onDevice);
     expect(await entriesOf(app.storeOf(GUEST))).toEqual(contents.asGuest);
     expect(contents.onDevice.flatMap(({ record }) => findProblems(record))).toEqual([]);
     expect(app.state.getState().preferences).toEqual(contents.preferences);
-    const walk = new WalkRecorder(app.storage, accountId, MAP_ID);
-    await walk.load();
-    expect(walk.state.walk).toMatchObject({ lineId: 'walked', kept: [{ altitudeM: 400 }] });
+    const besideRecords = await readBesideRecords(app);
+    expect(besideRecords.walk).toMatchObject({ lineId: 'walked', kept: [{ altitudeM: 400 }] });
+    expect(besideRecords).toMatchObject(contents.besideRecords ?? {});
   });
 
-  test('the device sends what was pending, and keeps what was refused', async () => {
+  test('the device sends what was pending, keeps what was refused, and repeats no alert', async () => {
     const app = await openDevice();
     const store = app.storeOf(accountId);
     await new SyncEngine({ store, api: app.api, now: Date.now }).sync();
     expect([store.unsent.queued.size, [...store.unsent.refused.keys()]]).toEqual([0, ['refused']]);
     const taken = contents.onDevice.filter(({ refusal }) => !refusal).map(({ record }) => record);
     expect((await newcomer()).records.filter(({ id }) => id !== 'refused')).toEqual(taken);
+
+    const outbox = new Outbox(app.storage, app.api, accountId);
+    await outbox.send();
+    for (const message of await outbox.list())
+      expect(message).toMatchObject({ text: 'sent', screenshot: 'sent' });
+    expect(await tellAlerts(app)).toBe(0);
   });
 });

@@ -6,6 +6,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { readMapDocument } from '@sugarhouse/backend/sync/records';
 import { testRaster } from '@sugarhouse/backend/terrain/testRaster';
 import { dumpTables } from '@sugarhouse/backend/testing/dumpTables';
 import { fillAccount } from '@sugarhouse/backend/testing/fillAccount';
@@ -15,13 +16,15 @@ import { createServerData } from '@sugarhouse/backend/testing/testDatabase';
 import { aLoad, aPayment } from '@sugarhouse/core/log/fixtures/records';
 import type { TerrainFile } from '@sugarhouse/core/terrain/coverage';
 import { sql } from 'kysely';
-import { WalkRecorder } from '../../src/maps/walkRecorder';
 import { createMemoryStorage } from '../../src/store/deviceStorage';
 import { GUEST } from '../../src/store/recordStore';
 import { FILES_PATH } from '../../src/terrain/upload';
 import { TestDevice } from '../device';
+import { readBesideRecords, writeBesideRecords } from './besideRecords';
 import { EVERY_KIND, MAP_ID, WOODS } from './everyKind';
 import { entriesOf, openApp, POSTGRES_DUMP, RELEASES, type Contents, type DeviceFiles } from './release';
+
+const HOUR_MS = 3_600_000;
 
 const [name = ''] = process.argv.slice(2);
 const folder = path.join(RELEASES, name);
@@ -70,21 +73,27 @@ async function addRecords() {
   await tablet.sync();
 }
 
-async function keepChoices() {
+async function openPhone() {
+  await (await openApp(server.url, files)).keeper.keep(phone.tokens);
   const app = await openApp(server.url, files);
-  await app.keeper.keep(phone.tokens);
   await app.storeOf(GUEST).save([aLoad({ id: 'as-guest', supplierId: 'own-woods', rate: null })]);
-  app.setPreference('units', 'metric');
-  app.setPreference(`log/${accountId}/lastSupplier`, EVERY_KIND.supplier.id);
-  const walk = new WalkRecorder(app.storage, accountId, MAP_ID);
-  await walk.begin('walked');
-  await walk.add({ lat: WOODS[0], lon: WOODS[1], at: 0, accuracyM: 5, altitudeM: 400, altitudeErrorM: 8 });
+  await writeBesideRecords(app, (await readMapDocument(server.db, accountId, MAP_ID))!);
   return app;
+}
+
+/** The answers that show what the server keeps beside the records. */
+async function askServer() {
+  const { id } = await server.db.selectFrom('sites').select('id').executeTakeFirstOrThrow();
+  const history = `/api/sites/${id}/history?from=${Date.now() - HOUR_MS}&to=${Date.now() + HOUR_MS}`;
+  const routes = ['/api/imports', '/api/shares', `/api/sites/${id}/alerts`, history];
+  return Object.fromEntries(
+    await Promise.all(routes.map(async (route) => [route, await phone.api.get(route)])),
+  );
 }
 
 await addTerrain();
 await addRecords();
-const app = await keepChoices();
+const app = await openPhone();
 const tables = Object.entries(await dumpTables(server.db));
 const contents: Contents = {
   writtenAt: Date.now(),
@@ -95,6 +104,8 @@ const contents: Contents = {
   onDevice: await entriesOf(phone.store),
   asGuest: await entriesOf(app.storeOf(GUEST)),
   preferences: app.state.getState().preferences,
+  besideRecords: await readBesideRecords(app),
+  replies: await askServer(),
 };
 
 if (data.databaseUrl) {
