@@ -6,12 +6,17 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
-import { tsImport } from 'tsx/esm/api';
+import { register } from 'tsx/esm/api';
 import { ROOT } from './run.mjs';
 
-const { bearerOf, signUp } = await tsImport('../backend/src/testing/signUp.ts', import.meta.url);
-const { aLoad, aSupplier } = await tsImport('../core/src/log/fixtures/records.ts', import.meta.url);
+register();
+const { testRaster } = await import('../backend/src/terrain/testRaster.ts');
+const { newDevices } = await import('../client/test/device.ts');
+const { aLoad, aSupplier } = await import('../core/src/log/fixtures/records.ts');
+const { heightTileAt } = await import('../core/src/terrain/heightTiles.ts');
+const { tileName } = await import('../core/src/terrain/tiles.ts');
 
 const NOT_FOR_THE_SERVER = ['expo', 'react', 'react-native', 'vite', 'typescript', 'tsx', 'esbuild'];
 
@@ -49,19 +54,27 @@ async function checkPage(url) {
 }
 
 async function logLoad(url) {
-  const tokens = await signUp(url);
-  async function sync(push) {
-    const { accountId } = tokens.session;
-    const reply = await fetch(`${url}/api/sync`, {
-      method: 'POST',
-      headers: { ...bearerOf(tokens), 'content-type': 'application/json' },
-      body: JSON.stringify({ accountId, position: { cursor: 0, commit: null }, limit: 10, push }),
-    });
-    return reply.json();
-  }
-  const records = [aSupplier({ updatedAt: 1 }), aLoad({ updatedAt: 1 })];
-  await sync(records);
-  assert.deepEqual((await sync([])).records, records);
+  const [phone, tablet] = await newDevices(url, 2);
+  await phone.store.save([aSupplier(), aLoad({ gallons: 200 })]);
+  await phone.sync();
+  await tablet.sync();
+  assert.equal((await tablet.store.all('load'))[0].gallons, 200);
+  return phone.api;
+}
+
+/** Each of these runs on a thread of its own, from a file of its own in the package. */
+async function useWorkers(api) {
+  const file = { fileName: 'sap.csv', content: btoa('Date,Gallons\n2020-03-01,40') };
+  assert.equal((await api.post('/api/imports/preview', file)).gallons, 40);
+
+  const center = [44.5, -72.8];
+  const upload = { method: 'POST', body: testRaster({ center, valueAt: () => 400 }) };
+  await api.send('/api/terrain/files?name=hill.tif', upload, (reply) => reply.text());
+  const statusOfUpload = async () => (await api.get('/api/terrain/files'))[0].status;
+  while ((await statusOfUpload()) === 'reading') await sleep(200);
+  assert.equal(await statusOfUpload(), 'ready');
+  const tile = `/api/terrain/tiles/us/${tileName(heightTileAt(center))}`;
+  assert.equal(await api.send(tile, {}, async (reply) => (await reply.blob()).type), 'image/webp');
 }
 
 async function checkInstalled(folder) {
@@ -88,8 +101,10 @@ async function checkInstalled(folder) {
   try {
     const url = await addressOf(server);
     await checkPage(`${url}/`);
-    if (fs.existsSync(path.join(ROOT, 'frontend/index.html'))) await checkPage(`${url}/planner/`);
-    await logLoad(url);
+    await checkPage(`${url}/planner/`);
+    const api = await logLoad(url);
+    assert.ok((await api.get('/api/articles')).articles.length > 0, 'The package has no articles.');
+    await useWorkers(api);
     execFileSync(command, ['backup'], { cwd: folder, env });
   } finally {
     server.kill();
@@ -105,7 +120,7 @@ for (const source of chosen.length > 0 ? chosen : Object.keys(SOURCES)) {
     fs.writeFileSync(path.join(folder, 'package.json'), '{ "private": true }');
     npm(folder, 'install', '--no-audit', '--no-fund', SOURCES[source](folder));
     await checkInstalled(folder);
-    console.log(`${source}: installed, served its pages, logged a load and backed up`);
+    console.log(`${source}: installed, served its pages, logged a load, ran its workers and backed up`);
   } finally {
     fs.rmSync(folder, { recursive: true, force: true });
   }
