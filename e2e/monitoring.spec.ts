@@ -243,7 +243,7 @@ test('field case 23: a guest explores a published site made from real lidar and 
   ]);
   await expectAccessible(guest);
 
-  await open(guest, /^Explore A White/);
+  await open(guest, /^Explore these woods/);
   await expect(shown(guest, /^56\.\d acres/)).toBeVisible();
   const terrain = guest.locator('canvas[data-terrain=shown]').filter({ visible: true }).first();
   await expect(terrain).toBeVisible();

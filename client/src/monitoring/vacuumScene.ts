@@ -35,7 +35,7 @@ const formatPinReading = ({ sensor, value, stale }: SensorStatus, system: UnitSy
 /**
  * A map's scene with each watched line coloured and labelled by its vacuum. A line in trouble is also marked and
  * named, under the line so that the label does not hide it. Width and dashes repeat what colour says. A sensor
- * on no line shows its reading at its pin.
+ * on no line shows its reading at its pin, but for the pump's, which stands above the map.
  */
 export function vacuumScene(plain: MapScene, status: SiteStatus, system: UnitSystem): MapScene {
   const unwatched = new Map(plain.lines.map((line) => [line.id, line]));
@@ -63,7 +63,7 @@ export function vacuumScene(plain: MapScene, status: SiteStatus, system: UnitSys
       marks.push({ id: `${id}:mark`, position, shape: 'warning', color, label: `${sensor.name} ${figure}` });
     }
   }
-  const atPins = allStatuses(status).filter(({ sensor }) => !sensor.lineId);
+  const atPins = allStatuses(status).filter(({ sensor }) => !sensor.lineId && !sensor.atPump);
   const others = [...unwatched.values()].map((line) => ({ ...line, color: INK.existing }));
   return {
     ...plain,

@@ -135,7 +135,7 @@ function longestSilence(site: Site, history: SiteHistory): Found | undefined {
     gap && {
       topic: 'sensor',
       title: `${gap.sensor.name} goes silent`,
-      at: gap.from + HOUR_MS,
+      at: ceilTo(gap.from + HOUR_MS / 2, HOUR_MS),
       span: { from: gap.from, to: gap.to },
       sensorId: gap.sensor.id,
       explain: () =>

@@ -94,7 +94,7 @@ export interface Tick {
   startsDay: boolean;
 }
 
-const TICK_STEPS_MS = [0.25, 0.5, 1, 2, 7, 14, 28, 56, 112].map((days) => days * DAY_MS);
+const TICK_STEPS_MS = [0.25, 0.5, 1, 2, 4, 7, 14, 28, 56, 112].map((days) => days * DAY_MS);
 
 /** At most `maxCount` round times of the site's wall clock. */
 export function ticksOf(window: Span, maxCount: number, utcOffsetAt: UtcOffset): Tick[] {

@@ -61,8 +61,8 @@ function PublishedSite({ source }: Props): ReactNode {
         {site.hasMap && (
           <Row
             icon={MapIcon}
-            title={`Explore ${site.name}`}
-            subtitle="Its lines on their terrain, shared by its owner"
+            title="Explore these woods"
+            subtitle="The map, as its owner shares it"
             onPress={() => navigation.navigate('PublishedWoods')}
           />
         )}

@@ -17,6 +17,7 @@ import { TimelineDeck } from '@/components/monitor/TimelineDeck';
 import { useSiteViews, type SiteTab } from '@/components/monitor/useSiteViews';
 import { VacuumMap } from '@/components/monitor/VacuumMap';
 import { WithSite, type SiteProps } from '@/components/monitor/WithSite';
+import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { Segmented, type Option } from '@/components/ui/Segmented';
@@ -42,6 +43,8 @@ function SiteDetail({ source, site, query }: SiteProps & { query: Loaded<unknown
     { value: 'moments', label: 'Moments' },
   ];
   const Readings = hunt === 'searching' ? LinesView : ReadingsView;
+  // With no lines to list, Readings has room for the charts too.
+  const showsCharts = tab === 'charts' || (tab === 'readings' && view.status.lines.length === 0);
   const goLive = (): void => {
     move({ type: 'live' });
     if (moment) closeNote();
@@ -103,9 +106,12 @@ function SiteDetail({ source, site, query }: SiteProps & { query: Loaded<unknown
             onClose={closeNote}
           />
         )}
+        {tab === 'readings' && site.latest.length === 0 && (
+          <Banner message="Nothing has come from this site’s gateway yet. Check that it has power, a connection and its key." />
+        )}
         {tab === 'readings' && <Readings status={view.status} onOpen={openSensor} />}
         {tab === 'map' && <VacuumMap source={source} site={site} status={view.status} onOpen={openSensor} />}
-        {tab === 'charts' && <ChartsView view={view} utcOffsetAt={utcOffsetAt} focus={sensor} />}
+        {showsCharts && <ChartsView view={view} utcOffsetAt={utcOffsetAt} focus={sensor} />}
         {tab === 'moments' && view.overview && (
           <MomentList moments={moments} utcOffsetAt={utcOffsetAt} onChoose={openMoment} />
         )}

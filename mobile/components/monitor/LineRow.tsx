@@ -55,8 +55,8 @@ export function LineRow({ line, pumpInHg, system, onPress }: Props): ReactElemen
         />
         {pumpInHg !== null && <View style={[styles.pumpMark, { left: shareOfBar(pumpInHg) }]} />}
       </View>
-      <View style={styles.top}>
-        <Text variant="caption" style={styles.shrink}>
+      <View style={[styles.top, styles.wraps]}>
+        <Text variant="caption">
           {lossInHg === null || condition === 'noVacuum' ? '' : formatLoss(lossInHg, system)}
         </Text>
         <Text variant="caption">{formatFreshness(line)}</Text>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
+  wraps: { flexWrap: 'wrap', rowGap: 0 },
   shrink: { flexShrink: 1 },
   bar: { height: 6, borderRadius: 3, backgroundColor: colors.track },
   fill: { height: 6, borderRadius: 3 },

@@ -5,7 +5,7 @@ import { formatFreshness, formatReading } from '@sugarhouse/core/monitoring/word
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cardShadow, colors, radii, space, tones } from '@/constants/theme';
@@ -30,15 +30,23 @@ interface Props {
   onOpen: (sensor: Sensor) => void;
 }
 
-/** Tanks and thermometers, three across. */
+const TILE_WIDTH = 100;
+
+/** Tanks and thermometers, three across, or fewer where the text is large. */
 export function SensorTiles({ statuses, onOpen }: Props): ReactElement {
   const system = useUnits();
+  const minWidth = TILE_WIDTH * Math.min(2, useWindowDimensions().fontScale);
   return (
     <View style={styles.tiles}>
       {statuses.map((status) => {
         const { sensor, value, stale } = status;
         return (
-          <Touchable key={sensor.id} onPress={() => onOpen(sensor)} style={styles.tile} testID="sensor-tile">
+          <Touchable
+            key={sensor.id}
+            onPress={() => onOpen(sensor)}
+            style={[styles.tile, { minWidth }]}
+            testID="sensor-tile"
+          >
             <View style={styles.top}>
               <Text variant="figure" style={styles.figure} color={stale ? colors.muted : colors.ink}>
                 {formatReading(value, sensor.kind, system)}

@@ -21,7 +21,7 @@ export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite 
   const navigation = useNav();
   const system = useUnits();
   const { status, now } = useLiveStatus(site, source.clock);
-  const [main] = allStatuses(status);
+  const main = allStatuses(status).find(({ value }) => value !== null);
   const address = { sourceId: source.id, siteId: site.id };
   const badge = badgeOf(source, site);
   const finished = finishedSeasonName(site.season, now);
@@ -31,11 +31,11 @@ export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite 
       <Touchable onPress={() => navigation.navigate('Site', address)}>
         <HeroCard
           label={site.name}
-          figure={main ? formatReading(main.value, main.sensor.kind, system) : 'No sensors'}
-          caption={main && `${main.sensor.name} · ${formatFreshness(main)}`}
+          figure={main ? formatReading(main.value, main.sensor.kind, system) : 'No readings yet'}
+          caption={main ? `${main.sensor.name} · ${formatFreshness(main)}` : 'Waiting for its gateway'}
         >
           <View style={styles.chips}>
-            <VerdictChip status={status} />
+            {main && !finished && <VerdictChip status={status} />}
             {badge && <Chip label={badge} tone={badge === 'Simulated' ? 'warning' : 'info'} />}
           </View>
           {note && (
@@ -49,7 +49,7 @@ export function SiteCard({ source, site }: { source: SiteSource; site: LiveSite 
         </HeroCard>
       </Touchable>
       <SensorTiles
-        statuses={[...status.temperatures, ...status.tanks]}
+        statuses={main ? [...status.temperatures, ...status.tanks] : []}
         onOpen={({ id }) => navigation.navigate('Site', { ...address, sensorId: id })}
       />
     </View>

@@ -45,7 +45,7 @@ export function TimelineDeck(props: Props): ReactElement {
   const { source, site, view, onLive } = props;
   const { timeline, isLive, error, move } = view;
   if (error) {
-    const message = `The season could not be loaded. ${error.message}`;
+    const message = `The timeline could not be loaded. ${error.message}`;
     return <Banner tone="warning" message={message} action={{ label: 'Try again', onPress: view.retry }} />;
   }
 
