@@ -1,7 +1,10 @@
 import fs from 'node:fs';
+import { makeSite } from '@sugarhouse/backend/monitoring/testing';
 import { readRecords } from '@sugarhouse/backend/sync/records';
+import { testRaster } from '@sugarhouse/backend/terrain/testRaster';
 import { signIn, signUp, TEST_PASSWORD } from '@sugarhouse/backend/testing/signUp';
 import { aLoad, aSupplier } from '@sugarhouse/core/log/fixtures/records';
+import { newLine, newMap } from '@sugarhouse/core/maps/makers';
 import { strFromU8, unzipSync } from 'fflate';
 import {
   openSignInPage,
@@ -20,6 +23,7 @@ import {
   press,
   shown,
 } from './support/app';
+import { WOODS } from './support/map';
 import { expect, test } from './support/test';
 
 const loadsOnServer = (server, { accountId }) => readRecords(server.db, accountId, 'load');
@@ -43,7 +47,9 @@ async function signOut(page, choice = 'Sign out') {
 }
 
 /** The keys in this browser's storage that name the account. */
-const storedKeys = (page, { accountId }) =>
+const storedKeys = (page, { accountId }) => keysHolding(page, accountId);
+
+const keysHolding = (page, text) =>
   page.evaluate(async (id) => {
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const keys = Object.entries(localStorage).map(String);
@@ -54,7 +60,37 @@ const storedKeys = (page, { accountId }) =>
       database.close();
     }
     return keys.filter((key) => key.includes(id));
-  }, accountId);
+  }, text);
+
+/** Uses the features that keep something of an account outside its records, on the server or on the device. */
+async function leaveTraces(page, server, { accountId }) {
+  await makeSite(server, accountId);
+  await page.goto('/monitor');
+  await expect(shown(page, 'Home woods')).toBeVisible();
+
+  await seedRecords(server, accountId, [
+    newMap({ id: 'woods', name: 'Woods' }),
+    newLine({
+      id: 'line',
+      mapId: 'woods',
+      points: [
+        [...WOODS, null],
+        [44.5005, -72.8, null],
+      ],
+    }),
+  ]);
+  await page.goto('/maps/woods');
+  await press(page, 'Add terrain');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a GeoTIFF')]);
+  const buffer = testRaster({ center: WOODS, cells: 100, valueAt: () => 400 });
+  await chooser.setFiles({ name: 'hill.tif', mimeType: 'image/tiff', buffer });
+  await expect.poll(() => keysHolding(page, '_api_terrain/'), { timeout: 90_000 }).not.toEqual([]);
+
+  await page.goto('/feedback');
+  await field(page, 'What should change?').fill('Count totes for me.');
+  await press(page, 'Send');
+  await expect(shown(page, /^Sent$/)).toBeVisible();
+}
 
 test('a guest creates an account in the pop-up, and signs in on a second device', async ({
   page,
@@ -154,6 +190,7 @@ test('the owner removes a lost phone, changes the password, downloads the data a
   const { email } = session;
   await signIn(server.url, { email, deviceName: 'Lost phone' });
   await seedRecords(server, session.accountId, [aSupplier(), aLoad()]);
+  await leaveTraces(page, server, session);
   await page.goto('/account');
 
   await press(page, /^Devices/);
@@ -178,6 +215,9 @@ test('the owner removes a lost phone, changes the password, downloads the data a
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, /^Download all my data/)]);
   const files = unzipSync(fs.readFileSync(await download.path()));
   expect(strFromU8(files['records.json'])).toContain('Ann Roy');
+  expect(Object.keys(files).join()).toContain('files/terrain/');
+  expect(strFromU8(files['sites.json'])).toContain('Home woods');
+  expect(strFromU8(files['feedback.json'])).toContain('Count totes for me.');
   expect(await storedKeys(page, session)).not.toEqual([]);
 
   await press(page, /^Delete account/);
@@ -187,5 +227,7 @@ test('the owner removes a lost phone, changes the password, downloads the data a
   await expect(shown(page, 'Account deleted')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create a free account' })).toBeVisible();
   expect(await storedKeys(page, session)).toEqual([]);
+  expect(await keysHolding(page, '_api_terrain/')).toEqual([]);
+  expect(fs.readdirSync(`${server.config.dataDir}/accounts`)).toEqual([]);
   expect(await server.db.selectFrom('accounts').select('id').execute()).toEqual([]);
 });
