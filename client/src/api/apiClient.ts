@@ -86,21 +86,21 @@ export class ApiClient {
     read: (response: Response) => Promise<Reply>,
   ): Promise<Reply> {
     const controller = new AbortController();
-    const deadline = setTimeout(() => controller.abort(), timeoutMs);
+    let deadline: ReturnType<typeof setTimeout> | undefined;
+    // An aborted fetch does not always end the reading of its body, so the deadline also rejects by itself.
+    const timeOut = new Promise<never>((_resolve, reject) => {
+      deadline = setTimeout(() => reject(controller.abort()), timeoutMs);
+    });
     let isSlow = false;
     const slowness = setTimeout(() => this.options.onSlowCall?.((isSlow = true)), SLOW_CALL_MS);
     try {
-      const response = await fetch(this.baseUrl + path, {
+      const sending = fetch(this.baseUrl + path, {
         ...init,
         headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
         signal: controller.signal,
       });
-      if (response.ok) return await read(response);
-      const refusal = await readJson<{ message?: string } | undefined>(response).catch(() => undefined);
-      throw new ApiError(
-        response.status,
-        refusal?.message ?? `The server answered ${response.status}. Try again.`,
-      );
+      const reading = sending.then((response) => (response.ok ? read(response) : throwRefusal(response)));
+      return await Promise.race([reading, timeOut]);
     } catch (error) {
       if (error instanceof ApiError) throw error;
       const { aborted } = controller.signal;
@@ -122,6 +122,14 @@ export const isUnauthorized = (error: unknown): boolean => error instanceof ApiE
 export async function readJson<Reply>(response: Response): Promise<Reply> {
   const text = await response.text();
   return text === '' ? (undefined as Reply) : JSON.parse(text);
+}
+
+async function throwRefusal(response: Response): Promise<never> {
+  const refusal = await readJson<{ message?: string } | undefined>(response).catch(() => undefined);
+  throw new ApiError(
+    response.status,
+    refusal?.message ?? `The server answered ${response.status}. Try again.`,
+  );
 }
 
 const jsonBody = (value: unknown): SendOptions => ({

@@ -251,3 +251,12 @@ test('a slow call shows progress, and times out after 20 seconds', async () => {
   expect(await outcome).toMatchObject({ status: 0, timedOut: true });
   expect(onSlowCall.mock.calls).toEqual([[true], [false]]);
 });
+
+test('a reply whose body never ends is a time-out', async () => {
+  const call = new ApiClient({ baseUrl: server.url }).send(
+    '/api/health',
+    { timeoutMs: 200 },
+    () => new Promise(() => {}),
+  );
+  await expect(call).rejects.toMatchObject({ timedOut: true });
+});
