@@ -42,8 +42,9 @@ export function seasonStats(
 
   const gallonsPerTap = tapCount > 0 ? syrup.gallons / tapCount : null;
   const ownLoads = loads.filter(({ supplierId }) => supplierId === OWN_WOODS_ID);
+  // With no own sap logged, the woods' share is unknown and not 0.
   const ownWoodsGallonsPerTap =
-    gallonsPerTap !== null && ownLoads.length < loads.length
+    gallonsPerTap !== null && ownLoads.length > 0 && ownLoads.length < loads.length
       ? gallonsPerTap * ownShareOfSugar(ownLoads, sap)
       : null;
   return { sap, syrup, byGrade, gallonsPerTap, ownWoodsGallonsPerTap };

@@ -29,6 +29,7 @@ describe('season stats', () => {
   test('own woods’ share goes by sugar, and a load with no Brix counts as average', () => {
     const perTap = (...loads: ReturnType<typeof own>[]) =>
       seasonStats(loads, [syrup(100)], 100).ownWoodsGallonsPerTap;
+    expect(perTap([aLoad()])).toBeNull();
     expect(perTap(own(100, 2), bought(100, 6))).toBeCloseTo(0.25);
     expect(perTap(own(300, null), bought(100, 2))).toBeCloseTo(0.75);
     expect(perTap(own(100, null), bought(100, null))).toBeCloseTo(0.5);
