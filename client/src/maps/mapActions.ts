@@ -10,6 +10,8 @@ import { centerOf } from '@sugarhouse/core/maps/geodesy';
 import { withoutHeights } from '@sugarhouse/core/maps/heights';
 import { newMap } from '@sugarhouse/core/maps/makers';
 import type { LatLon, MapDocument, WoodsMap } from '@sugarhouse/core/records/map';
+import { isPackedMap } from '@sugarhouse/core/sharing/mapFile';
+import { loadCodec } from '../sharing/loadCodec';
 import type { RecordStore } from '../store/recordStore';
 
 /** Saves a copy under new ids and returns its id. */
@@ -67,7 +69,9 @@ export async function openMapFile(
   const { readMapFile, MAX_MAP_FILE_BYTES } = await import('@sugarhouse/core/maps/files/readMapFile');
   if (blob.size > MAX_MAP_FILE_BYTES) return new Error(`${name} is over ${MAX_MAP_FILE_BYTES / 1e6} MB.`);
   try {
-    return readMapFile(new Uint8Array(await blob.arrayBuffer()), name, newId);
+    const bytes = new Uint8Array(await blob.arrayBuffer());
+    if (!isPackedMap(bytes)) return readMapFile(bytes, name, newId);
+    return { document: duplicateDocument((await loadCodec()).readFile(bytes), newId), findings: [] };
   } catch (error) {
     return error as Error;
   }

@@ -3,7 +3,7 @@ import { useProfile } from '@sugarhouse/client/store/hooks';
 import { LABEL_SIZE, layOutLabel } from '@sugarhouse/core/log/barrels/labelLayout';
 import { renderLabelPages } from '@sugarhouse/core/log/barrels/labelPage';
 import type { Barrel } from '@sugarhouse/core/records/barrel';
-import { qrMarkup } from '@/components/qr/qrMarkup';
+import { loadQr } from '@/components/qr/loadQr';
 import { useAction } from '@/hooks/useAction';
 import { printHtml } from '@/services/print';
 
@@ -16,6 +16,6 @@ export function usePrintLabels(): { run: (barrels: readonly Barrel[]) => void; i
     const clashing = barrels.find(({ needsNewLabel }) => needsNewLabel);
     if (clashing) throw new Error(`Lot ${clashing.lotCode} needs a new code first. Open it to get one.`);
     const labels = barrels.map((barrel) => layOutLabel(barrel, profile, units));
-    await printHtml(renderLabelPages(labels, qrMarkup), LABEL_SIZE);
+    await printHtml(renderLabelPages(labels, (await loadQr()).qrMarkup), LABEL_SIZE);
   });
 }

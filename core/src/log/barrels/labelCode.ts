@@ -8,6 +8,9 @@ export const labelCodeOf = ({ id }: Pick<Barrel, 'id'>): string => LABEL_LINK + 
 
 export const isLabelCode = (text: string): boolean => text.trim().startsWith(LABEL_LINK);
 
+export const isSampleBarrel = (id: string): boolean => id.startsWith('sample-');
+export const SAMPLE_LABEL_PROBLEM = 'That is the label of a simulated barrel in the demo sugarbush.';
+
 export type LabelLookup = { barrel: Barrel } | { problem: string };
 
 /** Finds the barrel for a scanned QR or a typed lot code. Give it deleted barrels too, so that it can say so. */
@@ -19,6 +22,8 @@ export function lookUpLabel(text: string, barrels: readonly Barrel[]): LabelLook
   const barrel = live.find(({ needsNewLabel }) => !needsNewLabel) ?? live[0];
   if (barrel) return { barrel };
   if (matches[0]) return { problem: `Barrel ${matches[0].lotCode} was deleted.` };
+  if (isLabelCode(text) && isSampleBarrel(text.trim().slice(LABEL_LINK.length)))
+    return { problem: SAMPLE_LABEL_PROBLEM };
   return {
     problem: isLabelCode(text)
       ? 'That barrel is not on this device. If another of your devices packed it, sync both and scan again.'

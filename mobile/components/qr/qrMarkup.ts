@@ -1,1 +1,0 @@
-export { qrMarkup } from '@sugarhouse/client/sharing/qrMarkup';
