@@ -1,12 +1,13 @@
 import type { BarrelGrade, BarrelStatus } from '@sugarhouse/core/records/barrel';
+import { SYRUP_INKS } from '../calculators/inks';
 import { colors, type Tone } from '../theme/tokens';
 
 /** Each class's own syrup color. The grade is always written beside it. */
 export const GRADE_COLORS: Record<BarrelGrade, string> = {
-  golden: '#F0BE4B',
-  amber: '#C96F14',
-  dark: '#8C3F10',
-  veryDark: '#4A2009',
+  golden: SYRUP_INKS.golden.ground,
+  amber: SYRUP_INKS.amber.ground,
+  dark: SYRUP_INKS.dark.ground,
+  veryDark: SYRUP_INKS.veryDark.ground,
   processing: colors.placeholder,
 };
 

@@ -1,4 +1,5 @@
 import { GRADE_COLORS, STATUS_TONES } from '@sugarhouse/client/barrels/looks';
+import { SYRUP_INKS } from '@sugarhouse/client/calculators/inks';
 import { STATUS_NAMES } from '@sugarhouse/core/log/barrels/names';
 import type { BarrelGrade, BarrelStatus } from '@sugarhouse/core/records/barrel';
 import BarrelIcon from 'lucide-react-native/icons/barrel';
@@ -22,7 +23,7 @@ export const StatusChip = ({ status }: { status: BarrelStatus }): ReactElement =
 
 export const GradeTile = ({ grade }: { grade: BarrelGrade }): ReactElement => (
   <View aria-hidden style={[styles.tile, { backgroundColor: GRADE_COLORS[grade] }]}>
-    <BarrelIcon size={22} color={grade === 'golden' ? GRADE_COLORS.veryDark : colors.onPrimary} />
+    <BarrelIcon size={22} color={grade === 'processing' ? colors.onPrimary : SYRUP_INKS[grade].text} />
   </View>
 );
 
