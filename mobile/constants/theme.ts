@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TextStyle, ViewStyle } from 'react-native';
+import { TEXT_SCALE } from '@/services/textSize';
 
 export { colors, radii, space, tones, TOUCH_TARGET, type Tone } from '@sugarhouse/client/theme/tokens';
 
@@ -34,6 +35,15 @@ export const typeStyles = {
   heroFigure: font('BarlowCondensedBold', 44, 50),
   figure: font('BarlowCondensedBold', 26, 30),
 } satisfies Record<string, TextStyle>;
+
+export const MAX_TEXT_SCALE = 2;
+/** For `TextLimit`, where room is short. */
+export const CRAMPED_TEXT_SCALE = 1.3;
+/** Past that size, what stands side by side is stacked, and rows give their icon's room to the words. */
+export const IS_TEXT_LARGE = TEXT_SCALE > CRAMPED_TEXT_SCALE;
+
+/** A width that must hold text, grown with it. */
+export const textWidth = (usual: number): number => usual * Math.min(TEXT_SCALE, MAX_TEXT_SCALE);
 
 export const cardShadow: ViewStyle = { boxShadow: '0 1px 8px rgba(15, 23, 42, 0.05)' };
 

@@ -66,7 +66,7 @@ export function HomeTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { ...typeStyles.chip, marginTop: 2, marginHorizontal: -5, letterSpacing: -0.2 },
+  label: { ...typeStyles.chip, marginTop: 2, marginHorizontal: -5, maxWidth: 120, letterSpacing: -0.2 },
   badge: {
     backgroundColor: tones.warning.text,
     color: colors.onPrimary,

@@ -47,7 +47,13 @@ const AreaShape = ({ polygon, color, layer }: SceneArea & Drawn): ReactElement =
 function GlyphPoint({ events, ...glyph }: GlyphMarker & { events: HandleEvents }): ReactElement {
   const { id, position, svg, size, layer, handleName } = glyph;
   const icon = useMemo(
-    () => divIcon({ html: svg, iconSize: [size, size], className: 'map-glyph' }),
+    // Inline, a small glyph would sink to the text's baseline, away from its place.
+    () =>
+      divIcon({
+        html: `<div style="display: flex">${svg}</div>`,
+        iconSize: [size, size],
+        className: 'map-glyph',
+      }),
     [svg, size],
   );
   // Leaflet ends a drag if the marker's icon changes, and fights it if its place does.

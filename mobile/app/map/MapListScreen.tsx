@@ -51,7 +51,7 @@ function MapRow({
       leading={<MapThumbnail document={document} />}
       title={map.name}
       subtitle={`${size}\nUpdated ${formatDay(toLocalDate(new Date(latest.updatedAt)))}`}
-      trailing={
+      chips={
         <>
           <SyncChip recordId={latest.id} />
           <SharedChip mapId={map.id} />
@@ -103,16 +103,6 @@ export default function MapListScreen(): ReactElement {
         />
       </ButtonRow>
       {!documents && <RecordsLoading />}
-      {documents?.length === 0 && (
-        <>
-          <EmptyState
-            icon={MapIcon}
-            title="No maps yet – start one."
-            message="Draw or walk your mainlines, or bring them in from a GPX, KML or GeoJSON file."
-          />
-          <SampleOffer />
-        </>
-      )}
       {documents?.map((document) => (
         <MapRow
           key={document.map.id}
@@ -127,6 +117,17 @@ export default function MapListScreen(): ReactElement {
         </Text>
       )}
       <SharedWithMe />
+      {documents?.length === 0 && (
+        <>
+          <EmptyState
+            compact
+            icon={MapIcon}
+            title="No maps yet – start one."
+            message="Draw or walk your mainlines, or bring them in from a GPX, KML or GeoJSON file."
+          />
+          <SampleOffer />
+        </>
+      )}
 
       {isNaming && (
         <NewMapSheet

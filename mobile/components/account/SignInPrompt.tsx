@@ -8,10 +8,10 @@ import { space } from '@/constants/theme';
 import { useSignIn } from '@/hooks/useSignIn';
 
 /** What a guest sees in place of a screen that needs an account. */
-export function SignInPrompt({ title, message }: { title: string; message: string }): ReactElement {
+export function SignInPrompt(props: { title: string; message: string; compact?: boolean }): ReactElement {
   const { signIn, createAccount, isBusy } = useSignIn();
   return (
-    <EmptyState icon={LockKeyhole} title={title} message={message}>
+    <EmptyState icon={LockKeyhole} {...props}>
       <View style={styles.buttons}>
         <Button label="Sign in" onPress={signIn} busy={isBusy} />
         <Button label="Create a free account" look="outline" onPress={createAccount} disabled={isBusy} />

@@ -75,8 +75,8 @@ function TracedLoads({ loads }: { loads: readonly Load[] }): ReactElement {
           key={load.id}
           flat
           icon={Droplet}
-          title={nameOf(load.supplierId)}
-          subtitle={`${formatDay(load.at, 'MMM d')}, ${formatTime(load.at)} · ${describeSap(load, units)}`}
+          title={describeSap(load, units)}
+          subtitle={`${formatDay(load.at, 'MMM d')}, ${formatTime(load.at)} · ${nameOf(load.supplierId)}`}
           onPress={() => navigation.navigate('Load', { id: load.id })}
         />
       ))}

@@ -27,10 +27,15 @@ export function Journey({ barrel }: { barrel: Barrel }): ReactElement {
             <View style={[styles.disc, wasThere && styles.visited]}>
               <Glyph size={20} color={wasThere ? colors.onPrimary : colors.muted} />
             </View>
-            <Text variant="strong" center color={wasThere ? colors.ink : colors.muted}>
+            <Text
+              variant="strong"
+              center
+              maxFontSizeMultiplier={1.4}
+              color={wasThere ? colors.ink : colors.muted}
+            >
               {STATUS_NAMES[status]}
             </Text>
-            <Text variant="caption" center>
+            <Text variant="caption" center maxFontSizeMultiplier={1.4}>
               {day ? formatDay(day) : stop > reached ? 'Not yet' : '–'}
             </Text>
           </View>

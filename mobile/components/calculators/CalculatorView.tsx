@@ -3,9 +3,10 @@ import { useNow } from '@sugarhouse/client/log/useNow';
 import type { Calculator } from '@sugarhouse/core/calculators/declaration';
 import { barometerInputs } from '@sugarhouse/core/calculators/sap/drawOff';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ScreenFrame } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
+import { TEXT_SCALE } from '@/services/textSize';
 import { Advice } from './Advice';
 import { BarometerCard } from './BarometerCard';
 import { CitationCard } from './CitationCard';
@@ -31,7 +32,7 @@ export function CalculatorView({ calculator }: { calculator: Calculator }): Reac
   const state = useCalculator(calculator, sensed);
   const { result } = state;
   const [height, setHeight] = useState(Infinity);
-  const isRoomy = height / useWindowDimensions().fontScale >= ROOMY_HEIGHT;
+  const isRoomy = height / TEXT_SCALE >= ROOMY_HEIGHT;
 
   return (
     <ScreenFrame title={title} actions={<FavoriteButton calculator={calculator} />} testID="calculator">

@@ -22,6 +22,7 @@ export function ReceiptOffer(): ReactElement | null {
       spokenLabel={`Send receipt to ${supplier.name}`}
       icon={ReceiptText}
       look="outline"
+      grow={1}
       onPress={() => {
         setOffer(null);
         navigation.navigate('Receipt', { loadId: load.id });

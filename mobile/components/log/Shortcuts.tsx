@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { cardShadow, colors, radii, space, type Icon } from '@/constants/theme';
+import { cardShadow, colors, IS_TEXT_LARGE, radii, space, type Icon } from '@/constants/theme';
 
 interface Shortcut {
   label: string;
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 72,
+    minWidth: IS_TEXT_LARGE ? '48%' : 72,
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: 6,

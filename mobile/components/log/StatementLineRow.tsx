@@ -1,4 +1,5 @@
 import type { StatementLine } from '@sugarhouse/core/log/statementText';
+import { IS_TEXT_LARGE } from '@/constants/theme';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -10,7 +11,12 @@ export function StatementLineRow({ line }: { line: StatementLine }): ReactElemen
       title={line.title}
       subtitle={`${line.when}\n${line.detail}`.trim()}
       value={line.amount}
-      trailing={<Text variant="caption" style={{ textAlign: 'right' }}>{`Balance\n${line.balance}`}</Text>}
+      trailing={
+        <Text
+          variant="caption"
+          style={{ textAlign: 'right' }}
+        >{`Balance${IS_TEXT_LARGE ? ' ' : '\n'}${line.balance}`}</Text>
+      }
     />
   );
 }

@@ -13,8 +13,9 @@ export const behindAccount = (title: string, Gated: ComponentType): ComponentTyp
     return (
       <Screen title={title}>
         <SignInPrompt
+          compact
           title="Sign in to keep your log"
-          message="Log sap and barrels with no signal, and see what each supplier is owed. The account is free."
+          message="Log sap and barrels with no signal, and see what each supplier is owed."
         />
         <SampleOffer />
       </Screen>

@@ -3,7 +3,8 @@ import type { MapSurfaceProps } from '@sugarhouse/client/maps/surface';
 import type { Viewport } from '@sugarhouse/client/maps/viewport';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { space } from '@/constants/theme';
+import { TextLimit } from '@/components/ui/Text';
+import { CRAMPED_TEXT_SCALE, space } from '@/constants/theme';
 import { MapSurface } from './MapSurface';
 import { ScaleBar } from './ScaleBar';
 
@@ -27,7 +28,11 @@ export function MapCanvas({ style, notice, children, onViewportChange, ...surfac
     <View testID="map-canvas" style={[styles.frame, style]}>
       <MapSurface {...surface} onViewportChange={follow} />
       {viewport && <ScaleBar viewport={viewport} />}
-      {notice && <View style={styles.notice}>{notice}</View>}
+      {notice && (
+        <View style={styles.notice}>
+          <TextLimit value={CRAMPED_TEXT_SCALE}>{notice}</TextLimit>
+        </View>
+      )}
       {children}
     </View>
   );

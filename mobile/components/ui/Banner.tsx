@@ -1,10 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, space, tones, type Icon, type Tone } from '@/constants/theme';
-import { Text } from './Text';
+import {
+  CRAMPED_TEXT_SCALE,
+  IS_TEXT_LARGE,
+  radii,
+  space,
+  tones,
+  type Icon,
+  type Tone,
+} from '@/constants/theme';
+import { Text, TextLimit } from './Text';
 import { Touchable } from './Touchable';
 
 const USUAL_ICONS: Partial<Record<Tone, Icon>> = {
@@ -25,10 +33,11 @@ interface Props {
 export function Banner({ message, tone = 'info', icon, action, testID }: Props): ReactElement {
   const { text, ground } = tones[tone];
   const Glyph = icon ?? USUAL_ICONS[tone] ?? Info;
+  const isStacked = useContext(TextLimit) > CRAMPED_TEXT_SCALE && IS_TEXT_LARGE;
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: ground }]}
+      style={[styles.banner, isStacked && styles.stacked, { backgroundColor: ground }]}
       testID={testID}
     >
       <Glyph size={18} color={text} />
@@ -36,7 +45,7 @@ export function Banner({ message, tone = 'info', icon, action, testID }: Props):
         {message}
       </Text>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, isStacked ? styles.under : styles.beside]}>
           <Text variant="strong" center color={text} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -50,11 +59,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     paddingHorizontal: space.md,
     borderRadius: radii.control,
   },
+  stacked: { flexWrap: 'wrap' },
   message: { flex: 1, paddingVertical: 10 },
-  action: { justifyContent: 'center', maxWidth: '40%' },
+  action: { justifyContent: 'center' },
+  beside: { maxWidth: '40%' },
+  under: { width: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 });

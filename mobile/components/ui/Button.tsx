@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, space, tones, type Icon } from '@/constants/theme';
+import { colors, IS_TEXT_LARGE, radii, space, tones, type Icon } from '@/constants/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -55,8 +55,12 @@ export function Button({
         style,
       ]}
     >
-      {busy ? <ActivityIndicator color={text} aria-hidden /> : Glyph && <Glyph size={20} color={text} />}
-      <Text variant="strong" color={text} center style={styles.label}>
+      {busy ? (
+        <ActivityIndicator color={text} aria-hidden />
+      ) : (
+        Glyph && !IS_TEXT_LARGE && <Glyph size={20} color={text} />
+      )}
+      <Text variant="strong" color={text} center maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -70,6 +74,7 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

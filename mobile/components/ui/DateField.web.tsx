@@ -1,10 +1,12 @@
 import type { CSSProperties, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { sized } from '@/services/textSize';
 import type { DateFieldProps } from './dateFieldProps';
 import { Field, inputBox, inputText } from './Field';
 
 const INPUT = {
-  ...inputText,
+  // A date and time cannot wrap.
+  ...StyleSheet.flatten(sized(inputText, 1.15)),
   flex: 1,
   minWidth: 0,
   minHeight: 51,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '@/constants/theme';
+import { colors, IS_TEXT_LARGE, space } from '@/constants/theme';
 import { Text } from './Text';
 
 /** A label and its value on one line, inside a card or sheet. */
@@ -26,7 +26,12 @@ export function Fact({
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: IS_TEXT_LARGE ? 'wrap' : 'nowrap',
+    alignItems: 'baseline',
+    columnGap: space.md,
+  },
   label: { flexShrink: 1 },
-  value: { flexShrink: 1, textAlign: 'right' },
+  value: { marginLeft: 'auto', maxWidth: IS_TEXT_LARGE ? '100%' : '65%', textAlign: 'right' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
-import { colors, radii, space, tones, typeStyles } from '@/constants/theme';
+import { colors, radii, space, textWidth, tones, typeStyles } from '@/constants/theme';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -57,6 +57,8 @@ export const inputBox: ViewStyle = {
   backgroundColor: colors.input,
 };
 
+export const MAX_INPUT_SCALE = 1.5;
+
 // Under 16 px, Safari zooms the page when a field takes focus.
 export const inputText: TextStyle = {
   fontFamily: typeStyles.body.fontFamily,
@@ -66,6 +68,6 @@ export const inputText: TextStyle = {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  grow: { flexGrow: 1, flexBasis: 120 },
+  grow: { flexGrow: 1, flexBasis: textWidth(120) },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 });

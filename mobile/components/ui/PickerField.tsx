@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
-import { Field, inputBox, inputText, type FieldProps } from './Field';
+import { Field, inputBox, inputText, MAX_INPUT_SCALE, type FieldProps } from './Field';
 import type { Option } from './Segmented';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -53,7 +53,9 @@ export function ButtonField({ shown, onPress, disabled, ...field }: ButtonProps)
         disabled={disabled}
         style={inputBox}
       >
-        <Text style={[inputText, styles.words]}>{shown}</Text>
+        <Text maxFontSizeMultiplier={MAX_INPUT_SCALE} style={[inputText, styles.words]}>
+          {shown}
+        </Text>
         <ChevronDown size={20} color={colors.muted} />
       </Touchable>
     </Field>

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardShadow, colors, radii, space, type Icon, type Tone } from '@/constants/theme';
+import { cardShadow, colors, IS_TEXT_LARGE, radii, space, type Icon, type Tone } from '@/constants/theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +17,8 @@ interface Props {
   value?: string;
   /** Under the value, such as a chip. Nothing that is tapped. */
   trailing?: ReactNode;
+  /** Chips under the words, where the row has no room at its end. */
+  chips?: ReactNode;
   /** A button of its own, beside the row. */
   action?: ReactNode;
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function Row({
   leading,
   value,
   trailing,
+  chips,
   action,
   onPress,
   flat,
@@ -40,24 +43,27 @@ export function Row({
 }: Props): ReactElement {
   const Body = onPress ? Touchable : View;
   const hasEnd = value !== undefined || Boolean(trailing);
+  const end = hasEnd && (
+    <View style={IS_TEXT_LARGE ? styles.under : styles.end}>
+      {value !== undefined && (
+        <Text variant="strong" style={!IS_TEXT_LARGE && styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </View>
+  );
   return (
     <View style={[styles.row, !flat && styles.card]} testID={testID}>
       <Body accessible style={[styles.body, flat && styles.flatBody]} {...(onPress && { onPress })}>
-        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        {leading ?? (icon && !IS_TEXT_LARGE && <IconTile icon={icon} tone={tone} />)}
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {chips && <View style={styles.under}>{chips}</View>}
+          {IS_TEXT_LARGE && end}
         </View>
-        {hasEnd && (
-          <View style={styles.end}>
-            {value !== undefined && (
-              <Text variant="strong" style={styles.value}>
-                {value}
-              </Text>
-            )}
-            {trailing}
-          </View>
-        )}
+        {!IS_TEXT_LARGE && end}
         {onPress && !hasEnd && !action && <ChevronRight size={20} color={colors.muted} />}
       </Body>
       {action}
@@ -72,5 +78,12 @@ const styles = StyleSheet.create({
   flatBody: { paddingLeft: 0, paddingRight: 0, paddingTop: 6, paddingBottom: 6 },
   words: { flex: 1, gap: 2 },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '50%' },
+  under: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
   value: { textAlign: 'right' },
 });

@@ -8,11 +8,13 @@ import {
   type FlatListProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, CONTENT_WIDTH, space } from '@/constants/theme';
+import { colors, CONTENT_WIDTH, CRAMPED_TEXT_SCALE, space } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 import { ViewerNoticeContext } from '@/navigation/viewerNotice';
 import { ConnectionStrip, NoticeStrip } from './Strips';
+import { ScreenToast } from './OverlayHost';
 import { ScreenHeader, type HeaderProps } from './ScreenHeader';
+import { TextLimit } from './Text';
 
 interface FrameProps extends HeaderProps {
   /** Pinned at the bottom, above the keyboard: the screen's main action. */
@@ -39,7 +41,11 @@ export function ScreenFrame({
         <ScreenHeader {...header} onBack={isTab ? undefined : goBack} />
         {viewerNotice ? <NoticeStrip message={viewerNotice} /> : <ConnectionStrip />}
         {children}
-        {footer && <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
+            <TextLimit value={CRAMPED_TEXT_SCALE}>{footer}</TextLimit>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -49,9 +55,12 @@ export function ScreenFrame({
 export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }): ReactElement {
   return (
     <ScreenFrame {...frame}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <View style={styles.body}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <ScreenToast />
+      </View>
     </ScreenFrame>
   );
 }
@@ -76,17 +85,20 @@ export function ListScreen<Item>({
 }: ListProps<Item>): ReactElement {
   return (
     <ScreenFrame {...frame}>
-      <FlatList
-        tabIndex={0}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, styles.rows]}
-        ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
-        ListEmptyComponent={empty}
-      />
+      <View style={styles.body}>
+        <FlatList
+          tabIndex={0}
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.rows]}
+          ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
+          ListEmptyComponent={empty}
+        />
+        <ScreenToast />
+      </View>
     </ScreenFrame>
   );
 }
@@ -94,6 +106,7 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  body: { flex: 1 },
   content: {
     gap: space.md,
     paddingHorizontal: space.gutter,

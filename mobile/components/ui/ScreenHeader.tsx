@@ -13,6 +13,8 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+export const HEADER_HEIGHT = 72;
+
 export function ScreenHeader({
   title,
   eyebrow,
@@ -24,11 +26,11 @@ export function ScreenHeader({
       {onBack && <IconButton icon={ArrowLeft} label="Back" look="quiet" onPress={onBack} />}
       <View style={styles.words}>
         {eyebrow ? (
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {eyebrow}
           </Text>
         ) : null}
-        <Text variant={onBack ? 'heading' : 'title'} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant={onBack ? 'heading' : 'title'} numberOfLines={3} maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
       </View>
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 72,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardShadow, colors, radii, space } from '@/constants/theme';
+import { cardShadow, colors, IS_TEXT_LARGE, radii, space } from '@/constants/theme';
 import { tapFeedback } from '@/services/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,7 +62,13 @@ export function Segmented<Value>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: IS_TEXT_LARGE ? 'wrap' : 'nowrap',
+    padding: 3,
+    borderRadius: radii.control,
+    backgroundColor: colors.track,
+  },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   option: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderColor: 'transparent' },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, borderRadius: 10 },

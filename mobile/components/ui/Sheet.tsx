@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, CONTENT_WIDTH, radii, space } from '@/constants/theme';
+import { colors, CONTENT_WIDTH, MAX_TEXT_SCALE, radii, space } from '@/constants/theme';
 import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { IconButton } from './IconButton';
 import { OverlayHost } from './OverlayHost';
-import { Text } from './Text';
+import { Text, TextLimit } from './Text';
 
 interface Props {
   title: string;
@@ -47,7 +47,8 @@ export function Sheet({ title, onClose, isDirty, footer, children }: Props): Rea
             <IconButton icon={X} label="Close" look="quiet" onPress={close} />
           </View>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            {/* It scrolls, whatever limit holds where it was opened. */}
+            <TextLimit value={MAX_TEXT_SCALE}>{children}</TextLimit>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>

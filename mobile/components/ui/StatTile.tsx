@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardShadow, colors, radii, space, type Icon, type Tone } from '@/constants/theme';
+import { cardShadow, colors, radii, space, textWidth, type Icon, type Tone } from '@/constants/theme';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexBasis: textWidth(140),
+    minWidth: '45%',
     gap: space.sm,
     padding: space.lg,
     borderRadius: radii.card,

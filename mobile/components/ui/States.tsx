@@ -13,14 +13,16 @@ interface EmptyProps {
   /** Says what to do next. */
   message?: string;
   tone?: Tone;
+  /** With no picture and less room around it, where something follows it. */
+  compact?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, tone, children }: EmptyProps): ReactElement {
+export function EmptyState({ icon, title, message, tone, compact, children }: EmptyProps): ReactElement {
   return (
-    <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={64} />
+    <View style={[styles.state, compact && styles.compact]}>
+      {!compact && <IconTile icon={icon} tone={tone} size={64} />}
       <Text variant="section" center>
         {title}
       </Text>
@@ -82,4 +84,5 @@ export function QueryLoading({
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', gap: space.md, paddingVertical: 36, paddingHorizontal: space.lg },
+  compact: { gap: space.sm, paddingVertical: space.sm, paddingHorizontal: 0 },
 });

@@ -5,8 +5,10 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useRescuedText } from '@/components/crash/unsavedWork';
 import { colors, tones, typeStyles } from '@/constants/theme';
-import { Field, inputBox, inputText, type FieldProps } from './Field';
+import { sized } from '@/services/textSize';
+import { Field, inputBox, inputText, MAX_INPUT_SCALE, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
+import { makeWayForTyping } from './overlays';
 import { Text } from './Text';
 
 interface InputProps extends Omit<TextInputProps, 'style'> {
@@ -33,17 +35,21 @@ function Input({
       {before}
       <TextInput
         placeholderTextColor={colors.placeholder}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_INPUT_SCALE}
         aria-invalid={isInvalid}
         onFocus={(event) => {
           setFocused(true);
+          makeWayForTyping();
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[inputText, styles.input, large && styles.large, props.multiline && styles.multiline]}
+        style={sized(
+          [inputText, styles.input, large && styles.large, props.multiline && styles.multiline],
+          MAX_INPUT_SCALE,
+        )}
         {...props}
       />
       {suffix ? <Text variant="label">{suffix}</Text> : null}

@@ -1,40 +1,26 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, space, tones } from '@/constants/theme';
-import { changeOverlays, type ToastContent } from './overlays';
+import { dismissToast, type ToastContent } from './overlays';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const BRIEF_MS = 3000;
-const LONG_MS = 8000;
-
-const dismiss = (): void => changeOverlays({ toast: null });
-
-export function Toast({ toast }: { toast: ToastContent }): ReactElement {
+/** Taps pass through all of it but its action. */
+export function Toast({ toast, place }: { toast: ToastContent; place: ViewStyle }): ReactElement {
   const { message, tone, action } = toast;
   const isError = tone === 'error';
   const Glyph = isError ? CircleAlert : CircleCheck;
-  const { top } = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(dismiss, toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  // Taps pass through to the header below.
   return (
     <View
       role={isError ? 'alert' : 'status'}
       testID="toast"
-      style={[styles.toast, { top: top + space.sm }, isError && styles.error]}
+      style={[styles.toast, place, isError && styles.error]}
     >
       <View style={styles.words}>
         <Glyph size={20} color={isError ? colors.onPrimary : colors.accent} />
-        <Text variant="strong" color={colors.onPrimary} style={styles.message}>
+        <Text variant="strong" color={colors.onPrimary} maxFontSizeMultiplier={1.4} style={styles.message}>
           {message}
         </Text>
       </View>
@@ -42,11 +28,15 @@ export function Toast({ toast }: { toast: ToastContent }): ReactElement {
         <Touchable
           style={styles.action}
           onPress={() => {
-            dismiss();
+            dismissToast();
             action.onPress();
           }}
         >
-          <Text variant="strong" color={isError ? colors.onPrimary : colors.accent}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={1.4}
+            color={isError ? colors.onPrimary : colors.accent}
+          >
             {action.label}
           </Text>
         </Touchable>

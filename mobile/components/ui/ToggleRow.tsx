@@ -27,7 +27,7 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props): Re
         <Text variant="strong">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
       </View>
-      <View style={[styles.track, value && styles.on]}>
+      <View style={[styles.track, value && styles.on, disabled && styles.locked]}>
         <View style={styles.thumb} />
       </View>
     </Touchable>
@@ -35,9 +35,11 @@ export function ToggleRow({ label, hint, value, onChange, disabled }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // Only the switch dims when it is disabled, since the words still say what is set.
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, opacity: 1 },
   words: { flex: 1 },
   track: { width: 52, padding: 3, borderRadius: 16, backgroundColor: colors.inputBorder },
   on: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  locked: { opacity: 0.4 },
   thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: colors.card },
 });

@@ -14,9 +14,9 @@ export function Touchable({ style, ...props }: TouchableProps): ReactElement {
       {...props}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
     />
   );

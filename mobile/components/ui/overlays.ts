@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import type { Icon } from '@/constants/theme';
 import { outcomeFeedback } from '@/services/haptics';
 import type { ButtonLook } from './Button';
@@ -27,9 +28,11 @@ interface Overlays {
   question: OpenQuestion | null;
   /** The root and each open sheet. Only the last draws, since a phone shows nothing over a sheet that is not inside it. */
   hosts: readonly string[];
+  /** The scrolling screen in view, if any. It draws the toast above its footer unless a sheet is open. */
+  screens: readonly string[];
 }
 
-let overlays: Overlays = { toast: null, question: null, hosts: [] };
+let overlays: Overlays = { toast: null, question: null, hosts: [], screens: [] };
 const listeners = new Set<() => void>();
 
 export const currentOverlays = (): Overlays => overlays;
@@ -44,7 +47,21 @@ export function changeOverlays(change: Partial<Overlays>): void {
   listeners.forEach((listener) => listener());
 }
 
+const BRIEF_MS = 3000;
+const LONG_MS = 8000;
+let toastTimer: ReturnType<typeof setTimeout> | undefined;
+
+export const dismissToast = (): void => changeOverlays({ toast: null });
+
+/** News of what is done must not lie over the field that is typed in next. An error stays. */
+export function makeWayForTyping(): void {
+  if (overlays.toast && overlays.toast.tone !== 'error') dismissToast();
+}
+
 export function showToast(toast: ToastContent): void {
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(dismissToast, toast.action || toast.tone === 'error' ? LONG_MS : BRIEF_MS);
+  AccessibilityInfo.announceForAccessibility(toast.message);
   outcomeFeedback(toast.tone ?? 'success');
   changeOverlays({ toast });
 }

@@ -12,9 +12,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Text, TextLimit } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
-import { colors, space } from '@/constants/theme';
+import { colors, CRAMPED_TEXT_SCALE, space } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 import { FeaturePanel } from './FeaturePanel';
 import { SketchPanel } from './SketchPanel';
@@ -148,11 +148,13 @@ export function Dock(props: Props): ReactElement {
   const { error } = props.view.state;
   return (
     <View style={styles.dock}>
-      {error && <Banner tone="danger" message={error} />}
-      {problem && (
-        <Banner tone="warning" message={problem} action={{ label: 'OK', onPress: dismissProblem }} />
-      )}
-      <Panel {...props} />
+      <TextLimit value={CRAMPED_TEXT_SCALE}>
+        {error && <Banner tone="danger" message={error} />}
+        {problem && (
+          <Banner tone="warning" message={problem} action={{ label: 'OK', onPress: dismissProblem }} />
+        )}
+        <Panel {...props} />
+      </TextLimit>
     </View>
   );
 }

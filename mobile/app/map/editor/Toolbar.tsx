@@ -24,7 +24,7 @@ export function Toolbar({ onChoose }: { onChoose: (tool: Tool | 'walk') => void 
       {TOOLS.map(({ tool, label, icon: Glyph }) => (
         <Touchable key={tool} aria-label={label} onPress={() => onChoose(tool)} style={styles.tool}>
           <Glyph size={22} color={colors.accent} />
-          <Text variant="chip" center color={colors.onPrimary} maxFontSizeMultiplier={1.3}>
+          <Text variant="chip" center color={colors.onPrimary} maxFontSizeMultiplier={1.1}>
             {label}
           </Text>
         </Touchable>
