@@ -75,7 +75,7 @@ export function addImportCommand(program: Command): void {
           preview.tables.every(({ columns }) => columns.length === 0) && preview.questions.length === 0;
         if (isUnread)
           throw new Error(
-            `${fileName} has no table of loads, payments or barrels: no column of dates and quantities was found.`,
+            `${fileName} has no loads, payments or barrels: no columns of dates and quantities were found.`,
           );
         print(command, preview, previewText(preview, system));
       },

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { EMPTY_LOG } from '@sugarhouse/core/imports/plan/context';
+import { loadsCsv } from '@sugarhouse/core/log/exportCsv';
+import { aLoad, aSupplier } from '@sugarhouse/core/log/fixtures/records';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -91,6 +93,17 @@ test('a workbook’s error cells are reported, and its 1904 dates are honoured',
   expect((await recordsOf(mac, 'load'))[0].at).toMatch(/^2029-03-10/);
 });
 
+test.each(['us', 'metric'] as const)('an export in %s units reads back from its bytes', async (system) => {
+  const load = aLoad({
+    note: '=cold, "clear"\nsecond line',
+    rate: { type: 'perGallonBrix', amount: 0.135, unit: 'L' },
+  });
+  const { at, gallons, brix, rate, valueCents, note } = load;
+  expect(await recordsOf(loadsCsv([load], [aSupplier()], system), 'load')).toMatchObject([
+    { at, gallons, brix, rate, valueCents, note },
+  ]);
+});
+
 describe('the clean file saved another way', () => {
   const separated = (mark) => CLEAN.replace(/,(?! )/g, mark);
   test.each(
@@ -128,6 +141,7 @@ test.each([
   ['has a quotation mark in row 2', 'Date,Who,Gal\n2025-03-08,",1\n2025-03-09,",2\n'],
   ['is over 10 MB', Buffer.alloc(10_000_001, 'a')],
   ['has more than 100,000 rows', `Date,Gal\n${'2025-03-08,1\n'.repeat(100_001)}`],
+  ['has more than 3,000 questions', `Date,Gal\n${'2024 season\nMar 8,1\n'.repeat(3001)}`],
   ['has more than 200 columns', 'a,'.repeat(201)],
   [
     'has more than 100,000 rows',

@@ -4,6 +4,7 @@ import {
   describeAnswer,
   describeBefore,
   describePlace,
+  describeTable,
   describeTotals,
   noteLists,
 } from '@sugarhouse/core/imports/wording';
@@ -48,10 +49,10 @@ export function previewText(preview: ImportPreview, system: UnitSystem): string 
         notes.map((note) => `${describePlace(note)}: ${note.message}`),
       ),
     ),
-    ...preview.tables.flatMap(({ title, examples, guesses, columns }) =>
-      section(`How ${title || 'the file'} was read`, [
-        ...[...guesses, ...columns].flatMap(describeDecision),
-        ...examples,
+    ...preview.tables.flatMap((table) =>
+      section(describeTable(table), [
+        ...[...table.guesses, ...table.columns].flatMap(describeDecision),
+        ...table.examples,
       ]),
     ),
   ].join('\n\n');

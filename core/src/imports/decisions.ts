@@ -1,4 +1,5 @@
 import type { Answers, Decision, Option } from './protocol';
+import { refuseOver } from './sheet';
 
 export interface Choice extends Pick<Decision, 'label' | 'detail'> {
   /** Absent where the answer is typed. */
@@ -43,6 +44,7 @@ export class Decisions {
     const answer = isValid ? given : error ? null : guess;
     const list = guess !== null && guesses ? guesses : this.questions;
     list.push({ id, ...wording, options, answer, ...(error && { error }) });
+    refuseOver('questions', this.questions.length);
     this.made.set(id, answer);
     if (answer === null) this.openFamilies.add(family);
     return answer;

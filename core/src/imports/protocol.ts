@@ -10,6 +10,7 @@ export const IMPORT_LIMITS = {
   columns: 200,
   tables: 200,
   suppliers: 1000,
+  questions: 3000,
 };
 export const TOO_LARGE = `is over ${IMPORT_LIMITS.bytes / 1e6} MB. Split it by season.`;
 

@@ -100,7 +100,7 @@ function readTable(table: Table, preview: TablePreview, name: string, reading: R
   }
   if (kind === null) return leaveAllOut('no heading says whether they are loads, payments or barrels');
   if (kind === 'skip')
-    return leaveAllOut(guess === 'skip' ? 'no column of dates and quantities was found' : 'you chose so');
+    return leaveAllOut(guess === 'skip' ? 'no columns of dates and quantities were found' : 'you chose so');
 
   const roles = assignRoles(table, columns, kind, preview, reading);
   const missing = NEEDED[kind].find(([group]) => !group.some((role) => roles.has(role)));

@@ -49,6 +49,10 @@ describe('the clean file’s loads come from', () => {
         'Date,Gallons,Brix\nMarch\n2025-03-08,420,2.1\nWeek 1 total,420,\n2025-03-14,1250,1.9\nAverage,835,2\n,,\nGrand total,1670',
       'a dated total':
         'Date,Gal,Brix,Note\n2025-03-08,420,2.1,total loss\n2025-03-14,1250,1.9,\n2025-04-30,1670,,Season total',
+      'remarks beside the numbers':
+        'Date,Sap in,Brix\n2025-03-08,420 (cloudy),2.1\n2025-03-14,collected 1250 gal,1.9',
+      'meter readings and trips':
+        'Date,Start (gal),End (gal),Gal per load,Total gal,Brix\n2025-03-08,0,420,210,420,2.1\n2025-03-14,420,1670,625,1250,1.9',
       'an initial in the title': 'J. L. Roy\nDate,Sap,Brix\n2025-03-08,420,2.1\n2025-03-14,1250,1.9',
       'tables side by side': 'Date,Gal,Brix,,Date,Gal,Brix\n2025-03-08,420,2.1,,2025-03-14,1250,1.9',
       'a second table with other columns':
@@ -117,6 +121,15 @@ describe('it asks', () => {
     expect(loadsOf(file, { [id]: answer })[0].slice(0, 2)).toEqual([day, gallons]);
   });
 
+  test.each([
+    ['names under an unknown heading', 'Date,Location,Gal,Weather\n2026-03-08,Smith,100,Sunny', 'column.1.B'],
+    [
+      'groups of rows under names',
+      'Smith\nDate,Gal\n2026-03-08,100\nRoy\nDate,Gal\n2026-03-08,50',
+      'supplier.1',
+    ],
+  ])('before it takes %s for own sap', (_, file, id) => expect(openIds(plan(file))).toEqual([id]));
+
   test('the year of each part of a diary', () => {
     const file = 'Date,Gal\n2023\nMar 8,10\n2024 season\nMar 8,20';
     expect(plan(file).preview.questions.map(({ id, options }) => [id, options[0].value])).toEqual([
@@ -159,7 +172,7 @@ test('each row that is left out or guessed at is named', () => {
     '7: “20-25” is not a volume.',
     '8: “-5” is below zero.',
     '9: 12,000 gal is more than a load can hold, 10,000 gal. Split it over several rows.',
-    '10: It has more cells than headings. Put a number with a comma in quotes.',
+    '10: It has more cells than headings. Put quotes around a cell that has a comma.',
     '11: “#REF!” is not a name.',
     '12: “#DIV/0!” is not a volume.',
     '13: Mar 10, 2062 is in the future.',

@@ -16,7 +16,10 @@ export interface Sheet {
 /** The file as a whole cannot be used. The message follows its name: "sap.xls is an old Excel file." */
 export class ImportRefusal extends Error {}
 
-export function refuseOver(limit: 'rows' | 'columns' | 'tables' | 'suppliers', count: number): void {
+export function refuseOver(
+  limit: 'rows' | 'columns' | 'tables' | 'suppliers' | 'questions',
+  count: number,
+): void {
   if (count <= IMPORT_LIMITS[limit]) return;
   const remedy = limit === 'columns' ? 'Delete those that you do not need.' : 'Split it by season.';
   throw new ImportRefusal(`has more than ${formatNumber(IMPORT_LIMITS[limit])} ${limit}. ${remedy}`);

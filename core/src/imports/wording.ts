@@ -1,7 +1,15 @@
 import { describeBalance } from '../log/suppliers';
 import { formatCents, formatCount, formatMeasure } from '../units/format';
 import { BRIX, GALLONS, POUNDS, type UnitSystem } from '../units/measures';
-import type { BalanceChange, Decision, ImportCounts, ImportPreview, ImportTotals, RowNote } from './protocol';
+import type {
+  BalanceChange,
+  Decision,
+  ImportCounts,
+  ImportPreview,
+  ImportTotals,
+  RowNote,
+  TablePreview,
+} from './protocol';
 
 export const openQuestions = ({ questions }: ImportPreview): Decision[] =>
   questions.filter(({ answer }) => answer === null);
@@ -50,6 +58,9 @@ export function describePlace({ sheet, row }: RowNote): string {
   if (row === null) return sheet || 'File';
   return sheet ? `${sheet}, row ${row}` : `Row ${row}`;
 }
+
+export const describeTable = ({ title }: TablePreview): string =>
+  title ? `${title}: how it was read` : 'How the file was read';
 
 export const describeAnswer = ({ options, answer }: Decision): string =>
   options.find(({ value }) => value === answer)?.label ?? answer ?? 'Not answered';

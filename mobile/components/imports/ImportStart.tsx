@@ -4,7 +4,7 @@ import { useIsOnline } from '@sugarhouse/client/state/hooks';
 import type { PastImport } from '@sugarhouse/core/imports/protocol';
 import { describeCounts } from '@sugarhouse/core/imports/wording';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Cylinder from 'lucide-react-native/icons/cylinder';
+import Barrel from 'lucide-react-native/icons/barrel';
 import Droplet from 'lucide-react-native/icons/droplet';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
@@ -16,7 +16,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useUndo } from './useUndo';
 
-const ICONS = [Droplet, Banknote, Cylinder];
+const ICONS = [Droplet, Banknote, Barrel];
 
 function PastImportRow({ past }: { past: PastImport }): ReactElement {
   const undo = useUndo(past);

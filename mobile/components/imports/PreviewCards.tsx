@@ -61,7 +61,9 @@ export function PreviewCards({ fileName, preview, answering }: Props): ReactElem
       <HeroCard
         live
         label="To import"
-        figure={describeCounts(preview) || (open > 0 ? 'Nothing yet' : 'Nothing new')}
+        figure={
+          describeCounts(preview).replace(/(\d) /g, '$1\u00A0') || (open > 0 ? 'Nothing yet' : 'Nothing new')
+        }
         caption={fileName}
         facts={headlineFacts(preview, system)}
         testID="import-totals"

@@ -1,6 +1,6 @@
 import type { Answering } from '@sugarhouse/client/imports/useImportFlow';
 import type { TablePreview } from '@sugarhouse/core/imports/protocol';
-import { describeAnswer } from '@sugarhouse/core/imports/wording';
+import { describeAnswer, describeTable } from '@sugarhouse/core/imports/wording';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +11,7 @@ import { DecisionField } from './DecisionField';
 /** How one table was understood, with every guess open to correction. */
 export function TableCard({ table, answering }: { table: TablePreview; answering: Answering }): ReactElement {
   const [isEditing, setEditing] = useState(false);
-  const title = `How ${table.title || 'the file'} was read`;
+  const title = describeTable(table);
   const decisions = [...table.guesses, ...table.columns];
   return (
     <Card title={title} form={isEditing}>

@@ -58,7 +58,7 @@ export function isBareNumber(cell: Cell | undefined): boolean {
 }
 
 const HEDGES =
-  /\b(about|approx\w*|appx|aprox|around|roughly|est|estimated?|guess|ish|ca|circa|env|environ|maybe)\b|[~≈]/g;
+  /\b(collected|got|about|approx\w*|appx|aprox|around|roughly|est|estimated?|guess|ish|ca|circa|env|environ|maybe)\b|[~≈]/g;
 
 /** Whether nothing stands beside the number but `expected` and words such as "about". */
 export const hasOnlyWords = ({ before, after }: Quantity, expected?: RegExp): boolean =>

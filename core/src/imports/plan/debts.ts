@@ -178,7 +178,7 @@ export class Debts {
       guess: present?.amount ? String(present.amount) : null,
     }));
     const basis = decisions.decide(`basis.${key}`, () => ({
-      label: `That rate of ${party.name}’s is in`,
+      label: `${party.name}’s rate in ${year} is counted in`,
       options: BASIS_OPTIONS,
       guess:
         Object.keys(RATE_BASES).find(

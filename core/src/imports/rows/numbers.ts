@@ -20,7 +20,8 @@ const SMALL: Role[] = ['brix', 'rate', 'price', 'light'];
 const CURRENCY = /[$€]|\b(usd?|cad?|can|c|dollars?)\b/g;
 const PERCENT = /%|\b(brix|bx|b|deg\w*|percent|pct|sugar)\b/g;
 const NOT_VOLUMES =
-  /\b(lbs?|pounds|kgs?|buckets|pails|barrels|drums|tanks|totes|loads|inches|cm|ml|oz|cups|m3|hl)\b/;
+  /\b(lbs?|pounds|kgs?|buckets?|pails?|barrels?|drums?|tanks|totes?|loads|inches|cm|ml|oz|cups|m3|hl)\b/;
+const REMARK_AFTER_NUMBER = /^[\d.,]+ ?(\(|[,;–-] )\p{L}/u;
 const MAX_DOLLARS = 10_000_000;
 
 const MEASURES = {
@@ -71,6 +72,10 @@ function sizeOf(reader: TableReader, quantity: Quantity): number {
   return isDecimal ? quantity.value : Math.round(quantity.value * 1000);
 }
 
+/** Gross, tare and net are in one unit, unless a heading names its own. */
+const sharesUnit = ({ heading }: Column, measure: MeasureName): boolean =>
+  measure === 'weight' && unitNamedIn(wordsOf(heading), WEIGHT_UNITS) === undefined;
+
 function describeUnit(reader: TableReader, column: Column, measure: MeasureName): Choice {
   const { units, [reader.reading.system]: usual } = MEASURES[measure];
   const namedIn = (words: string): string | undefined => unitNamedIn(words, units);
@@ -83,10 +88,10 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
   const inTitle = namedIn(titleWords(reader.table).replace(/\b\w\w?\b(?<!lb|kg)/g, ''));
   const hasOtherUnit = measure === 'volume' && NOT_VOLUMES.test(wordsOf(column.heading));
   const stated = inHeadings ?? (hasOtherUnit ? undefined : (inTitle ?? inTheirCells));
-  const name = column.heading ? quoted(column.heading) : `the ${measure}`;
+  const name = column.heading && !sharesUnit(column, measure) ? quoted(column.heading) : measure;
   const isAsked = !stated && (hasOtherUnit || inCells.size > 0);
   if (!stated && !isAsked)
-    reader.notice(`The file gives no unit for ${name}. Check the unit that was taken.`);
+    reader.notice(`The file gives no unit of ${measure}. Check the unit that was taken.`);
   return {
     label: isAsked ? `What unit are the plain numbers of ${name} in?` : `Unit of ${name}`,
     options: Object.entries(units).map(([value, { label }]) => ({ value, label })),
@@ -96,7 +101,8 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
 
 /** The unit of a column's plain numbers. */
 export function unitOf(reader: TableReader, column: Column, measure: MeasureName): string {
-  const unit = reader.decide(`${measure}Unit`, () => describeUnit(reader, column, measure), column.index + 1);
+  const part = sharesUnit(column, measure) ? undefined : column.index + 1;
+  const unit = reader.decide(`${measure}Unit`, () => describeUnit(reader, column, measure), part);
   if (unit === null) throw new Unanswered(`the unit of ${measure} is not clear`);
   return unit;
 }
@@ -113,17 +119,19 @@ export function readMeasure(
   const quantity = parseQuantity(reader.cell(column));
   const named = quantity && unitNamedIn(quantity.after, units);
   const ownUnit = named && quantity.after.search(units[named]!.words) === 0 ? named : undefined;
-  if (
-    !quantity ||
-    !(ownUnit || hasOnlyWords(quantity)) ||
-    /^\w+ (per|buckets?|pails?)\b/.test(quantity.after)
-  ) {
+  const isRemark = REMARK_AFTER_NUMBER.test(text) && !named && !NOT_VOLUMES.test(quantity?.after ?? '');
+  const isReadable = quantity && (ownUnit || isRemark || hasOnlyWords(quantity));
+  if (!isReadable || /^\w+ (per|buckets?|pails?)\b/.test(quantity.after)) {
     throw new RowFault(`${quoted(text)} is not a ${measure}.`);
   }
   const size = sizeOf(reader, quantity);
   if (size < 0) throw new RowFault(`${quoted(text)} is below zero.`);
   if (size === 0) return 0;
-  if (quantity.before || quantity.after.replace(ownUnit ? units[ownUnit]!.words : '', '')) {
+  if (
+    text.endsWith('?') ||
+    quantity.before ||
+    quantity.after.replace(ownUnit ? units[ownUnit]!.words : '', '')
+  ) {
     reader.doubts.push(`${quoted(text)} is read as ${formatNumber(size, 3)}.`);
   }
   const { perStored } = units[ownUnit ?? unitOf(reader, column, measure)]!;

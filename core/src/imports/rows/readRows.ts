@@ -116,7 +116,7 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
     readers.suppliers.noteRow();
     try {
       if (hasSplitNumber(row))
-        throw new RowFault('It has more cells than headings. Put a number with a comma in quotes.');
+        throw new RowFault('It has more cells than headings. Put quotes around a cell that has a comma.');
       for (const record of READERS[kind](readers)) {
         records.push(record);
         if (record.kind === 'load') totals.add(record);

@@ -9,8 +9,8 @@ import { RowFault, type TableReader } from './tableReader';
 
 const MAX_NAME_LENGTH = 120;
 const FROM_TITLES = '(titles)';
-/** Any other name, in a workbook of several sheets, may be a supplier's. */
-const USUAL_SHEET_NAME =
+/** Any other, over one of several sheets or groups of rows, may be a supplier's. */
+const USUAL_TITLE =
   /\d|\b(sap|seve|d?eau|logs?|loads?|data|daily|days?|runs?|collect\w*|season|own|totals?|summary|january|february|march|april|may)\b/;
 
 function checked(name: string): string {
@@ -78,8 +78,11 @@ export class SupplierReader {
       holdsMoney || named.length > 0 || / (bought|purchased?|supplier|achats?|achetee?) /.test(title);
     const hasLaterTitles = (): boolean =>
       reader.table.rows.some(({ cells }) => filledTexts(cells).length === 1);
+    const mayBeName = (text: string): boolean => text !== '' && !USUAL_TITLE.test(wordsOf(text));
     const mayBeBought =
-      isBought || (reader.reading.sheetCount > 1 && !USUAL_SHEET_NAME.test(wordsOf(reader.table.sheet)));
+      isBought ||
+      (reader.reading.sheetCount > 1 && mayBeName(reader.table.sheet)) ||
+      (hasLaterTitles() && reader.table.extraHeadingRows.length > 0 && mayBeName(reader.title));
     const guess = named.length === 1 && !hasLaterTitles() ? named[0] : mayBeBought ? null : OWN_WOODS_NAME;
     const names = new Set([OWN_WOODS_NAME, ...named, reader.table.sheet, ...supplierNames].filter(Boolean));
     const options = [...names].map((name) => ({ value: name, label: name }));

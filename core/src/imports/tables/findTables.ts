@@ -44,7 +44,8 @@ export function guessHeadingRow(sheet: Sheet): number {
   const widest = Math.max(...candidates.map(width));
   const isEnough = widest > 1 || candidates.some(({ cells }) => cells.length > 1 && matchHeading(cells[1]));
   const fitting = isEnough ? candidates.filter((row) => width(row) === widest) : [];
-  return (first < 0 ? fitting[0] : fitting.pop())?.number ?? 0;
+  const found = first < 0 ? fitting[0] : fitting.pop();
+  return found && found !== rows[rows.length - 1] ? found.number : 0;
 }
 
 /** A row of units, or the lower half of headings that take two rows. */

@@ -46,7 +46,10 @@ const holdsUpTo = (column: Column, most: number): boolean =>
   mostly(column, (cell) => (parseQuantity(cell)?.value ?? Infinity) <= most);
 
 const SWEETEST_SAP = 50;
+const HEAVIEST_SYRUP = 80;
 const USUAL_BRIX = 5;
+const NEVER_NAMES =
+  /\b(weather|meteo|conditions?|sky|wind|day|jour|weekday|tank|quality|clarity|colou?r|status|units?)\b/;
 
 /** The words of the sheet's name and of the titles above the table. */
 export const titleWords = ({ sheet, titles }: Table): string =>
@@ -65,7 +68,7 @@ export function guessKind(table: Table, columns: readonly Column[]): TableKind |
     );
   const isSyrup =
     find('grade', 'tare', 'gross') !== undefined ||
-    (brix !== undefined && holdsNumbers(brix)) ||
+    (brix !== undefined && holdsNumbers(brix) && holdsUpTo(brix, HEAVIEST_SYRUP)) ||
     (!supplier &&
       (find('drum', 'net') !== undefined || /^(?!.*\b(sap|seve)\b).*\b(barrel|drum|baril)s?\b/.test(title)));
   if (!isSap && isSyrup && find('gross', 'net', 'syrup', 'volume')) return 'barrels';
@@ -99,7 +102,9 @@ function roleInLoads(column: Column, columns: readonly Column[]): HeadingMatch |
       ? { meaning: 'value', rank: 0 }
       : null;
   }
-  if (match?.meaning === 'brix' && holdsNumbers(column) && !holdsUpTo(column, SWEETEST_SAP)) return null;
+  const isSyrupBrix =
+    match?.meaning === 'brix' && holdsUpTo(column, HEAVIEST_SYRUP) && !holdsUpTo(column, SWEETEST_SAP);
+  if (isSyrupBrix) return null;
   return match ?? (holdsVolumes(column) ? { meaning: 'volume', rank: 0 } : null);
 }
 
@@ -122,6 +127,16 @@ function fillByContent(roles: Map<Column, Role | null>, columns: readonly Column
   }
   const names = free.find((column) => column.heading === '' && !roles.has(column));
   if (names && !taken.has('supplier')) roles.set(names, 'supplier');
+}
+
+/** Suppliers under a heading that is not known would otherwise all become Own woods, and their debts be lost. */
+function askAboutNames(roles: Map<Column, Role | null>, columns: readonly Column[]): void {
+  if ([...roles.values()].includes('supplier')) return;
+  const isName = (cell: Cell): boolean => /^\p{L}[^\d]{1,40}\d{0,3}$/u.test(textOf(cell));
+  const names = columns.find(
+    (column) => !roles.has(column) && !NEVER_NAMES.test(wordsOf(column.heading)) && mostly(column, isName),
+  );
+  if (names) roles.set(names, null);
 }
 
 /** Each column's role. Null asks the user, and a column that is absent is not read. */
@@ -160,5 +175,6 @@ export function guessRoles(columns: readonly Column[], kind: TableKind): Map<Col
     if (dated) roles.set(dated, 'date');
   }
   fillByContent(roles, columns, kind);
+  if (kind !== 'barrels') askAboutNames(roles, columns);
   return roles;
 }

@@ -5,13 +5,14 @@ import {
   describeAfter,
   describeBefore,
   describePlace,
+  describeTable,
   describeTotals,
   noteLists,
   openQuestions,
 } from '@sugarhouse/core/imports/wording';
 import { formatCents, formatCount, formatMeasure, formatNumber } from '@sugarhouse/core/units/format';
 import { BRIX, GALLONS, POUNDS } from '@sugarhouse/core/units/measures';
-import { Banknote, Cylinder, Droplet, Truck } from 'lucide-react';
+import { Banknote, Barrel, Droplet, Truck } from 'lucide-react';
 import { useMemo, type ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -37,8 +38,8 @@ const BALANCE_COLUMNS: Column<BalanceChange>[] = [
 ];
 
 const NOTE_COLUMNS: Column<RowNote>[] = [
-  { title: 'Where', cell: (note) => <span className="font-semibold">{describePlace(note)}</span> },
-  { title: 'What', cell: ({ message }) => message },
+  { title: 'Where', cell: (note) => <span className="block w-40 font-semibold">{describePlace(note)}</span> },
+  { title: 'What', cell: ({ message }) => <span className="block xl:w-160">{message}</span> },
 ];
 
 function Totals({ preview }: { preview: ImportPreview }): ReactElement {
@@ -67,7 +68,7 @@ function Totals({ preview }: { preview: ImportPreview }): ReactElement {
         caption={formatCents(paidCents)}
       />
       <StatTile
-        icon={Cylinder}
+        icon={Barrel}
         label="Barrels"
         value={formatNumber(barrels)}
         caption={`${formatMeasure(netLb, POUNDS, system)} net`}
@@ -77,7 +78,7 @@ function Totals({ preview }: { preview: ImportPreview }): ReactElement {
 }
 
 const TableCard = ({ table, answering }: { table: TablePreview; answering: Answering }): ReactElement => (
-  <Card title={`How ${table.title || 'the file'} was read`}>
+  <Card title={describeTable(table)}>
     <ul className="rounded-control bg-tint px-4 py-3 empty:hidden">
       {table.examples.map((example, index) => (
         <li key={index}>{example}</li>
