@@ -37,9 +37,15 @@ export const filledTexts = (cells: readonly Cell[]): string[] => cells.map(textO
 
 /** Text as it is searched for words: `Sap_Gal.` is `sap gal`, and `$/L` is `$ per l`. */
 export const wordsOf = (text: string): string =>
-  nameKey(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2').replaceAll('/', ' per '))
+  nameKey(
+    text
+      .replace('º', '°')
+      .normalize('NFKC')
+      .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
+      .replaceAll('/', ' per '),
+  )
     .replace(/[$€¢%#]/g, ' $& ')
-    .replace(/[\s_:;[\]°º?*!"]+/g, ' ')
+    .replace(/[\s_:;[\]°?*!"]+/g, ' ')
     .trim();
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ');

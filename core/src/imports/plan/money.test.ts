@@ -110,6 +110,11 @@ describe('money in a table of loads', () => {
     expect([openIds(done), balancesOf(done).Bob]).toEqual([[], [0, 8200]]);
   });
 
+  test('a paid load that has lost its volume makes no credit', () => {
+    const done = plan('Date,Supplier,Gal,Value,Paid\n2026-03-01,Bob,,45,45');
+    expect([done.drafts, problemsOf(done)]).toEqual([[], ['2: No volume.']]);
+  });
+
   test('amounts paid with no other price are asked about', () => {
     const file = 'Date,Supplier,Gal,Paid\n2024-03-01,Bob,100,45';
     expect(openIds(plan(file))).toContain('paidIs.1');

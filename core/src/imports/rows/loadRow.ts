@@ -85,7 +85,11 @@ function readVolumes(reader: TableReader): { column: Column; gallons: number }[]
     );
     throw new RowFault(`${size} is more than a load can hold, ${most}. Split it over several rows.`);
   }
-  if (volumes.length > 0 || readCents(reader, 'paid')) return volumes;
+  if (volumes.length > 0) return volumes;
+  // A row with a Brix or a value is a load that lost its volume, and its payment alone would make a false credit.
+  const isPaymentOnly =
+    readCents(reader, 'paid') && isNothing(reader.text('brix')) && !readCents(reader, 'value');
+  if (isPaymentOnly) return [];
   throw new RowFault(read.some(({ gallons }) => gallons === 0) ? 'The volume is 0.' : 'No volume.');
 }
 
@@ -93,7 +97,10 @@ function readVolumes(reader: TableReader): { column: Column; gallons: number }[]
 export function readLoadRow(readers: RowReaders): (LoadRow | PaymentRow)[] {
   const { reader, dates, suppliers } = readers;
   const volumes = readVolumes(reader);
-  if (volumes.length === 0) return [readPaymentRow(readers)];
+  if (volumes.length === 0) {
+    reader.doubts.push('No volume, so the row is read as a payment alone.');
+    return [readPaymentRow(readers)];
+  }
 
   const { day, time } = dates.read();
   const at = `${day}T${readTime(reader) ?? time ?? UNKNOWN_TIME}`;
