@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Markdown, { MarkdownIt, type RenderFunction } from 'react-native-markdown-display';
+import Markdown, { hasParents, MarkdownIt, type RenderFunction } from 'react-native-markdown-display';
 import { Text } from '@/components/ui/Text';
-import { colors, radii, space, typeStyles } from '@/constants/theme';
+import { colors, CRAMPED_TEXT_SCALE, MAX_TEXT_SCALE, radii, space, typeStyles } from '@/constants/theme';
+import { sized } from '@/services/textSize';
 
 // Articles also come from the server, so only these rules are on: no HTML, images or links.
 const TEXT_ONLY = MarkdownIt('zero', { maxNesting: 8 }).enable([
@@ -19,7 +20,18 @@ const heading: RenderFunction = ({ key }, children) => (
     {children}
   </Text>
 );
+/** The kit's text follows the reader's text size. In a table it grows less, since the columns cannot. */
+const text: RenderFunction = ({ key, content }, _children, parents, _styles, inherited) => (
+  <Text
+    key={key}
+    style={inherited}
+    maxFontSizeMultiplier={hasParents(parents, 'table') ? CRAMPED_TEXT_SCALE : undefined}
+  >
+    {content}
+  </Text>
+);
 const RULES = {
+  text,
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, heading])),
   softbreak: () => ' ',
 };
@@ -35,10 +47,18 @@ export function ArticleBody({ markdown }: { markdown: string }): ReactElement {
 const styles = StyleSheet.create({ heading: { marginTop: space.xs } });
 
 const BOLD = { fontFamily: typeStyles.strong.fontFamily, fontWeight: 'normal' } as const;
-const MARKER = { ...BOLD, minWidth: 16, marginLeft: 0, marginRight: space.sm, color: colors.primary };
+const READING = { fontSize: 16, lineHeight: 24 };
+const MARKER = {
+  ...BOLD,
+  ...StyleSheet.flatten(sized(READING, MAX_TEXT_SCALE)),
+  minWidth: 16,
+  marginLeft: 0,
+  marginRight: space.sm,
+  color: colors.primary,
+};
 
 const MARKDOWN_STYLES = StyleSheet.create({
-  body: { ...typeStyles.body, fontSize: 16, lineHeight: 24, color: colors.ink, gap: space.md },
+  body: { ...typeStyles.body, ...READING, color: colors.ink, gap: space.md },
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, typeStyles.section])),
   paragraph: { marginTop: 0, marginBottom: 0 },
   strong: BOLD,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { cardShadow, colors, radii, space } from '@/constants/theme';
+import { cardShadow, colors, radii, space, textWidth } from '@/constants/theme';
 import { useNav } from '@/navigation/hooks';
 import { PlayMark } from './PlayMark';
 import { videoOf } from './videos';
@@ -48,7 +48,7 @@ export function VideoStrip({ articles }: { articles: readonly Article[] }): Reac
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.gutter },
   tiles: { gap: 10, paddingHorizontal: space.gutter, paddingBottom: space.xs },
-  tile: { width: 142, borderRadius: radii.row, backgroundColor: colors.card, ...cardShadow },
+  tile: { width: textWidth(142), borderRadius: radii.row, backgroundColor: colors.card, ...cardShadow },
   picture: {
     height: 120,
     margin: 6,
