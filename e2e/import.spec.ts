@@ -37,7 +37,11 @@ test('on the phone, a file is asked about, imported once though its reply is los
   await choose(page, upload('old.xls', Buffer.from('d0cf11e0a1b11ae1', 'hex')));
   await expect(shown(page, 'old.xls is an old .xls file')).toBeVisible();
 
+  await page.context().setOffline(true);
   await choose(page, fixture('ambiguous-dates.csv'));
+  await expect(shown(page, 'The server cannot be reached.')).toBeVisible();
+  // The preview is asked for again when signal returns.
+  await page.context().setOffline(false);
   await expect(page.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
   await page.getByRole('radio', { name: 'Day first: April 3, 2025' }).click();
   await expect(page.getByTestId('import-totals')).toContainText('750 gal');
