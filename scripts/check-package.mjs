@@ -20,8 +20,22 @@ const { tileName } = await import('../core/src/terrain/tiles.ts');
 
 const NOT_FOR_THE_SERVER = ['expo', 'react', 'react-native', 'vite', 'typescript', 'tsx', 'esbuild'];
 
+// Where SQLite has to be compiled, optimising it takes minutes, and an install from git does so more than once.
+const QUICK_INSTALL = {
+  ...process.env,
+  CFLAGS: '-O0',
+  CXXFLAGS: '-O0',
+  JOBS: 'max',
+  npm_config_prefer_offline: 'true',
+};
+
 const npm = (cwd, ...words) =>
-  execFileSync('npm', words, { cwd, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
+  execFileSync('npm', words, {
+    cwd,
+    env: QUICK_INSTALL,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
 
 const SOURCES = {
   pack(folder) {
