@@ -1,8 +1,10 @@
 import { newLine, newMap, unsaved } from '@sugarhouse/core/maps/makers';
+import { packMap } from '@sugarhouse/core/sharing/packedMap';
+import { sharedCopy } from '@sugarhouse/core/sharing/sharedCopy';
 import { expect, test } from 'vitest';
 import { createMemoryStorage } from '../store/deviceStorage';
 import { RecordStore } from '../store/recordStore';
-import { saveImport } from './mapActions';
+import { openMapFile, saveImport } from './mapActions';
 
 test.each([
   ['sample', [310, 300]],
@@ -30,3 +32,11 @@ test.each([
     expect(store.list('line', 'mine')[0].points.map((point) => point[2])).toEqual(heights);
   },
 );
+
+test('a shared map’s file opens as a new map, and a damaged one is refused', async () => {
+  const map = unsaved(newMap({ id: 'theirs', name: 'Back forty' }));
+  const bytes = packMap(sharedCopy({ map, lines: [], pins: [], areas: [] }, { withNotes: false }));
+  const open = (content) => openMapFile({ name: 'woods.sugarmap', blob: new Blob([content]) }, () => 'mine');
+  expect((await open(bytes)).document.map).toMatchObject({ id: 'mine', name: 'Back forty' });
+  expect(await open(bytes.slice(0, -3))).toBeInstanceOf(Error);
+});

@@ -136,7 +136,12 @@ function BarrelsScreen(): ReactElement {
       )}
       {seasonBarrels && seasonBarrels.length > 0 && !ticked && <StockCard barrels={seasonBarrels} />}
       {Boolean(allBarrels?.length) && (
-        <SearchField label="Search lot, drum or destination" value={query} onChangeText={setQuery} />
+        <SearchField
+          label="Search lot, drum or destination"
+          placeholder="Lot, drum or buyer"
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       {found.length > 0 && (
         <Segmented

@@ -29,7 +29,6 @@ export function LineCard({
   onToggle,
   onOpenShare,
 }: Props): ReactElement {
-  const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
     <Card style={styles.card} testID="bom-line">
       <Row
@@ -37,7 +36,7 @@ export function LineCard({
         icon={ICONS[feature.kind]}
         title={title}
         subtitle={summary}
-        trailing={<Chevron size={20} color={colors.muted} />}
+        arrow={isOpen ? ChevronUp : ChevronDown}
         onPress={onToggle}
       />
       {isOpen &&

@@ -22,6 +22,8 @@ interface Props {
   /** A button of its own, beside the row. */
   action?: ReactNode;
   onPress?: () => void;
+  /** In place of the arrow that says the row opens. */
+  arrow?: Icon;
   /** With no card of its own, for rows inside a card or sheet. */
   flat?: boolean;
   testID?: string;
@@ -38,6 +40,7 @@ export function Row({
   chips,
   action,
   onPress,
+  arrow: Arrow = ChevronRight,
   flat,
   testID,
 }: Props): ReactElement {
@@ -64,7 +67,7 @@ export function Row({
           {IS_TEXT_LARGE && end}
         </View>
         {!IS_TEXT_LARGE && end}
-        {onPress && !hasEnd && !action && <ChevronRight size={20} color={colors.muted} />}
+        {onPress && !hasEnd && !action && <Arrow size={20} color={colors.muted} />}
       </Body>
       {action}
     </View>

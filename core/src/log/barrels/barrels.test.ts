@@ -107,6 +107,9 @@ describe('finding barrels', () => {
     expect(lookUpLabel(' 2026-999 ', all)).toEqual({ barrel: early });
     expect(lookUpLabel('2026-003-b', [deleted])).toEqual({ problem: 'Barrel 2026-003-B was deleted.' });
     expect(lookUpLabel(labelCodeOf(deleted), all)).toEqual({ problem: expect.stringMatching(/sync/) });
+    expect(lookUpLabel(labelCodeOf({ id: 'sample-barrel-3' }), all)).toEqual({
+      problem: expect.stringMatching(/simulated/),
+    });
     expect(lookUpLabel('https://shop.example', all)).toEqual({
       problem: expect.stringMatching(/not one of/),
     });
