@@ -102,12 +102,12 @@ test('a guest creates an account in the pop-up, and signs in on a second device'
   const popUp = await openSignInPage(page, 'Create a free account');
   await expect(popUp.getByLabel('Type it again')).toBeVisible();
   await expectAccessible(popUp);
-  await submitSignInPage(popUp, 'ann@example.com');
-  await expect(shown(page, 'ann@example.com')).toBeVisible();
+  await submitSignInPage(popUp, 'ash@example.com');
+  await expect(shown(page, 'ash@example.com')).toBeVisible();
 
   await page.reload();
   await press(page, /^Producer details/);
-  await field(page, 'Producer name').fill('Roy Sugarworks');
+  await field(page, 'Producer name').fill('Run Sugarworks');
   await field(page, 'Minimum syrup density').fill('60');
   await press(page, 'Save');
   await expect(shown(page, 'Enter 66 to 68.9.')).toBeVisible();
@@ -120,10 +120,10 @@ test('a guest creates an account in the pop-up, and signs in on a second device'
   const tablet = await newDevice();
   await tablet.goto('/account');
   const second = await openSignInPage(tablet);
-  await submitSignInPage(second, 'ann@example.com', 'a wrong guess');
+  await submitSignInPage(second, 'ash@example.com', 'a wrong guess');
   await expect(second.getByRole('alert')).toHaveText(/4 attempts left/);
-  await submitSignInPage(second, 'ann@example.com');
-  await expect(shown(tablet, 'Roy Sugarworks')).toBeVisible();
+  await submitSignInPage(second, 'ash@example.com');
+  await expect(shown(tablet, 'Run Sugarworks')).toBeVisible();
   await press(tablet, /^Devices/);
   await expect(shown(tablet, 'Lot codes end in B')).toBeVisible();
 });
@@ -214,7 +214,7 @@ test('the owner removes a lost phone, changes the password, downloads the data a
 
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, /^Download all my data/)]);
   const files = unzipSync(fs.readFileSync(await download.path()));
-  expect(strFromU8(files['records.json'])).toContain('Ann Roy');
+  expect(strFromU8(files['records.json'])).toContain('Ash Run');
   expect(Object.keys(files).join()).toContain('files/terrain/');
   expect(strFromU8(files['sites.json'])).toContain('Home woods');
   expect(strFromU8(files['feedback.json'])).toContain('Count totes for me.');

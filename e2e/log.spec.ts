@@ -28,7 +28,7 @@ test('acceptance 2: 200 gallons at 0.50 shows 100.00 before saving', async ({ pa
   expect(await storedLoads()).toEqual([]);
 
   await page.keyboard.type('\n2.1\n');
-  await expect(part(page, 'load-row')).toContainText(/200 gal at 2.1 Brix.*Ann Roy.*\$100\.00/);
+  await expect(part(page, 'load-row')).toContainText(/200 gal at 2.1 Brix.*Ash Run.*\$100\.00/);
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
@@ -53,12 +53,12 @@ test('acceptance 3: three loads saved offline are pending, and upload on reconne
 
 test('acceptance 11: a guest gets a sign-in prompt and no log data', async ({ page, server }) => {
   await openLog(page, server, [aSupplier(), aLoad()]);
-  await expect(shown(page, 'Ann Roy')).toBeVisible();
+  await expect(shown(page, 'Ash Run')).toBeVisible();
   await page.evaluate(() => localStorage.clear());
-  for (const address of ['/suppliers/ann', '/log']) {
+  for (const address of ['/suppliers/ash', '/log']) {
     await page.goto(address);
     await expect(shown(page, 'Sign in to keep your log')).toBeVisible();
-    await expect(page.getByText(/Ann Roy|200 gal|\+ Load/)).toHaveCount(0);
+    await expect(page.getByText(/Ash Run|200 gal|\+ Load/)).toHaveCount(0);
   }
   await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   await expectAccessible(page);
@@ -156,7 +156,7 @@ test('a supplier is made from the picker, and is preselected for the next load',
   await openLog(page, server, [aSupplier()]);
   await press(page, '+ Load');
   await field(page, 'Gallons').fill('1000');
-  await press(page, 'Supplier: Ann Roy');
+  await press(page, 'Supplier: Ash Run');
   await press(page, 'New supplier');
   await field(page, 'Name').fill('Côté Farm');
   await choose(page, 'By volume × Brix');

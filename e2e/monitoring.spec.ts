@@ -200,13 +200,13 @@ test('field case 23: a guest explores a published site made from real lidar and 
   test.slow();
   serverClock.now = AFTER_TANK_LOG + 200 * DAY_MS;
   const { accountId, email } = await signedIn(owner, server);
-  const site = await makeSite(server, accountId, { name: 'Tremblay farm', sensors: LOGGED_TANKS });
+  const site = await makeSite(server, accountId, { name: 'Tamarack farm', sensors: LOGGED_TANKS });
   for (const readings of inChunks(readTankLog())) await ingest(server, site.key, { readings });
   const intake = new Intake(server, accountId, 'lidar.tif');
   await intake.begin();
   await intake.read(convert, path.join(REAL_DATA, 'terrain/hubbard-brook-ws3-1m.tif'));
   const layout = fs.readFileSync(path.join(REAL_DATA, 'terrain/suggested-layout.geojson'));
-  const { document } = readMapFile(layout, 'Tremblay.geojson', () => crypto.randomUUID());
+  const { document } = readMapFile(layout, 'Tamarack.geojson', () => crypto.randomUUID());
   const tank = newPin({
     id: 'tank',
     mapId: document.map.id,
@@ -219,7 +219,7 @@ test('field case 23: a guest explores a published site made from real lidar and 
 
   await owner.goto(`/monitor/own/${site.id}/setup`);
   await open(owner, /^Map: /);
-  await choose(owner, 'Tremblay');
+  await choose(owner, 'Tamarack');
   await open(owner, /^Brookside: /);
   await choose(owner, /Tank pin/);
   await press(owner, 'Offer this site');
@@ -272,7 +272,7 @@ test('field case 23: a guest explores a published site made from real lidar and 
     /Stale · 12 days ago.*No readings in this stretch/,
   );
   expect((await Promise.all(heard)).join()).not.toMatch(
-    new RegExp(`Tremblay|Brookside|Key under|${email}|${accountId}`),
+    new RegExp(`Tamarack|Brookside|Key under|${email}|${accountId}`),
   );
 
   await press(owner, 'Withdraw my consent');

@@ -13,7 +13,7 @@ async function openSupplier(page: Page, name: RegExp) {
 
 test('acceptance 4: 150 in loads less a payment of 100 is a balance of 50', async ({ page, server }) => {
   await openLog(page, server, [aSupplier(), aLoad({ gallons: 300 })]);
-  await openSupplier(page, /^Ann Roy/);
+  await openSupplier(page, /^Ash Run/);
   await expect(part(page, 'supplier-balance')).toContainText('Balance owed$150.00');
   await press(page, 'Add payment');
   await field(page, 'Amount').fill('100');
@@ -41,25 +41,25 @@ test('acceptance 12: a supplier with loads is not deleted until they are reassig
 }) => {
   const { accountId } = await openLog(page, server, [
     aSupplier(),
-    aSupplier({ id: 'bob', name: 'Bob' }),
+    aSupplier({ id: 'birch', name: 'Birch' }),
     aLoad(),
     aPayment(),
   ]);
-  await openSupplier(page, /^Ann Roy/);
+  await openSupplier(page, /^Ash Run/);
   await press(page, 'Delete supplier');
-  await expect(shown(page, 'Ann Roy has 1 load and 1 payment. Reassign the loads')).toBeVisible();
+  await expect(shown(page, 'Ash Run has 1 load and 1 payment. Reassign the loads')).toBeVisible();
   await press(page, 'Cancel');
   await expect(part(page, 'supplier-balance')).toContainText('$60.00');
 
   await press(page, 'Delete supplier');
   await press(page, 'Reassign');
-  await choose(page, /^Bob/);
+  await choose(page, /^Birch/);
   await expectAccessible(page);
   await press(page, 'Move, and delete this supplier');
-  await expect(part(page, 'supplier-row')).toHaveText([/^Bob.*\$60\.00 owed/s]);
-  await expect.poll(() => readRecords(server.db, accountId, 'supplier')).toMatchObject([{ name: 'Bob' }]);
+  await expect(part(page, 'supplier-row')).toHaveText([/^Birch.*\$60\.00 owed/s]);
+  await expect.poll(() => readRecords(server.db, accountId, 'supplier')).toMatchObject([{ name: 'Birch' }]);
   await press(page, 'Undo');
-  await expect(part(page, 'supplier-row')).toHaveText([/^Ann Roy.*\$60\.00 owed/s, /^Bob.*Settled/s]);
+  await expect(part(page, 'supplier-row')).toHaveText([/^Ash Run.*\$60\.00 owed/s, /^Birch.*Settled/s]);
 });
 
 test('a new rate, typed or offered by a calculator, asks whether to reprice the season', async ({
@@ -67,7 +67,7 @@ test('a new rate, typed or offered by a calculator, asks whether to reprice the 
   server,
 }) => {
   await openLog(page, server, [aSupplier(), aLoad(), aLoad({ at: '2025-03-01T08:00:00' })]);
-  await openSupplier(page, /^Ann Roy/);
+  await openSupplier(page, /^Ash Run/);
   await press(page, 'Edit supplier');
   await field(page, 'Rate').fill('0.60');
   await press(page, 'Save supplier');
@@ -77,7 +77,7 @@ test('a new rate, typed or offered by a calculator, asks whether to reprice the 
   await expect(part(page, 'supplier-balance')).toContainText('Balance owed$200.00');
 
   await page.goto('/suppliers?offeredRate=0.135-gal-perGallonBrix');
-  await press(page, /^Ann Roy/);
+  await press(page, /^Ash Run/);
   await expect(field(page, 'Rate')).toHaveValue('0.135');
   await press(page, 'Save supplier');
   await press(page, 'Reprice 1 load');
@@ -126,7 +126,7 @@ test('the statement shows offline, its link opens with no sign-in, and regenerat
   newDevice,
 }) => {
   await openLog(page, server, [aSupplier(), aLoad({ note: 'Private remark' }), aPayment()]);
-  await openSupplier(page, /^Ann Roy/);
+  await openSupplier(page, /^Ash Run/);
   await press(page, 'Statement');
   await expect(part(page, 'statement-line')).toHaveText([
     /Mar 14, 2026, 11:30 PM.*\$100\.00/s,
@@ -168,7 +168,7 @@ test('loads export as CSV for one season or all', async ({ page, server }) => {
   expect(await exported()).toEqual([
     'sugarhouse-loads-2026.csv',
     'Date,Time,Supplier,Gallons,Brix,Rate,Rate basis,Value,Note',
-    `2026-03-14,23:30:00,Ann Roy,200,2.1,0.5,per gal,100.00,"'=1+1"`,
+    `2026-03-14,23:30:00,Ash Run,200,2.1,0.5,per gal,100.00,"'=1+1"`,
   ]);
   await expectAccessible(page);
   await choose(page, 'All seasons');

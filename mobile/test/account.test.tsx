@@ -19,7 +19,7 @@ jest.mock('expo-crypto', () => {
   };
 });
 
-const SESSION = { accountId: 'account', email: 'ann@example.com', deviceId: 'phone', lotLetter: '' };
+const SESSION = { accountId: 'account', email: 'ash@example.com', deviceId: 'phone', lotLetter: '' };
 const PATIENCE = { timeout: 60_000 };
 let tokenRequests;
 

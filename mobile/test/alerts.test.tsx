@@ -28,7 +28,7 @@ const REPLIES = {
 
 test('a closed app that the system wakes notifies once, and a tap starts it on the sensor', async () => {
   const [[taskName, task]] = defineTask.mock.calls;
-  const session = { accountId: 'ann', deviceId: 'phone', email: 'ann@example.com', lotLetter: '' };
+  const session = { accountId: 'ash', deviceId: 'phone', email: 'ash@example.com', lotLetter: '' };
   await runtime.keeper.keep({ access_token: 'access', refresh_token: 'refresh', session });
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   expect(await task()).toBe(2);

@@ -9,7 +9,7 @@ import { runtime } from '@/services/runtime';
 
 const mockFault = { part: null };
 const mockBreakable = (name, part) => (props) => {
-  if (mockFault.part === name) throw new TypeError('No rate for Ann Roy\n    at ann@example.com:1:1');
+  if (mockFault.part === name) throw new TypeError('No rate for Ash Run\n    at ash@example.com:1:1');
   return part(props);
 };
 jest.mock('@/components/log/SaveBar', () => {
@@ -45,7 +45,7 @@ beforeEach(async () => {
   recordError.mockReset();
   // React prints each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const session = { accountId: 'a', email: 'ann@example.com', deviceId: 'd', lotLetter: '' };
+  const session = { accountId: 'a', email: 'ash@example.com', deviceId: 'd', lotLetter: '' };
   const tokens = { accessToken: 'a', refreshToken: 'r', session };
   await SecureStore.setItemAsync(`${APP_CLIENT_ID}.tokens`, JSON.stringify(tokens));
 });
@@ -109,7 +109,7 @@ describe('with Firebase files', () => {
     const [, { message, stack }] = recordError.mock.lastCall;
     expect(message).toBe('TypeError');
     expect(stack).toMatch(/^TypeError\n +at .*crash\.test\.tsx/);
-    expect(stack).not.toMatch(/Ann Roy|ann@/);
+    expect(stack).not.toMatch(/Ash Run|ash@/);
   });
 
   test('in a release build, an error in a tap is reported and closes nothing', async () => {
@@ -122,7 +122,7 @@ describe('with Firebase files', () => {
 
     const development = jest.replaceProperty(global, '__DEV__', false);
     const handler = global.ErrorUtils.getGlobalHandler();
-    handler('Ann Roy', true);
+    handler('Ash Run', true);
     development.restore();
     await shown('That did not work. Try again.');
     expect(closeApp).not.toHaveBeenCalled();

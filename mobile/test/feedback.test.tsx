@@ -24,7 +24,7 @@ function cachedFile(...names) {
 }
 
 test('a phone queues feedback with a picked picture, and deleting the account erases it and the files', async () => {
-  const session = { accountId: 'ann-id', email: 'ann@example.com', deviceId: 'd', lotLetter: '' };
+  const session = { accountId: 'ash-id', email: 'ash@example.com', deviceId: 'd', lotLetter: '' };
   const tokens = { accessToken: 'a', refreshToken: 'r', session };
   await SecureStore.setItemAsync(`${APP_CLIENT_ID}.tokens`, JSON.stringify(tokens));
   launchImageLibraryAsync.mockResolvedValue({
@@ -53,7 +53,7 @@ test('a phone queues feedback with a picked picture, and deleting the account er
   fireEvent.press(await shown('Try now'));
   await shown('Screenshot sent');
   expect(JSON.parse(received.feedback)).toMatchObject({
-    accountId: 'ann-id',
+    accountId: 'ash-id',
     text: 'Count totes for me.',
     app: expect.stringContaining(Platform.OS),
   });
@@ -71,7 +71,7 @@ test('a phone queues feedback with a picked picture, and deleting the account er
   await type('Your password', 'first run of march');
   await press('Delete everything');
   await shown('Account deleted');
-  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('ann-id'))).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('ash-id'))).toEqual([]);
   expect(await terrainDevice.cache.stampOf('woods/heights/1')).toBeNull();
   expect(files.map(({ exists }) => exists)).toEqual([false, false, true]);
 });

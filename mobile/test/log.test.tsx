@@ -18,7 +18,7 @@ afterAll(() => runtime.queryClient.clear());
 
 const receipt = { subject: 'Sap receipt', body: '200 gal x $0.50 = $100.00' };
 
-function send(way, { to = { phone: '802 555 0100', email: 'ann@example.com' }, hasComposer = true } = {}) {
+function send(way, { to = { phone: '802 555 0100', email: 'ash@example.com' }, hasComposer = true } = {}) {
   jest.clearAllMocks();
   SMS.isAvailableAsync.mockResolvedValue(hasComposer);
   MailComposer.isAvailableAsync.mockResolvedValue(hasComposer);
@@ -55,16 +55,16 @@ test('with no signal, a phone makes a supplier from the picker and saves a value
   render(<App />);
   for (const label of ['Log', '+ Load', 'Supplier: Own woods', 'New supplier'])
     fireEvent.press(await labelled(label));
-  fireEvent.changeText(await labelled('Name'), 'Ann Roy');
+  fireEvent.changeText(await labelled('Name'), 'Ash Run');
   fireEvent.changeText(await labelled('Rate'), '0,5');
   fireEvent.press(await labelled('Save supplier'));
-  await labelled('Supplier: Ann Roy');
+  await labelled('Supplier: Ash Run');
 
   fireEvent.changeText(await labelled('Gallons'), '200');
   expect(screen.getByText('$100.00')).toBeTruthy();
   fireEvent.changeText(await labelled('Brix'), '2.1');
   fireEvent.press(await labelled('Save'));
-  await labelled('Send receipt to Ann Roy');
+  await labelled('Send receipt to Ash Run');
   expect(screen.getByText('200 gal at 2.1 Brix')).toBeTruthy();
   await labelled('Sync: 2 pending');
 });

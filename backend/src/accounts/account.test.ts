@@ -145,11 +145,11 @@ test('removing a lost device signs it out and frees its place', async () => {
 });
 
 test('the operator’s reset lets someone in who is locked out', async () => {
-  const tokens = await signUp(server.url, { email: 'ann@example.com' });
+  const tokens = await signUp(server.url, { email: 'ash@example.com' });
   for (let guess = 0; guess < 5; guess++)
-    await expect(signIn(server.url, { email: 'ann@example.com', password: 'wrong' })).rejects.toThrow();
-  const password = await resetPassword(server, 'Ann@example.com');
+    await expect(signIn(server.url, { email: 'ash@example.com', password: 'wrong' })).rejects.toThrow();
+  const password = await resetPassword(server, 'Ash@example.com');
   expect(await isSignedIn(tokens)).toBe(false);
-  expect(await isSignedIn(await signIn(server.url, { email: 'ann@example.com', password }))).toBe(true);
-  await expect(resetPassword(server, 'bob@example.com')).rejects.toThrow('No account has the address');
+  expect(await isSignedIn(await signIn(server.url, { email: 'ash@example.com', password }))).toBe(true);
+  await expect(resetPassword(server, 'birch@example.com')).rejects.toThrow('No account has the address');
 });

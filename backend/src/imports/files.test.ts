@@ -137,7 +137,7 @@ test.each([
     'is not a CSV, TSV or xlsx file',
     Buffer.from('89504e470d0a1a0a0000000d4948445200000001000000010802000000907753de', 'hex'),
   ],
-  ['has a quotation mark in row 2', 'Date,Who,Gal\n2025-03-08,"Ann,1\n2025-03-09,Bob,2\n'],
+  ['has a quotation mark in row 2', 'Date,Who,Gal\n2025-03-08,"Ash,1\n2025-03-09,Birch,2\n'],
   ['has a quotation mark in row 2', 'Date,Who,Gal\n2025-03-08,",1\n2025-03-09,",2\n'],
   ['is over 10 MB', Buffer.alloc(10_000_001, 'a')],
   ['has more than 100,000 rows', `Date,Gal\n${'2025-03-08,1\n'.repeat(100_001)}`],

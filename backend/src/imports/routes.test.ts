@@ -12,9 +12,9 @@ afterAll(() => server.close());
 afterEach(() => vi.restoreAllMocks());
 
 const SEASON = `Date,Supplier,Gallons,Brix,Value
-2024-03-01,Ann,200,2,100
-2024-03-01,Ann,200,2,100
-2024-11-20,Bob,50,,20
+2024-03-01,Ash,200,2,100
+2024-03-01,Ash,200,2,100
+2024-11-20,Birch,50,,20
 
 Lot,Date,Grade,Brix,Gross lb,Tare lb
 2024-001,2024-03-02,Amber,67,480,40`;

@@ -16,7 +16,7 @@ const server = await startStandIn();
 afterAll(() => server.close());
 afterEach(() => withdraw(server.db));
 
-const FAMILY = 'Tremblay';
+const FAMILY = 'Tamarack';
 const NOTE = 'key under the mat';
 const center = [44.5, -72.8];
 const points = [
@@ -135,7 +135,7 @@ test('names show where the owner allows them; notes and the site’s own name ne
   const { site } = await ownerWithWoods({ showsNames: true });
   await publish(server.db, site);
   const seen = JSON.stringify(await seenByGuest(site));
-  expect(seen).toMatch(/Tremblay north.*Tremblay line/);
+  expect(seen).toMatch(/Tamarack north.*Tamarack line/);
   expect(seen).not.toMatch(new RegExp(`${NOTE}|farm|house`));
 });
 

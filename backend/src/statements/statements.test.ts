@@ -22,7 +22,7 @@ async function producerWith(records: SyncedRecord[]) {
   };
   await push(records);
   const link = async (suffix = '') =>
-    (await post(`/api/suppliers/ann/statement-link${suffix}`)).json<StatementLink>().path;
+    (await post(`/api/suppliers/ash/statement-link${suffix}`)).json<StatementLink>().path;
   return { post, push, link };
 }
 
@@ -31,9 +31,9 @@ const open = (path: string) => server.app.inject(path);
 test('field case 10: the page shows a late load on its own day, with a running balance and nothing private', async () => {
   const { link } = await producerWith([
     aSupplier({ name: '<b>A & B</b>' }),
-    aSupplier({ id: 'bob', name: 'Bob Tremblay' }),
+    aSupplier({ id: 'birch', name: 'Birch Tamarack' }),
     aLoad({ at: '2026-03-14T23:30:00', note: 'smelled off' }),
-    aLoad({ id: 'of-bob', supplierId: 'bob', gallons: 777 }),
+    aLoad({ id: 'of-birch', supplierId: 'birch', gallons: 777 }),
     aLoad({ id: 'gone', gallons: 888, deleted: true }),
     aPayment(),
   ]);
@@ -41,7 +41,7 @@ test('field case 10: the page shows a late load on its own day, with a running b
   expect(statusCode).toBe(200);
   expect(body).toContain('<h1>&lt;b&gt;A &amp; B&lt;/b&gt;</h1>');
   expect(body).toMatch(/Mar 14, 2026, 11:30 PM.*\$100\.00.*\n.*Check 1042.*-\$40\.00.*\$60\.00/);
-  expect(body).not.toMatch(/smelled|Tremblay|777 gal|888 gal|<script|<b>/);
+  expect(body).not.toMatch(/smelled|Tamarack|777 gal|888 gal|<script|<b>/);
   expect(headers).toMatchObject({
     'cache-control': 'no-store',
     'referrer-policy': 'no-referrer',
@@ -80,7 +80,7 @@ test('a deleted supplier, a made-up token and another account get nothing', asyn
   const owner = await producerWith([aSupplier()]);
   const path = await owner.link();
   const stranger = await producerWith([]);
-  expect((await stranger.post('/api/suppliers/ann/statement-link/regenerate')).statusCode).toBe(404);
+  expect((await stranger.post('/api/suppliers/ash/statement-link/regenerate')).statusCode).toBe(404);
   expect((await open(path)).statusCode).toBe(200);
 
   await owner.push([aSupplier({ deleted: true, updatedAt: Date.now() })]);

@@ -66,18 +66,18 @@ test('a refused picture costs neither its text nor the next message', async () =
 });
 
 test('a message goes only as whoever wrote it', async () => {
-  const [ann, bob] = [await signUp(server.url), await signUp(server.url)];
-  await outboxOf(ann).add(written('From Ann'));
+  const [ash, birch] = [await signUp(server.url), await signUp(server.url)];
+  await outboxOf(ash).add(written('From Ash'));
   await outboxOf().add(written('From a guest'));
 
-  await expect(outboxOf({ ...ann, access_token: 'expired' }).send()).rejects.toThrow('Sign in');
-  await outboxOf(bob).send();
-  expect(await outboxOf(bob).list()).toHaveLength(1);
+  await expect(outboxOf({ ...ash, access_token: 'expired' }).send()).rejects.toThrow('Sign in');
+  await outboxOf(birch).send();
+  expect(await outboxOf(birch).list()).toHaveLength(1);
   expect(await arrived()).toMatchObject([{ text: 'From a guest', email: null }]);
 
-  await outboxOf(ann).send();
+  await outboxOf(ash).send();
   expect(await arrived()).toContainEqual(
-    expect.objectContaining({ text: 'From Ann', email: ann.session.email }),
+    expect.objectContaining({ text: 'From Ash', email: ash.session.email }),
   );
 });
 

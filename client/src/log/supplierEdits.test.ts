@@ -29,9 +29,9 @@ test('repricing touches the chosen season only', async () => {
 
 test('a supplier can be deleted only once every season’s records have moved', async () => {
   const store = await storeWithAnn();
-  await expect(deleteSupplier(store, aSupplier())).rejects.toThrow('Ann Roy has 2 loads and 1 payment.');
-  expect(await reassignHoldings(store, aSupplier(), 'bob')).toHaveLength(3);
+  await expect(deleteSupplier(store, aSupplier())).rejects.toThrow('Ash Run has 2 loads and 1 payment.');
+  expect(await reassignHoldings(store, aSupplier(), 'birch')).toHaveLength(3);
   await deleteSupplier(store, aSupplier());
   expect(await store.all('supplier')).toEqual([]);
-  expect(await store.all('payment')).toMatchObject([{ supplierId: 'bob' }]);
+  expect(await store.all('payment')).toMatchObject([{ supplierId: 'birch' }]);
 });

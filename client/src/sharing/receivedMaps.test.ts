@@ -132,7 +132,7 @@ test('a guest’s maps join the account, in values that a phone can store', asyn
   const storage = createMemoryStorage(values);
   const large = { ...COPY, pins: Array(400).fill({ ...COPY.pins[0], note: '🍁'.repeat(999) }) };
   await (await receiver(storage)).keepCopy(large);
-  expect((await receiver(storage, 'ann')).state.maps[0].document).toEqual(large);
+  expect((await receiver(storage, 'ash')).state.maps[0].document).toEqual(large);
   expect((await receiver(storage)).state.maps).toEqual([]);
   expect(Math.max(...[...values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(1e6);
 });

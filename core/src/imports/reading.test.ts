@@ -53,7 +53,7 @@ describe('the clean file’s loads come from', () => {
         'Date,Sap in,Brix\n2025-03-08,420 (cloudy),2.1\n2025-03-14,collected 1250 gal,1.9',
       'meter readings and trips':
         'Date,Start (gal),End (gal),Gal per load,Total gal,Brix\n2025-03-08,0,420,210,420,2.1\n2025-03-14,420,1670,625,1250,1.9',
-      'an initial in the title': 'J. L. Roy\nDate,Sap,Brix\n2025-03-08,420,2.1\n2025-03-14,1250,1.9',
+      'an initial in the title': 'J. L. Run\nDate,Sap,Brix\n2025-03-08,420,2.1\n2025-03-14,1250,1.9',
       'tables side by side': 'Date,Gal,Brix,,Date,Gal,Brix\n2025-03-08,420,2.1,,2025-03-14,1250,1.9',
       'a second table with other columns':
         'Date,Gal,Brix\n2025-03-08,420,2.1\n\nBrix,Date,Sap\n1.9,2025-03-14,1250',
@@ -149,17 +149,17 @@ describe('it asks', () => {
 
 test('each row that is left out or guessed at is named', () => {
   const done = plan(`Date,Supplier,Gallons,Brix,Note
-    2026-03-01,Ann,about 420,2.1,
+    2026-03-01,Ash,about 420,2.1,
     2026-03-02,"""",300,21O,
     2026-03-03,,200,20,
-    2026-02-30,Ann,100,2,
-    ,Ann,100,2,
-    2026-03-04,Ann,20-25,2,
-    2026-03-05,Ann,-5,2,
-    2026-03-06,Ann,12000,2,
-    2026-03-07,Ann,1,250,1.9,
+    2026-02-30,Ash,100,2,
+    ,Ash,100,2,
+    2026-03-04,Ash,20-25,2,
+    2026-03-05,Ash,-5,2,
+    2026-03-06,Ash,12000,2,
+    2026-03-07,Ash,1,250,1.9,
     2026-03-08,#REF!,100,2,
-    2026-03-09,Ann,#DIV/0!,2,
+    2026-03-09,Ash,#DIV/0!,2,
     2062-03-10,Total Maple,10,2,
     Total,,2000,,`);
   expect(problemsOf(done)).toEqual([
@@ -182,10 +182,10 @@ test('each row that is left out or guessed at is named', () => {
 });
 
 test('merged cells can be filled from above, and a bare sum is still no load', () => {
-  const file = 'Date,Supplier,Gal\n2026-03-01,Ann,10\n,,20\n,Bob,40\n,,70';
+  const file = 'Date,Supplier,Gal\n2026-03-01,Ash,10\n,,20\n,Birch,40\n,,70';
   const done = plan(file, { answers: { noDate: 'above', noSupplier: 'above' } });
   expect(done.preview).toMatchObject({ loads: 3, gallons: 70, otherRows: [{ row: 5 }] });
-  expect(added(done, 'supplier').map(({ name }) => name)).toEqual(['Ann', 'Bob']);
+  expect(added(done, 'supplier').map(({ name }) => name)).toEqual(['Ash', 'Birch']);
 });
 
 test('the user can move the headings and a column', () => {
@@ -258,7 +258,7 @@ test('whatever the cells hold, every record is valid and every row is accounted 
     fc.constantFrom(
       null,
       '',
-      'Ann',
+      'Ash',
       'x',
       '"',
       '3/4/25',

@@ -16,7 +16,7 @@ import { describeBalance } from './suppliers';
 
 const NAME = '<b>A & B</b>';
 const supplier = aSupplier({ name: NAME });
-const suppliers = [supplier, aSupplier({ id: 'bob', name: 'Bob' })];
+const suppliers = [supplier, aSupplier({ id: 'birch', name: 'Birch' })];
 
 const rowsOf = (csv: string) =>
   Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
@@ -26,7 +26,7 @@ const centsAfter = (text: string, label: RegExp) =>
   centsOf(new RegExp(`${label.source}(\\$[\\d,.]+( credit)?)`).exec(text)?.[1]);
 
 const day = fc.constantFrom('2024-03-02', '2024-11-30', '2025-03-14', '2026-03-14', '2026-04-01');
-const supplierId = fc.constantFrom('ann', 'ann', 'bob');
+const supplierId = fc.constantFrom('ash', 'ash', 'birch');
 const rate = fc.record<Rate>({
   type: fc.constantFrom('perGallon', 'perGallonBrix'),
   amount: fc.nat(9999).map((digits) => digits / 10_000),
@@ -56,7 +56,7 @@ test('screen, receipt, statement and CSV agree to the cent, and a name with mark
         ...seasons.map((season) => balancesBySupplier(season, [])),
         balancesBySupplier([], payments),
       ]);
-      const onScreen = centsOf(describeBalance(balances.get('ann')!.balanceCents));
+      const onScreen = centsOf(describeBalance(balances.get('ash')!.balanceCents));
 
       const receipt = writeReceipt(last, dealings, system).body;
       expect(receipt).toContain(`Supplier: ${NAME}`);
@@ -97,7 +97,7 @@ test('a receipt is complete without a link, and says when its load was corrected
   expect(writeReceipt(corrected, dealings, 'us').body.split('\n')).toEqual([
     'Sap receipt (corrected)',
     'Buyer: Hill Farm',
-    'Supplier: Ann Roy',
+    'Supplier: Ash Run',
     'Load 2: Mar 14, 2026, 11:30 PM',
     '200 gal at 2.1 Brix',
     '200 gal x 2.1 Brix x $0.135 = $56.70',

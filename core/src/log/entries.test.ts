@@ -8,13 +8,17 @@ import { blankLoadEntry, entryOfLoad, likelySupplierId, readLoadEntry, type Load
 import { entryOfPayment, readPaymentEntry } from './paymentEntry';
 import { entryOfSupplier, readSupplierEntry } from './supplierEntry';
 
-const ann = aSupplier();
-const bob = aSupplier({ id: 'bob', name: 'Bob', rate: { type: 'perGallonBrix', amount: 0.04, unit: 'L' } });
-const suppliers = [ann, bob];
+const ash = aSupplier();
+const birch = aSupplier({
+  id: 'birch',
+  name: 'Birch',
+  rate: { type: 'perGallonBrix', amount: 0.04, unit: 'L' },
+});
+const suppliers = [ash, birch];
 
 const add = (typed: Partial<LoadEntry>, system: UnitSystem = 'us') =>
   readLoadEntry(
-    { ...blankLoadEntry('ann', '2026-03-14T08:00:00'), ...typed },
+    { ...blankLoadEntry('ash', '2026-03-14T08:00:00'), ...typed },
     { id: 'new', suppliers, system },
   );
 const edit = (original: Load, typed: Partial<LoadEntry>, system: UnitSystem = 'us') =>
@@ -33,8 +37,8 @@ describe('a new load', () => {
   });
 
   test('at a per-Brix rate waits for the Brix', () => {
-    expect(add({ supplierId: 'bob', volume: '10000' }, 'metric').value).toBeNull();
-    expect(add({ supplierId: 'bob', volume: '10000', brix: '2.5' }, 'metric').value).toEqual({
+    expect(add({ supplierId: 'birch', volume: '10000' }, 'metric').value).toBeNull();
+    expect(add({ supplierId: 'birch', volume: '10000', brix: '2.5' }, 'metric').value).toEqual({
       cents: 100_000,
       arithmetic: '10,000 L × 2.5 Brix × $0.04',
     });
@@ -77,16 +81,16 @@ describe('a new load', () => {
   });
 
   test('starts with the last supplier who still exists, and guesses only where there is one choice', () => {
-    expect(likelySupplierId(suppliers, [undefined, 'deleted', 'bob'])).toBe('bob');
+    expect(likelySupplierId(suppliers, [undefined, 'deleted', 'birch'])).toBe('birch');
     expect(likelySupplierId(suppliers, [])).toBe('');
-    expect(likelySupplierId([ann], [])).toBe('ann');
+    expect(likelySupplierId([ash], [])).toBe('ash');
     expect(likelySupplierId([], [])).toBe(OWN_WOODS_ID);
   });
 
   test('any text gives a draft or a message, and never throws', () => {
     const text = fc.oneof(fc.string(), fc.stringMatching(/^[-\d., e]{0,26}$/));
     fc.assert(
-      fc.property(text, text, fc.constantFrom('ann', 'bob'), (volume, brix, supplierId) => {
+      fc.property(text, text, fc.constantFrom('ash', 'birch'), (volume, brix, supplierId) => {
         const { draft, errors } = add({ volume, brix, supplierId });
         expect(draft === null).toBe(Object.keys(errors).length > 0);
       }),
@@ -112,17 +116,17 @@ describe('an edited load', () => {
     const load = aLoad({ rate: oldRate });
     expect(edit(load, { volume: '250' })).toMatchObject({
       draft: { valueCents: 10_000, corrected: true },
-      newerRate: ann.rate,
+      newerRate: ash.rate,
     });
-    expect(edit(load, { atCurrentRate: true })).toMatchObject({ draft: { rate: ann.rate }, newerRate: null });
+    expect(edit(load, { atCurrentRate: true })).toMatchObject({ draft: { rate: ash.rate }, newerRate: null });
   });
 
   test('takes the rate of the supplier that it moves to', () => {
-    expect(edit(aLoad(), { supplierId: 'bob' }).draft?.rate).toEqual(bob.rate);
+    expect(edit(aLoad(), { supplierId: 'birch' }).draft?.rate).toEqual(birch.rate);
   });
 
   test('may lack its Brix only if it was imported, and is valued once that is entered', () => {
-    const imported = aLoad({ supplierId: 'bob', rate: bob.rate, brix: null, importId: 'file' });
+    const imported = aLoad({ supplierId: 'birch', rate: birch.rate, brix: null, importId: 'file' });
     expect(edit(imported, { note: 'x' }).draft?.valueCents).toBeNull();
     expect(edit(imported, { brix: '2' }).draft?.valueCents).toBe(6057);
     expect(edit(aLoad(), { brix: '' }).errors.brix).toBe('Enter the Brix.');
@@ -136,13 +140,13 @@ describe('an edited load', () => {
 
 describe('a supplier', () => {
   const read = (typed: object, id = 'new') =>
-    readSupplierEntry({ ...entryOfSupplier(ann), name: 'Cy', ...typed }, { id, suppliers });
+    readSupplierEntry({ ...entryOfSupplier(ash), name: 'Cedar', ...typed }, { id, suppliers });
 
   test('comes back unchanged from an untouched form', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 1_000_000 }), (digits) => {
-        const supplier = aSupplier({ rate: { ...bob.rate, amount: digits / 10_000 } });
-        const { draft } = readSupplierEntry(entryOfSupplier(supplier), { id: 'ann', suppliers: [supplier] });
+        const supplier = aSupplier({ rate: { ...birch.rate, amount: digits / 10_000 } });
+        const { draft } = readSupplierEntry(entryOfSupplier(supplier), { id: 'ash', suppliers: [supplier] });
         expect(draft).toEqual(supplier);
       }),
     );
@@ -150,11 +154,11 @@ describe('a supplier', () => {
 
   test.each([
     [{ name: ' ' }, { name: 'Enter a name.' }],
-    [{ name: 'ann roy ' }, { name: 'You already have a supplier of this name.' }],
+    [{ name: 'ash run ' }, { name: 'You already have a supplier of this name.' }],
     [{ name: 'Own Woods' }, { name: 'You already have a supplier of this name.' }],
     [{ rateAmount: '0.12345' }, { rateAmount: 'Use at most four decimals.' }],
     [{ rateAmount: '1,200' }, { rateAmount: 'Type 1200 or 1.200.' }],
-    [{ email: 'ann' }, { email: 'Enter an address such as ann@example.com.' }],
+    [{ email: 'ash' }, { email: 'Enter an address such as farm@example.com.' }],
     [{ rateAmount: '$0,135', email: 'côté@example.com', phone: '(802) 555-0100' }, {}],
   ])('reads %o', (typed, errors) => {
     expect(read(typed).errors).toEqual(errors);

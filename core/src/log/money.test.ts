@@ -43,24 +43,24 @@ describe('the value of a load', () => {
 
 describe('balances', () => {
   const loads = [
-    { supplierId: 'ann', valueCents: 15_000 },
-    { supplierId: 'ann', valueCents: null },
-    { supplierId: 'bob', valueCents: 1000 },
+    { supplierId: 'ash', valueCents: 15_000 },
+    { supplierId: 'ash', valueCents: null },
+    { supplierId: 'birch', valueCents: 1000 },
     { supplierId: OWN_WOODS_ID, valueCents: 700 },
   ];
   const payments = [
-    { supplierId: 'ann', amountCents: 10_000 },
-    { supplierId: 'bob', amountCents: 4000 },
+    { supplierId: 'ash', amountCents: 10_000 },
+    { supplierId: 'birch', amountCents: 4000 },
   ];
 
   test('are loads less payments, and count what is not valued', () => {
-    expect(balanceOf('ann', loads, payments)).toEqual({
+    expect(balanceOf('ash', loads, payments)).toEqual({
       valueCents: 15_000,
       paidCents: 10_000,
       balanceCents: 5000,
       unvaluedLoads: 1,
     });
-    expect(balanceOf('bob', loads, payments).balanceCents).toBe(-3000);
+    expect(balanceOf('birch', loads, payments).balanceCents).toBe(-3000);
   });
 
   test('total owed ignores credits and own woods', () => {

@@ -73,7 +73,7 @@ export function readSupplierEntry(
       email:
         email === '' || z.regexes.unicodeEmail.test(email)
           ? undefined
-          : 'Enter an address such as ann@example.com.',
+          : 'Enter an address such as farm@example.com.',
       rateAmount: amount.error,
     },
   );

@@ -20,10 +20,10 @@ test('repricing changes only the loads at another rate, and marks them corrected
 });
 
 test('reassigning carries the balance over whole', () => {
-  const moved = reassign([aLoad()], [aPayment()], 'bob');
+  const moved = reassign([aLoad()], [aPayment()], 'birch');
   const loads = moved.filter((record) => record.kind === 'load');
   const payments = moved.filter((record) => record.kind === 'payment');
-  expect(balanceOf('bob', loads, payments).balanceCents).toBe(6000);
+  expect(balanceOf('birch', loads, payments).balanceCents).toBe(6000);
 });
 
 test('own woods takes loads at no value, and never payments', () => {

@@ -77,7 +77,7 @@ describe('finding barrels', () => {
   const early = aBarrel({ lotCode: '2026-999', drumNumber: 'D-17', tareLb: 40, filledOn: '2026-03-01' });
   const sold = aBarrel({
     lotCode: '2026-1000',
-    destination: 'Érablière Roy',
+    destination: 'Érablière Run',
     status: 'shipped',
     filledOn: '2026-03-01',
   });
@@ -87,14 +87,14 @@ describe('finding barrels', () => {
   test('by lot, drum and destination, whatever the case and accents', () => {
     expect(searchBarrels(all, '999')).toEqual([early]);
     expect(searchBarrels(all, 'd-17')).toEqual([refill, early]);
-    expect(searchBarrels(all, 'roy erabliere')).toEqual([sold]);
+    expect(searchBarrels(all, 'run erabliere')).toEqual([sold]);
     expect(searchBarrels(all, '(')).toEqual([]);
   });
 
   test('in order, with counts and known buyers', () => {
     expect(latestFilledFirst(all)).toEqual([refill, sold, early]);
     expect(countByStatus(all)).toEqual({ all: 3, packed: 2, stored: 0, shipped: 1 });
-    expect(recentDestinations(all)).toEqual(['Érablière Roy']);
+    expect(recentDestinations(all)).toEqual(['Érablière Run']);
   });
 
   test('a drum remembers the tare of its latest filling', () => {
