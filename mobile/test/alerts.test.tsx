@@ -6,7 +6,6 @@ import { App } from '@/App';
 import { runtime } from '@/services/runtime';
 
 jest.mock('react-native-maps', () => ({}));
-jest.mock('d3-array', () => jest.requireActual('../../node_modules/d3-array/dist/d3-array.js'));
 
 const SLOW = { timeout: 60_000 };
 const now = Date.now();

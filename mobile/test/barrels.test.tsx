@@ -26,8 +26,6 @@ jest.mock('expo-camera', () => {
     },
   };
 });
-// The same library as CommonJS, since Jest does not compile .mjs files.
-jest.mock('d3-array', () => jest.requireActual('../../node_modules/d3-array/dist/d3-array.js'));
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined) }));
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///label.pdf' })),

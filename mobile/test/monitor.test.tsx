@@ -4,8 +4,6 @@ import { App } from '@/App';
 import { runtime } from '@/services/runtime';
 
 jest.mock('react-native-maps', () => ({}));
-// The same library as CommonJS, since Jest does not compile .mjs files.
-jest.mock('d3-array', () => jest.requireActual('../../node_modules/d3-array/dist/d3-array.js'));
 
 // A cached query keeps a timer, which would hold Jest open for minutes.
 afterAll(() => runtime.queryClient.clear());

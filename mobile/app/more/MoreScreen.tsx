@@ -1,6 +1,5 @@
 import { useSession } from '@sugarhouse/client/state/hooks';
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -11,6 +10,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SignInAgainBanner } from '@/components/account/SignInAgainBanner';
 import { Card } from '@/components/ui/Card';
+import { Picture } from '@/components/ui/Picture';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,7 @@ export default function MoreScreen(): ReactElement {
   return (
     <Screen title="More">
       <View style={styles.identity}>
-        <Image
+        <Picture
           source={require('@/public/icon-192.png')}
           accessibilityLabel="The Sugarhouse icon"
           style={styles.logo}

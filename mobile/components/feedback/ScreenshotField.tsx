@@ -1,5 +1,4 @@
 import { findScreenshotProblem } from '@sugarhouse/client/feedback/screenshot';
-import { Image } from 'expo-image';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -40,7 +40,7 @@ export function ScreenshotField({ value, onChange }: Props): ReactElement {
     <Field label="Screenshot (optional)" error={error}>
       {value ? (
         <View style={styles.chosen}>
-          <Image
+          <Picture
             source={value.uri}
             contentFit="contain"
             accessibilityLabel="Your screenshot"

@@ -1,7 +1,7 @@
 import type { Article } from '@sugarhouse/core/knowledge/article';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { cardShadow, colors, radii, space, textWidth } from '@/constants/theme';
@@ -30,7 +30,7 @@ export function VideoStrip({ articles }: { articles: readonly Article[] }): Reac
               style={styles.tile}
             >
               <View style={styles.picture}>
-                <Image source={video.poster} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+                <Picture source={video.poster} accessibilityLabel="" style={StyleSheet.absoluteFill} />
                 <PlayMark size={36} />
               </View>
               <View style={styles.words}>

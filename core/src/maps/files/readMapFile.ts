@@ -10,7 +10,6 @@ import { readXml } from './xml';
 
 export { MapFileError, type MapFinding };
 
-export const MAP_FILE_EXTENSIONS = ['.gpx', '.kml', '.kmz', '.geojson', '.json'];
 export const MAX_MAP_FILE_BYTES = 20_000_000;
 
 export interface MapFile {
