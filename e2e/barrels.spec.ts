@@ -169,7 +169,7 @@ test('a barrel traces to its loads and suppliers, and a load to its barrels and 
   ]);
   await page.goto('/barrels/traced');
   const trace = page.getByTestId('barrel-trace');
-  await expect(trace).toContainText(/goes by dates.*Mar 10.*Ash Roy2 loads · 400 gal.*Mar 12.*Mar 13/);
+  await expect(trace).toContainText(/goes by dates.*Mar 10.*Ash Run2 loads · 400 gal.*Mar 12.*Mar 13/);
   await expectAccessible(page);
   await trace.getByRole('button', { name: /Mar 12/ }).click();
   await expect(page.getByTestId('load-trace')).toContainText(/goes by dates.*Valley Packers.*2026-002/);
