@@ -5,7 +5,7 @@ import { createMemoryStorage } from '../store/deviceStorage';
 import { RecordStore } from '../store/recordStore';
 import { deleteSupplier, reassignHoldings, saveSupplier } from './supplierEdits';
 
-async function storeWithAnn() {
+async function storeWithDealings() {
   const store = new RecordStore({
     storage: createMemoryStorage(),
     owner: 'a',
@@ -17,7 +17,7 @@ async function storeWithAnn() {
 }
 
 test('repricing touches the chosen season only', async () => {
-  const store = await storeWithAnn();
+  const store = await storeWithDealings();
   await saveSupplier(
     store,
     aSupplier({ rate: { type: 'perGallon', amount: 0.6, unit: 'gal' } }),
@@ -28,7 +28,7 @@ test('repricing touches the chosen season only', async () => {
 });
 
 test('a supplier can be deleted only once every season’s records have moved', async () => {
-  const store = await storeWithAnn();
+  const store = await storeWithDealings();
   await expect(deleteSupplier(store, aSupplier())).rejects.toThrow('Ash Run has 2 loads and 1 payment.');
   expect(await reassignHoldings(store, aSupplier(), 'birch')).toHaveLength(3);
   await deleteSupplier(store, aSupplier());
