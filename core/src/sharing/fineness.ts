@@ -51,9 +51,9 @@ function rounded({ points }: Line, stretch: number, { across, up }: Fineness): L
   });
 }
 
-export function lineFineness(line: Line, stretch: number): Fineness {
+export function lineFineness(line: Line, stretch: number, least: Fineness): Fineness {
   const wanted = lineReading(line);
-  const fineness = { across: 0, up: 0 };
+  const fineness = { ...least };
   for (;;) {
     const tried = { ...line, points: rounded(line, stretch, fineness) };
     const reading = lineReading(tried);
@@ -68,9 +68,9 @@ export function lineFineness(line: Line, stretch: number): Fineness {
   }
 }
 
-export function areaFineness(area: Area, stretch: number): Fineness {
+export function areaFineness(area: Area, stretch: number, least: Fineness): Fineness {
   const wanted = areaReading(area);
-  let across = 0;
+  let { across } = least;
   while (across < FINEST_ACROSS) {
     const { cellOf, positionOf } = gridOf(stretch, across);
     const tried = { ...area, polygon: area.polygon.map(cellOf).map(positionOf) };

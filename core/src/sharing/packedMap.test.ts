@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { deflateSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { listMaterials } from '../bom/list/materials';
-import { readNetwork } from '../bom/network/network';
 import { line, pin, woods } from '../bom/testWoods';
 import { featuresOf, positionsOf } from '../maps/document';
 import { distanceM } from '../maps/geodesy';
@@ -13,7 +11,7 @@ import { seal, unseal } from './checksum';
 import { unwrapSections, wrapSections } from './envelope';
 import { areaReading, lineReading } from './fineness';
 import { MAP_FILE_MAGIC, MAX_PACKED_BYTES } from './mapFile';
-import { MAX_SHARED_FEATURES, packMap, unpackMap } from './packedMap';
+import { listReading, QUICK_SCAN_BYTES, MAX_SHARED_FEATURES, packMap, unpackMap } from './packedMap';
 import { PROBLEM_MESSAGES, ShareProblem } from './problems';
 import { SHARED_FIELDS, sharedCopy } from './sharedCopy';
 import { wanderingWoods } from './testMaps';
@@ -140,13 +138,12 @@ test('every line and area reads the same as its owner’s, in both units', () =>
   }
 });
 
-test('the sample’s copy keeps its hillside, its taps and the items of its list', () => {
+test('the sample’s copy keeps its hillside and every amount of its list, in a code that is quick to scan', () => {
   const { map } = generateSugarbush();
-  const received = unpackMap(pack(map));
-  const itemsOf = (document) => listMaterials(readNetwork(document)).items.map(({ key }) => key);
-  expect(received.map.terrain).toBe('sample');
-  expect(readNetwork(received).taps).toBe(readNetwork(map).taps);
-  expect(itemsOf(received)).toEqual(itemsOf(map));
+  const packed = pack(map);
+  expect(unpackMap(packed).map.terrain).toBe('sample');
+  expect(listReading(unpackMap(packed))).toBe(listReading(map));
+  expect(packed.length).toBeLessThanOrEqual(QUICK_SCAN_BYTES);
 });
 
 test('notes stay behind unless chosen, and so do ids, the map’s centre and fields of later versions', () => {

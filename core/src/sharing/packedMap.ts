@@ -1,11 +1,13 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
+import { listMaterials } from '../bom/list/materials';
+import { readNetwork } from '../bom/network/network';
 import { documentBounds, featuresOf, positionsOf, type Feature } from '../maps/document';
 import { unsaved } from '../maps/makers';
 import type { LinePoint, MapDocument } from '../records/map';
 import { unwrapSections, wrapSections } from './envelope';
 import { areaFineness, lineFineness } from './fineness';
-import { FINEST_UP, stretchFor } from './grid';
+import { FINEST_ACROSS, FINEST_UP, stretchFor, type Fineness } from './grid';
 import { MAX_PACKED_BYTES } from './mapFile';
 import { ShareProblem } from './problems';
 import { MAX_SHARED_POINTS, readShapes, writeShapes, type Shape } from './shapes';
@@ -15,6 +17,16 @@ export const MAX_SHARED_FEATURES = 20_000;
 const TOO_LARGE_TO_PACK =
   'This map is too large to travel without a server. Share its link, or export it as GeoJSON.';
 const NULLABLE_FIELD = 'taps';
+const COARSEST: Fineness = { across: 0, up: 0 };
+/** Cells of at most 9 cm, 2 cm, 5 mm and 1 mm. */
+const FINER: Fineness[] = [
+  { across: 24, up: 0 },
+  { across: 40, up: 0 },
+  { across: 56, up: FINEST_UP - 1 },
+  { across: FINEST_ACROSS, up: FINEST_UP - 1 },
+];
+/** Eight frames, or two seconds of scanning. */
+export const QUICK_SCAN_BYTES = 2000;
 
 const columns = z.array(z.array(z.unknown())).min(1);
 const listSchema = z.tuple([
@@ -27,16 +39,17 @@ const listSchema = z.tuple([
   columns,
 ]);
 
-function shapeOf(feature: Feature, stretch: number): Shape {
-  if (feature.kind === 'line') return { points: feature.points, fineness: lineFineness(feature, stretch) };
+function shapeOf(feature: Feature, stretch: number, least: Fineness): Shape {
+  if (feature.kind === 'line')
+    return { points: feature.points, fineness: lineFineness(feature, stretch, least) };
   if (feature.kind === 'pin')
     return {
       points: [[feature.lat, feature.lon, feature.elevM]],
-      fineness: { across: 0, up: FINEST_UP - 1 },
+      fineness: { across: least.across, up: FINEST_UP - 1 },
     };
   return {
     points: feature.polygon.map(([lat, lon]) => [lat, lon, null]),
-    fineness: areaFineness(feature, stretch),
+    fineness: areaFineness(feature, stretch, least),
   };
 }
 
@@ -50,8 +63,7 @@ function placeOf(kind: Feature['kind'], points: LinePoint[]): object {
 const columnsOf = (kind: Feature['kind'], features: readonly Feature[]): unknown[][] =>
   SHARED_FIELDS[kind].map((field) => features.map((feature) => feature[field as keyof Feature] ?? null));
 
-/** Packs a `sharedCopy`. docs/share-format.md describes the bytes. */
-export function packMap(copy: MapDocument): Uint8Array {
+function packAt(copy: MapDocument, least: Fineness): Uint8Array {
   const features = featuresOf(copy);
   const pointCount = features.reduce((sum, feature) => sum + positionsOf(feature).length, 0);
   if (features.length > MAX_SHARED_FEATURES || pointCount > MAX_SHARED_POINTS)
@@ -68,11 +80,34 @@ export function packMap(copy: MapDocument): Uint8Array {
     columnsOf('pin', pins),
     columnsOf('area', areas),
   ];
-  const shapes = features.map((feature) => shapeOf(feature, stretch));
+  const shapes = features.map((feature) => shapeOf(feature, stretch, least));
   const sections = [strToU8(JSON.stringify(list)), ...writeShapes(shapes, stretch)];
   if (sections.reduce((sum, { length }) => sum + length, 0) > MAX_PACKED_BYTES)
     throw new Error(TOO_LARGE_TO_PACK);
   return wrapSections(sections);
+}
+
+/** The amounts that a map's bill of materials shows, by the standard tubing numbers. */
+export const listReading = (document: MapDocument): string =>
+  listMaterials(readNetwork(document))
+    .items.map(({ key, amount, needed, packs }) => [key, Math.round(amount), Math.round(needed), packs])
+    .join();
+
+/**
+ * Packs a `sharedCopy`. docs/share-format.md describes the bytes. A shift of centimetres can hand taps to another
+ * mainline, so while the code stays quick to scan, the whole map goes on finer grids until its list is the owner's.
+ */
+export function packMap(copy: MapDocument): Uint8Array {
+  let packed = packAt(copy, COARSEST);
+  if (packed.length > QUICK_SCAN_BYTES) return packed;
+  const wanted = listReading(copy);
+  for (const least of FINER) {
+    if (listReading(unpackMap(packed)) === wanted) break;
+    const finer = packAt(copy, least);
+    if (finer.length > QUICK_SCAN_BYTES) break;
+    packed = finer;
+  }
+  return packed;
 }
 
 function readSections([list, places, heights]: Uint8Array[]): MapDocument {
