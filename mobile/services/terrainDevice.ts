@@ -32,6 +32,7 @@ export const terrainDevice: TerrainDevice = {
       write(stampFile(key), stamp);
     },
     remove: async (key) => remove(stampFile(key), tileFile(key)),
+    removeFolder: async (folder) => remove(new Directory(terrainFolder(), folder)),
     clear: async () => remove(terrainFolder()),
   }),
   // On a phone, a picked file's blob is an expo-file-system File.

@@ -37,8 +37,8 @@ async function sharer() {
   return { save, share };
 }
 
-async function receiver(storage = createMemoryStorage(), owner = 'guest') {
-  const received = new ReceivedMaps(storage, owner, server.url);
+async function receiver(storage = createMemoryStorage(), owner = 'guest', removeTerrain = async () => {}) {
+  const received = new ReceivedMaps(storage, owner, server.url, removeTerrain);
   await received.load();
   return received;
 }
@@ -103,6 +103,38 @@ test('a map removed while it is being refreshed stays removed', async () => {
   await save([{ ...WOODS.map, name: 'South woods' }]);
   await Promise.all([received.refresh(), received.remove(key)]);
   expect(await storage.keys('')).toEqual([]);
+});
+
+test('a share’s terrain goes with its code or its copy, and stays through the owner’s edits', async () => {
+  const { share, save } = await sharer();
+  const removeTerrain = vi.fn(async () => {});
+  const received = await receiver(undefined, undefined, removeTerrain);
+  const first = await share();
+  server.faults.status = 503;
+  await received.open(first);
+  server.faults.status = undefined;
+  await received.refresh();
+  await save([{ ...WOODS.map, name: 'South woods' }]);
+  await received.refresh();
+  expect(removeTerrain).not.toHaveBeenCalled();
+
+  const second = await share();
+  await received.remove((await received.open(second)).key);
+  expect(removeTerrain.mock.calls).toEqual([[first.shareId], [second.shareId]]);
+});
+
+test('a second tab sees a map arrive, and does not bring back one that the first removed', async () => {
+  const { share, save } = await sharer();
+  const storage = createMemoryStorage();
+  const [one, other] = [await receiver(storage), await receiver(storage)];
+  const { key } = await one.open(await share());
+  await other.catchUp();
+  expect(other.find(key).document).toEqual(COPY);
+
+  await one.remove(key);
+  await save([{ ...WOODS.map, name: 'South woods' }]);
+  await other.refresh();
+  expect([other.state.maps, await storage.keys('')]).toEqual([[], []]);
 });
 
 test('a code that names another server is looked up on ours alone, with no token', async () => {

@@ -7,13 +7,15 @@ import { ApiClient, ApiError } from '../api/apiClient';
 import { Observable } from '../maps/observable';
 import type { DeviceStorage } from '../store/deviceStorage';
 import { GUEST } from '../store/recordStore';
-import { ReceivedShelf, type Received } from './receivedShelf';
+import { ReceivedShelf, terrainShareOf, type Received } from './receivedShelf';
 
 export interface ReceivedState {
   /** The latest first. Undefined until they have been read. */
   maps?: readonly Received[];
   readError?: string;
 }
+
+const LOCK = 'received/';
 
 type Answer =
   | { kind: 'map'; document: MapDocument; version: string }
@@ -32,6 +34,7 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     private readonly storage: DeviceStorage,
     readonly owner: string,
     baseUrl: string,
+    private readonly removeTerrain: (shareId: string) => Promise<void>,
   ) {
     super({});
     this.shelf = new ReceivedShelf(storage, owner);
@@ -41,6 +44,11 @@ export class ReceivedMaps extends Observable<ReceivedState> {
   /** Reads the device's storage, once unless it fails. */
   load(): Promise<void> {
     return (this.loading ??= this.read());
+  }
+
+  /** Shows what another tab has received or removed. */
+  catchUp(): Promise<void> {
+    return this.exclusive(async () => undefined);
   }
 
   /** By its key or its share ID. */
@@ -99,13 +107,13 @@ export class ReceivedMaps extends Observable<ReceivedState> {
   /** What was received as a guest joins an account, as the guest's maps do. */
   private async read(): Promise<void> {
     try {
-      await this.exclusive(async () => {
+      await this.storage.exclusive(LOCK, async () => {
         const guests = new ReceivedShelf(this.storage, GUEST);
         for (const received of this.owner === GUEST ? [] : await guests.read()) {
           await this.shelf.write(received);
           await guests.remove(received.key);
         }
-        this.show(await this.shelf.read());
+        await this.reread();
       });
     } catch (error) {
       this.loading = undefined;
@@ -181,7 +189,25 @@ export class ReceivedMaps extends Observable<ReceivedState> {
     this.set({ maps: maps.sort((one, other) => other.receivedAt - one.receivedAt), readError: undefined });
   }
 
+  private async reread(): Promise<void> {
+    this.show(await this.shelf.read(this.state.maps));
+  }
+
+  private terrainShares(): string[] {
+    return (this.state.maps ?? []).flatMap((received) => terrainShareOf(received) ?? []);
+  }
+
+  /** Runs a change on what is stored now, then removes the terrain that no copy stands on any more. */
   private exclusive<Result>(job: () => Promise<Result>): Promise<Result> {
-    return this.storage.exclusive('received/', job);
+    return this.storage.exclusive(LOCK, async () => {
+      await this.reread();
+      const before = this.terrainShares();
+      const result = await job();
+      const after = this.terrainShares();
+      // Tiles left behind cost only room, which is no reason to call the change failed.
+      for (const shareId of before)
+        if (!after.includes(shareId)) await this.removeTerrain(shareId).catch(() => undefined);
+      return result;
+    });
   }
 }

@@ -21,6 +21,10 @@ export interface Received {
   problem: ProblemKind | null;
 }
 
+/** The share whose terrain a copy stands on, for as long as its owner gives it. */
+export const terrainShareOf = ({ link, problem }: Received): string | undefined =>
+  problem && problem !== 'newer' ? undefined : link?.shareId;
+
 type Card = Omit<Received, 'document'> & { parts: number };
 
 /** A part may end anywhere, and half of an emoji would not survive a phone's storage. */
@@ -41,11 +45,14 @@ export class ReceivedShelf {
     this.prefix = `received/${owner}/`;
   }
 
-  async read(): Promise<Received[]> {
+  /** A map in `held` is not read again unless it has been received anew. */
+  async read(held: readonly Received[] = []): Promise<Received[]> {
     const cards = await this.storage.read(await this.storage.keys(`${this.prefix}cards/`));
     return Promise.all(
       cards.map(async (text) => {
         const { parts, ...card }: Card = JSON.parse(text!);
+        const same = held.find(({ key, receivedAt }) => key === card.key && receivedAt === card.receivedAt);
+        if (same) return { ...card, document: same.document };
         const keys = Array.from({ length: parts }, (_, at) => this.partsOf(card.key) + at);
         return { ...card, document: JSON.parse((await this.storage.read(keys)).join('')) };
       }),

@@ -7,7 +7,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { OWN_TERRAIN_PATH } from '../terrain/device';
 import { useSavedArea } from '../terrain/useSavedArea';
-import type { Received } from './receivedShelf';
+import { terrainShareOf, type Received } from './receivedShelf';
 import { useReceivedMaps, useRefreshing } from './useReceivedMaps';
 
 /** Past this, the receiver decides, under Terrain. */
@@ -59,12 +59,13 @@ export function useReceivedMap(typed: string): ReceivedView {
   if (readError) return { state: 'failed', message: readError, retry: () => void received.load() };
   if (!kept)
     return fetching.error ? { state: 'failed', message: fetching.error.message } : { state: 'loading' };
-  const { document, link, problem } = kept;
+  const { document, problem } = kept;
   if (!document)
     return problem
       ? { state: 'failed', message: PROBLEM_MESSAGES[problem] }
       : { state: 'waiting', shareId: code };
-  const terrainPath = link && !problem ? shareTerrainPath(link.shareId) : OWN_TERRAIN_PATH;
+  const terrainShare = terrainShareOf(kept);
+  const terrainPath = terrainShare ? shareTerrainPath(terrainShare) : OWN_TERRAIN_PATH;
   return { state: 'ready', document, notice: noticeOf(kept, wasChanged), terrainPath };
 }
 

@@ -1,8 +1,12 @@
+import { shareTerrainPath } from '@sugarhouse/core/sharing/protocol';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useSyncExternalStore } from 'react';
 import type { Runtime } from '../runtime';
 import { useIsOnline, useRuntime } from '../state/hooks';
 import { useOwnRecordStore } from '../store/hooks';
+import { TerrainDeviceContext } from '../terrain/device';
+import { folderOf } from '../terrain/serverTerrain';
+import type { TileCache } from '../terrain/tileCache';
 import { ReceivedMaps, type ReceivedState } from './receivedMaps';
 import type { Received } from './receivedShelf';
 
@@ -12,15 +16,28 @@ const CHANGES_POLL_MS = 120_000;
 const current = new WeakMap<Runtime, ReceivedMaps>();
 
 /** One for all screens, made anew when the account changes. */
-function receivedMapsOf(runtime: Runtime, owner: string): ReceivedMaps {
+function receivedMapsOf(runtime: Runtime, owner: string, tiles: TileCache): ReceivedMaps {
+  const { storage, api } = runtime;
+  // A failed read is tried again by the next change.
+  if (!current.has(runtime))
+    storage.onOutsideWrite?.(
+      () =>
+        void current
+          .get(runtime)!
+          .catchUp()
+          .catch(() => undefined),
+    );
+  const removeTerrain = (shareId: string): Promise<void> =>
+    tiles.removeFolder(folderOf(shareTerrainPath(shareId)));
   if (current.get(runtime)?.owner !== owner)
-    current.set(runtime, new ReceivedMaps(runtime.storage, owner, runtime.api.baseUrl));
+    current.set(runtime, new ReceivedMaps(storage, owner, api.baseUrl, removeTerrain));
   return current.get(runtime)!;
 }
 
 /** The maps shared with whoever is using the app. */
 export function useReceivedMaps(): ReceivedState & { received: ReceivedMaps } {
-  const received = receivedMapsOf(useRuntime(), useOwnRecordStore().owner);
+  const { cache } = useContext(TerrainDeviceContext);
+  const received = receivedMapsOf(useRuntime(), useOwnRecordStore().owner, cache);
   const state = useSyncExternalStore(received.subscribe, received.getState);
   useEffect(() => void received.load(), [received]);
   return { ...state, received };

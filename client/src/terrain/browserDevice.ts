@@ -7,7 +7,7 @@ const STORES = ['stamps', 'tiles'];
 interface Store {
   name: string;
   put: (value: unknown, key: string) => Promise<unknown>;
-  delete: (key: string) => Promise<void>;
+  delete: (key: string | IDBKeyRange) => Promise<void>;
   clear: () => Promise<void>;
 }
 
@@ -35,6 +35,8 @@ function openTiles(database: string): TileStore {
     write: (key, stamp, bytes) =>
       changeBoth((store) => store.put(store.name === 'stamps' ? stamp : bytes, key)),
     remove: (key) => changeBoth((store) => store.delete(key)),
+    removeFolder: (folder) =>
+      changeBoth((store) => store.delete(IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`))),
     clear: () => changeBoth((store) => store.clear()),
   };
 }

@@ -25,6 +25,9 @@ interface Download {
   storageError?: Error;
 }
 
+/** Where the cache keeps the tiles of the routes at `path`. */
+export const folderOf = (path: string): string => path.replace(/[^\w-]/g, '_');
+
 /** The map, its notice and its heights all ask for the same tiles at once. */
 const downloads = new Map<string, Promise<Download>>();
 
@@ -40,7 +43,7 @@ export class ServerTerrain implements Terrain {
   constructor(private readonly options: ServerTerrainOptions) {
     this.source = options.path === OWN_TERRAIN_PATH ? 'own' : 'shared';
     this.coverage = options.coverage;
-    this.folder = options.path.replace(/[^\w-]/g, '_');
+    this.folder = folderOf(options.path);
   }
 
   elevationsAt = async (points: readonly Position[]): Promise<(number | null)[]> => {

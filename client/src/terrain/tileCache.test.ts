@@ -9,6 +9,8 @@ function device() {
     read: async (key) => tiles.get(key).bytes,
     write: async (key, stamp, bytes) => void tiles.set(key, { stamp, bytes }),
     remove: async (key) => void tiles.delete(key),
+    removeFolder: async (folder) =>
+      [...tiles.keys()].forEach((key) => key.startsWith(`${folder}/`) && tiles.delete(key)),
     clear: async () => tiles.clear(),
   };
   return {
@@ -50,4 +52,14 @@ test('tiles from before there was a ledger may be a saved area, and stay', async
   await store.write('a', 'v1', new Uint8Array(99));
   await see(open(), 'wxyz');
   expect(held()).toBe('axyz');
+});
+
+test('a removed folder takes its saved and seen tiles, and gives back their room', async () => {
+  const { open, store } = device();
+  const cache = open();
+  await cache.reserve(['share/saved']);
+  await see(cache, ['share/saved', 'share/seen', 'shared/seen']);
+  await cache.removeFolder('share');
+  expect(await store.stampOf('share/saved')).toBeNull();
+  expect([...(await cache.evictable())]).toEqual(['shared/seen']);
 });

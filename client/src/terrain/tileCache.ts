@@ -9,6 +9,8 @@ export interface TileStore {
   read: (key: string) => Promise<Bytes>;
   write: (key: string, stamp: string, bytes: Bytes) => Promise<void>;
   remove: (key: string) => Promise<void>;
+  /** Removes every tile whose key starts with `folder` and a slash. */
+  removeFolder: (folder: string) => Promise<void>;
   clear: () => Promise<void>;
 }
 
@@ -42,7 +44,7 @@ export function limitSeenTiles(store: TileStore, maxBytes = MAX_SEEN_BYTES): Til
     return new Map(JSON.parse(new TextDecoder().decode(await store.read(LEDGER))));
   }
 
-  const settle = (): Promise<Ledger> =>
+  const settle = (isGone?: (key: string) => boolean): Promise<Ledger> =>
     inTurn(LEDGER, async () => {
       clearTimeout(settling);
       settling = undefined;
@@ -55,6 +57,9 @@ export function limitSeenTiles(store: TileStore, maxBytes = MAX_SEEN_BYTES): Til
       }
       used.clear();
       reserved.forEach((key) => ledger.delete(key));
+      if (isGone)
+        for (const keys of [ledger, reserved])
+          [...keys.keys()].filter(isGone).forEach((key) => keys.delete(key));
       let total = [...ledger.values()].reduce((sum, bytes) => sum + bytes, 0);
       for (const [key, bytes] of ledger) {
         if (total <= maxBytes) break;
@@ -84,6 +89,10 @@ export function limitSeenTiles(store: TileStore, maxBytes = MAX_SEEN_BYTES): Til
     async reserve(keys) {
       keys.forEach((key) => reserved.add(key));
       await settle();
+    },
+    async removeFolder(folder) {
+      await store.removeFolder(folder);
+      await settle((key) => key.startsWith(`${folder}/`));
     },
     evictable: async () => new Set((await settle()).keys()),
     clear: () =>
