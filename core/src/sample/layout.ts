@@ -114,8 +114,8 @@ export function sampleMap(): MapDocument {
         TANKS.pumpHouse.key,
         'tank',
         TANKS.pumpHouse.name,
-        shifted(pumpHouse, 58, -26),
-        'A float switch pumps it out to the road.',
+        shifted(pumpHouse, 39, -18),
+        'A float switch pumps it out to the road, so the two tanks share a day’s run.',
       ),
       pin(
         TANKS.roadside.key,

@@ -50,6 +50,11 @@ describe('the woods', () => {
     );
   });
 
+  it('have their releaser tank near enough to store the pump house’s sap', () => {
+    const { outlets, taps } = readNetwork(map);
+    expect(outlets.find(({ pin }) => pin.name === 'Releaser tank')!.servedTaps).toBe(taps);
+  });
+
   it('stand on the hillside, which ends at its bounds', () => {
     for (const [lat, lon, elevM] of map.lines.flatMap(({ points }) => points))
       expect(hillsideElevationAt(lat, lon)).toBeCloseTo(elevM!, 1);

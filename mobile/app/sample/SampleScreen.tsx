@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { QueryLoading } from '@/components/ui/States';
 import { ReadOnlyStack } from '@/navigation/ReadOnlyStack';
 
-const NOTICE = 'Simulated demo, rates included. Read-only.';
+const NOTICE = 'Simulated: no figure is real. Read-only.';
 
 export default function SampleScreen(): ReactElement {
   const query = useSampleStore();

@@ -78,7 +78,7 @@ function SugarhouseTiles(): ReactElement {
           icon={Users}
           label="Suppliers"
           value={formatCents(totalOwedCents(balances))}
-          caption="owed, with statements"
+          caption="Total owed"
           onPress={() => navigation.navigate('Suppliers')}
         />
         <StatTile
@@ -86,7 +86,7 @@ function SugarhouseTiles(): ReactElement {
           tone="warning"
           label="Barrels"
           value={formatNumber(syrup.barrelCount)}
-          caption="each with its label"
+          caption="With their labels"
           onPress={() => navigation.navigate('Barrels')}
         />
         <StatTile
@@ -94,7 +94,7 @@ function SugarhouseTiles(): ReactElement {
           tone="success"
           label="Stats"
           value={volume(syrup.gallons)}
-          caption="of syrup"
+          caption="Syrup made"
           onPress={() => navigation.navigate('Stats')}
         />
       </StatGrid>
