@@ -3,8 +3,8 @@ import { aBarrel } from '@sugarhouse/core/log/fixtures/barrels';
 import { aLoad, aPayment, aSupplier } from '@sugarhouse/core/log/fixtures/records';
 import { seasonIdOfYear } from '@sugarhouse/core/records/season';
 import { seedRecords } from './support/account';
-import { expectAccessible, field, press, shown } from './support/app';
-import { choose, DESKTOP, follow, plannerSignedIn, syncNow } from './support/planner';
+import { field, press, shown } from './support/app';
+import { choose, DESKTOP, expectUsable, follow, plannerSignedIn, syncNow } from './support/planner';
 import { expect, test } from './support/test';
 
 test.use(DESKTOP);
@@ -38,7 +38,7 @@ test('the season’s totals and tables, from a first sync that fails at first', 
   server.faults.status = 503;
   await page.goto('/planner/season');
   await expect(shown(page, 'Your records have not arrived yet')).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page);
   server.faults.status = undefined;
 
   await choose(page, 'Season', '2025 season');
@@ -48,13 +48,13 @@ test('the season’s totals and tables, from a first sync that fails at first', 
   await expect(page.getByTestId('stat-owed')).toContainText('$250.00');
   await expect(page.getByTestId('daily-chart').locator('.recharts-bar-rectangle')).toHaveCount(2);
   await expect(page.getByTestId('years').locator('.recharts-line')).toHaveCount(2);
-  await expectAccessible(page);
+  await expectUsable(page);
 
   const rows = page.locator('tbody tr');
   const totals = page.locator('tfoot');
   await follow(page, 'Suppliers');
   await expect(rows).toHaveText([/Ash Lot.*12,000 gal.*\$250\.00 owed/, /Beech Lot.*\$50\.00 credit/]);
-  await expectAccessible(page);
+  await expectUsable(page);
   await follow(page, 'Ash Lot');
   await expect(totals).toContainText(/120 loads.*\$6,000\.00/);
   await choose(page, 'Supplier', 'All suppliers');
@@ -63,7 +63,7 @@ test('the season’s totals and tables, from a first sync that fails at first', 
   await press(page, 'Last page');
   await expect(rows).toHaveCount(22);
   await expect(rows.last()).toContainText('2024');
-  await expectAccessible(page);
+  await expectUsable(page);
   await press(page, 'Sap');
   await expect(rows.nth(1)).toContainText('500 gal');
   await field(page, 'Search notes').fill('erable');
@@ -82,7 +82,7 @@ test('the season’s totals and tables, from a first sync that fails at first', 
   await follow(page, 'Barrels');
   await expect(rows).toHaveText([/2025-001.*204\.1 kg/]);
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(400);
-  await expectAccessible(page);
+  await expectUsable(page);
 
   server.faults.status = 401;
   await syncNow(page);

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { PLANNER_CLIENT_ID } from '@sugarhouse/core/accounts/oauth';
 import { signedIn } from './account';
-import { press } from './app';
+import { expectAccessible, press } from './app';
 
 /** For `test.use` and `newDevice`. */
 export const DESKTOP = { viewport: { width: 1440, height: 900 }, hasTouch: false };
@@ -25,4 +25,21 @@ export async function syncNow(page: Page) {
 export async function plannerGoesOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller?.scriptURL.endsWith('/planner/sw.js'));
   await page.context().setOffline(true);
+}
+
+/** Fails on an axe-core finding, or a control under 48 px. A checkbox counts as its label, and Geoman's handles are for a mouse. */
+export async function expectUsable(page: Page) {
+  await expectAccessible(page);
+  const small = await page
+    .locator('a, button, input, select, textarea')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls.flatMap((control) => {
+        const { width, height } = (control.closest('label') ?? control).getBoundingClientRect();
+        return Math.min(width, height) < 47.5
+          ? [`${width} × ${height}: ${control.outerHTML.slice(0, 200)}`]
+          : [];
+      }),
+    );
+  expect(small).toEqual([]);
 }

@@ -29,12 +29,13 @@
   }
 }
 
+/* Its padding makes a 48 px target, and its margins give that room back to the text around it. */
 @utility link {
-  @apply text-left font-semibold text-primary underline decoration-primary/30 underline-offset-4 hover:decoration-primary;
+  @apply relative -my-3.5 inline-block min-w-12 py-3.5 text-left font-semibold text-primary underline decoration-primary/30 underline-offset-4 hover:decoration-primary;
 }
 
 @utility control {
-  @apply min-h-11 rounded-chip border border-input-border bg-input px-3 text-ink placeholder:text-placeholder aria-invalid:border-danger;
+  @apply min-h-12 rounded-chip border border-input-border bg-input px-3 text-ink placeholder:text-placeholder aria-invalid:border-danger;
 }
 
 @utility panel {

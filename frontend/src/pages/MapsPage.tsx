@@ -75,7 +75,7 @@ export default function MapsPage(): ReactElement {
                 <Link to={`/maps/${document.map.id}`} className="group flex min-w-56 items-center gap-4 py-1">
                   <MapThumbnail document={document} />
                   <span className="min-w-0 text-muted">
-                    <strong className="block text-[15px] wrap-anywhere text-primary group-hover:underline">
+                    <strong className="line-clamp-3 text-base wrap-anywhere text-primary group-hover:underline">
                       {name}
                     </strong>
                     {formatContents(document) || 'Nothing drawn yet'}

@@ -24,7 +24,9 @@ function Totals({ figures }: { figures: SeasonFigures }): ReactElement {
   const tiles = seasonTiles(figures, useBalances(), units);
   const { gallons, barrelCount, netLb } = figures.syrup;
   return (
-    <div className={`grid gap-4 sm:grid-cols-2 ${tiles.length > 3 ? 'xl:grid-cols-3' : 'xl:grid-cols-4'}`}>
+    <div
+      className={`grid gap-4 @lg:grid-cols-2 ${tiles.length > 3 ? '@4xl:grid-cols-3' : '@5xl:grid-cols-4'}`}
+    >
       <StatTile
         icon={Barrel}
         tone="warning"
@@ -60,7 +62,7 @@ export default function SeasonPage(): ReactElement {
               <NoRows icon={ChartColumn} noun="sap" scope={String(year)} />
             </div>
           )}
-          <div className="grid gap-5 xl:grid-cols-[2fr_1fr]">
+          <div className="grid gap-5 @4xl:grid-cols-[2fr_1fr]">
             <YearsCard year={year} />
             <GradesCard byGrade={figures.byGrade} />
           </div>

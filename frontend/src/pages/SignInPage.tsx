@@ -23,7 +23,7 @@ export default function SignInPage(): ReactElement {
         <div className="bg-linear-to-b from-primary to-primary-deep p-8 text-on-primary md:p-12">
           <Mark className="-ml-3 size-20" />
           <h1 className="mt-3 font-title text-3xl font-bold">Sugarhouse planner</h1>
-          <ul className="mt-6 space-y-4 text-[15px] text-on-primary-muted">
+          <ul className="mt-6 space-y-4 text-base text-on-primary-muted">
             {USES.map(({ icon: Icon, text }) => (
               <li key={text} className="flex items-center gap-3">
                 <Icon size={20} className="shrink-0 text-accent" />
@@ -40,7 +40,7 @@ export default function SignInPage(): ReactElement {
           {!isOnline && <Banner tone="warning" icon={CloudOff} message="Signing in needs a connection." />}
           <Button label="Sign in" busy={signIn.isBusy} onClick={() => signIn.run('sign-in')} />
           <Button label="Create a free account" look="outline" onClick={() => signIn.run('create')} />
-          <a href="/" className="link self-center py-3">
+          <a href="/" className="link my-0 self-center">
             Open the app without an account
           </a>
         </div>

@@ -41,7 +41,7 @@ export function ItemDialog({
       <div className="grid gap-5 sm:grid-cols-2">
         <div className="space-y-4">
           <div className="space-y-1 rounded-control bg-tint p-4">
-            <p className="font-figure text-[26px] font-bold text-primary">
+            <p className="font-figure text-2xl font-bold text-primary">
               {preview.packs > 0 ? `Buy ${orderText(preview, system)}` : 'Nothing to buy'}
             </p>
             <p className="font-semibold">{needText(preview, system)}</p>

@@ -69,7 +69,7 @@ export function ItemsTable({
         {
           title: 'Item',
           cell: (item) => (
-            <div className="min-w-32">
+            <div className="min-w-32 sm:min-w-44 wrap-anywhere">
               <button type="button" onClick={() => onOpen(item)} className="link">
                 {item.name}
               </button>

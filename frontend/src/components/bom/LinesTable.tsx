@@ -22,19 +22,20 @@ export function LinesTable({
       columns={[
         {
           title: 'Line or pin',
+          top: true,
           cell: ({ feature, title, summary }) => (
-            <>
+            <div className="min-w-28 wrap-anywhere">
               <Link to={`/maps/${document.map.id}`} state={{ featureId: feature.id }} className="link">
                 {title}
               </Link>
               <p className="text-xs text-muted">{summary}</p>
-            </>
+            </div>
           ),
         },
         {
           title: 'To carry, before allowances',
           cell: ({ shares }) => (
-            <ul className="gap-4 py-2 lg:columns-2">
+            <ul className="columns-[15rem_2] gap-4 py-2.5">
               {shares.map((share) => (
                 <li key={share.item.key} className="flex break-inside-avoid gap-2">
                   <strong className="w-18 shrink-0 text-right tabular-nums">

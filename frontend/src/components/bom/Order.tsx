@@ -36,7 +36,7 @@ export function Order({ bom, isByLine }: { bom: Bom; isByLine: boolean }): React
   const incomplete = incompleteText(materials.total);
 
   return (
-    <div className="grid items-start gap-5 xl:grid-cols-[minmax(0,1fr)_22rem]">
+    <div className="grid items-start gap-5 @6xl:grid-cols-[minmax(0,1fr)_22rem]">
       <div className="min-w-0">
         {isByLine ? (
           <LinesTable bom={bom} empty={empty} />
@@ -48,7 +48,7 @@ export function Order({ bom, isByLine }: { bom: Bom; isByLine: boolean }): React
           />
         )}
       </div>
-      <div className="grid items-start gap-5 md:max-xl:grid-cols-2">
+      <div className="grid items-start gap-5 @2xl:@max-6xl:grid-cols-2">
         <Card title={titleOf(materials)} testId="bom-total">
           <p className="text-muted">
             {!isBuild && 'A year’s spouts and drops for every line: '}

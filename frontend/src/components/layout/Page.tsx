@@ -54,9 +54,7 @@ export function Page({ title, tabs, fill, children }: Props): ReactElement {
     <>
       <title>{`${title} · Sugarhouse planner`}</title>
       <header className="on-green flex h-17 shrink-0 items-center gap-2 bg-primary px-4 sm:gap-3 sm:px-6">
-        <h1 className="mr-auto truncate font-title text-lg font-bold text-on-primary sm:text-[21px]">
-          {title}
-        </h1>
+        <h1 className="mr-auto truncate font-title text-lg font-bold text-on-primary sm:text-xl">{title}</h1>
         <SyncBadge />
         <div className="shrink-0">
           <Segmented label="Units" options={UNITS} value={units} onChange={setUnits} />
@@ -74,7 +72,7 @@ export function Page({ title, tabs, fill, children }: Props): ReactElement {
             tabIndex={0}
             className="relative flex-1 overflow-y-auto outline-none"
           >
-            <div className="mx-auto flex max-w-360 flex-col gap-5 p-4 sm:p-6">{children}</div>
+            <div className="@container mx-auto flex max-w-360 flex-col gap-5 p-4 sm:p-6">{children}</div>
           </div>
         )}
       </main>

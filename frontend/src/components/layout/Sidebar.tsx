@@ -36,7 +36,7 @@ const GROUPS = {
 
 // The sidebar's own width decides its layout: labels under icons on the rail, and beside them when wide.
 const ITEM =
-  'relative flex min-h-13 shrink-0 max-sm:grow max-sm:px-1 flex-col items-center justify-center gap-0.5 rounded-control text-xs font-semibold text-on-primary-muted hover:bg-on-primary/10 hover:text-on-primary sm:@[200px]:min-h-11 sm:@[200px]:flex-row sm:@[200px]:justify-start sm:@[200px]:gap-3 sm:@[200px]:px-4 sm:@[200px]:text-sm';
+  'relative flex min-h-13 min-w-14 shrink-0 max-sm:grow max-sm:px-1 flex-col items-center justify-center gap-0.5 rounded-control text-xs font-semibold text-on-primary-muted hover:bg-on-primary/10 hover:text-on-primary sm:@[200px]:min-h-12 sm:@[200px]:flex-row sm:@[200px]:justify-start sm:@[200px]:gap-3 sm:@[200px]:px-4 sm:@[200px]:text-sm';
 const ACTIVE =
   'bg-on-primary/15 text-on-primary! before:absolute before:inset-y-2.5 before:left-0 before:w-1 before:rounded-r before:bg-accent max-sm:before:hidden';
 const WIDE_ONLY = 'hidden sm:@[200px]:block';

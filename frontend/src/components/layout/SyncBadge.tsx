@@ -93,7 +93,7 @@ export function SyncBadge(): ReactElement {
         aria-label={`Sync: ${spoken}`}
         onClick={() => setOpen(true)}
         style={count === undefined ? undefined : toneStyle(tone)}
-        className="flex min-h-11 shrink-0 items-center gap-2 rounded-control px-3 font-semibold text-on-primary hover:bg-on-primary/15"
+        className="flex min-h-12 min-w-12 shrink-0 items-center justify-center gap-2 rounded-control px-3 font-semibold text-on-primary hover:bg-on-primary/15"
       >
         <Icon size={20} />
         <span className="first-letter:uppercase max-sm:hidden">{spoken}</span>

@@ -15,7 +15,7 @@ export function Figures({ figures }: { figures: ShownFigure[] }): ReactElement {
         >
           <dt className="text-xs font-semibold text-muted">{label}</dt>
           <dd
-            className={`flex min-h-9 items-center gap-1 ${value === null ? 'text-muted' : 'font-figure text-[26px] font-bold'} ${isAlarming ? 'text-danger' : ''}`}
+            className={`flex min-h-9 items-center gap-1 ${value === null ? 'text-muted' : 'font-figure text-2xl font-bold'} ${isAlarming ? 'text-danger' : ''}`}
           >
             {bearing !== undefined && (
               <ArrowUp

@@ -40,6 +40,7 @@ export function ImportMapButton({ into }: { into?: WoodsMap }): ReactElement {
         title="GPX, KML or GeoJSON"
         icon={FileUp}
         look={into ? 'quiet' : 'outline'}
+        className={into && 'max-sm:px-2'}
         busy={opening.isBusy}
         onFile={opening.run}
       />

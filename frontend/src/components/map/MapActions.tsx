@@ -1,5 +1,6 @@
 import { downloadFile } from '@sugarhouse/client/browser/download';
 import { changeMap, deleteMap, saveCopy } from '@sugarhouse/client/maps/mapActions';
+import { useSharedMapIds } from '@sugarhouse/client/sharing/useSharedMapIds';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { recordsOf } from '@sugarhouse/core/maps/document';
@@ -19,6 +20,7 @@ export function MapActions({ document }: { document: MapDocument }): ReactElemen
   const navigate = useNavigate();
   const store = useOwnRecordStore();
   const { newId } = useRuntime();
+  const isShared = useSharedMapIds().includes(id);
   const [isRenaming, setRenaming] = useState(false);
 
   const duplicating = useAction(() =>
@@ -32,7 +34,8 @@ export function MapActions({ document }: { document: MapDocument }): ReactElemen
     }),
   );
   const deleting = useAction(async () => {
-    const message = `Everything on it goes too, on all your devices. ${formatContents(document)}`;
+    const code = isShared ? ' Its share code stops working for good.' : '';
+    const message = `Everything on it goes too, on all your devices.${code} ${formatContents(document)}`;
     if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete map', danger: true })))
       return;
     await deleteMap(store, document);

@@ -42,7 +42,7 @@ export function Tools({ editor, state }: EditorView): ReactElement {
           aria-keyshortcuts={TOOL_KEYS[tool]}
           title={`${label} (${TOOL_KEYS[tool].toUpperCase()})`}
           onClick={() => void editor.chooseTool(tool)}
-          className="flex min-h-11 items-center gap-2 rounded-control px-3 font-semibold whitespace-nowrap text-primary hover:bg-tint aria-pressed:bg-primary aria-pressed:text-on-primary"
+          className="flex min-h-12 min-w-12 items-center justify-center gap-2 rounded-control px-3 font-semibold whitespace-nowrap text-primary hover:bg-tint aria-pressed:bg-primary aria-pressed:text-on-primary"
         >
           <Icon size={18} />
           <span className="@max-2xl:hidden">{label}</span>
@@ -70,7 +70,7 @@ export function ViewControls({ viewport, onZoom, onShowAll }: ViewProps): ReactE
   const zoom = Math.round(viewport.zoom);
   return (
     <>
-      <div className="pointer-events-none absolute bottom-20 left-3 rounded-chip bg-card/90 px-2 py-1 text-xs font-semibold @4xl:bottom-4">
+      <div className="pointer-events-none absolute bottom-21 left-3 rounded-chip bg-card/90 px-2 py-1 text-xs font-semibold @4xl:bottom-4">
         {label}
         <div
           data-testid="scale-bar"
@@ -78,7 +78,7 @@ export function ViewControls({ viewport, onZoom, onShowAll }: ViewProps): ReactE
           className="h-1.5 border-x-2 border-b-2 border-ink"
         />
       </div>
-      <div className="absolute right-3 bottom-20 flex flex-col rounded-control bg-card shadow-lg @4xl:bottom-4">
+      <div className="absolute right-3 bottom-21 flex flex-col rounded-control bg-card shadow-lg @4xl:bottom-4">
         <IconButton icon={Plus} label="Zoom in" onClick={() => onZoom(zoom + 1)} />
         <IconButton icon={Minus} label="Zoom out" onClick={() => onZoom(zoom - 1)} />
         <IconButton icon={Maximize} label="Show the whole map" disabled={!onShowAll} onClick={onShowAll} />

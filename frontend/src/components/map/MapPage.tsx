@@ -43,7 +43,7 @@ export function MapPage({
     );
   }
   const tabs = (
-    <div className="flex shrink-0 flex-wrap items-center gap-x-4 border-b border-border bg-card px-2 sm:px-4">
+    <div className="flex shrink-0 flex-wrap items-center border-b border-border bg-card px-1 sm:gap-x-4 sm:px-4">
       <nav aria-label="Map" className="mr-auto flex">
         {TABS.map(({ path, label, icon: Icon }) => (
           <NavLink

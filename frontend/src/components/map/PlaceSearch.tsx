@@ -21,7 +21,7 @@ export function PlaceSearch({ onPick }: { onPick: (place: Place) => void }): Rea
           key={`${place.name} ${place.position}`}
           type="button"
           onClick={() => pick(place)}
-          className="block min-h-11 w-full px-4 text-left -outline-offset-2 hover:bg-tint"
+          className="block min-h-12 w-full px-4 text-left -outline-offset-2 hover:bg-tint"
         >
           <strong>{place.name}</strong> <span className="text-muted">{place.region}</span>
         </button>

@@ -27,7 +27,7 @@ import { SketchPanel } from './SketchPanel';
 import { SlopeLegend, TerrainNotice } from './TerrainNotes';
 import { useShortcuts } from './useShortcuts';
 
-const CLEAR_OF_CONTROLS = { top: 72, right: 64, bottom: 88, left: 32 };
+const CLEAR_OF_CONTROLS = { top: 76, right: 68, bottom: 92, left: 32 };
 const SELECTED_INK = { '--selected': INK.selected } as CSSProperties;
 
 /** The map with its panel. A link to it may carry the `featureId` to select as its state. */
@@ -108,7 +108,8 @@ export function Workspace({ document }: { document: MapDocument }): ReactElement
         aria-label="Details"
         className="flex flex-col border-border bg-card max-md:h-2/5 max-md:border-t md:w-80 md:border-l xl:w-88"
       >
-        <div className="relative flex-1 space-y-3 overflow-y-auto p-4">
+        {/* Keyed, so that a sheet opens at its top however far the list was scrolled. */}
+        <div key={`${tool} ${selected?.id}`} className="relative flex-1 space-y-3 overflow-y-auto p-4">
           {state.error && <Banner tone="danger" message={state.error} />}
           {tool !== 'select' ? (
             <SketchPanel {...view} tool={tool} />

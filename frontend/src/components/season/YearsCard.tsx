@@ -54,7 +54,7 @@ function Curves({ comparison, mainYear }: { comparison: YearComparison; mainYear
       </LineChart>
       <div className="flex flex-wrap gap-x-6">
         {seasons.map(({ year, color, totals, isDrawn }) => (
-          <label key={year} className="flex min-h-11 cursor-pointer items-center gap-2">
+          <label key={year} className="flex min-h-12 cursor-pointer items-center gap-2">
             <input
               type="checkbox"
               checked={isDrawn}

@@ -23,7 +23,7 @@ export function Banner({ tone = 'primary', icon, message, action, className = ''
     <div
       role={tone === 'danger' ? 'alert' : 'status'}
       style={toneStyle(tone)}
-      className={`flex min-h-11 shrink-0 items-center gap-3 rounded-control px-4 ${className}`}
+      className={`flex min-h-12 shrink-0 items-center gap-3 rounded-control px-4 ${className}`}
     >
       <Icon size={18} className="shrink-0" />
       <p className="min-w-0 flex-1 py-2.5 wrap-anywhere">{message}</p>
@@ -31,7 +31,7 @@ export function Banner({ tone = 'primary', icon, message, action, className = ''
         <button
           type="button"
           onClick={() => action.onClick()}
-          className="min-h-11 shrink-0 font-bold underline underline-offset-4"
+          className="min-h-12 min-w-12 shrink-0 font-bold underline underline-offset-4"
         >
           {action.label}
         </button>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Link } from 'react-router-dom';
 
 const SHAPE =
-  'inline-flex min-h-11 min-w-11 shrink-0 items-center justify-center gap-2 rounded-control font-semibold whitespace-nowrap transition active:opacity-70 disabled:opacity-45';
+  'inline-flex min-h-12 min-w-12 shrink-0 items-center justify-center gap-2 rounded-control font-semibold whitespace-nowrap transition active:opacity-70 disabled:opacity-45';
 const LOOKS = {
   primary: 'bg-primary text-on-primary hover:bg-primary-deep',
   outline: 'border border-input-border bg-card text-primary hover:bg-tint',

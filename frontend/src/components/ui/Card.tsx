@@ -13,7 +13,7 @@ export function Card({ title, action, className = '', testId, children }: Props)
     <section data-testid={testId} className={`panel flex min-w-0 flex-col gap-4 p-4 sm:p-6 ${className}`}>
       {title && (
         <div className="flex flex-wrap items-center justify-between gap-3">
-          <h2 className="text-[17px] font-bold">{title}</h2>
+          <h2 className="text-lg font-bold">{title}</h2>
           {action}
         </div>
       )}

@@ -1,5 +1,5 @@
 import type { NumberField } from '@sugarhouse/client/state/useNumberField';
-import { Search } from 'lucide-react';
+import { ChevronDown, Search } from 'lucide-react';
 import { useId, type ComponentProps, type ReactElement } from 'react';
 
 const LABEL = 'text-xs font-semibold text-muted';
@@ -75,8 +75,8 @@ export function NumberInput({
 
 export function SearchField({ label, value, onChange, ...input }: TextProps): ReactElement {
   return (
-    <div className="relative min-w-48 flex-1 sm:max-w-sm">
-      <Search size={18} className="pointer-events-none absolute top-3.25 left-3 text-muted" />
+    <div className="relative flex min-w-48 flex-1 items-center sm:max-w-sm">
+      <Search size={18} className="pointer-events-none absolute left-3 text-muted" />
       <input
         {...input}
         type="search"
@@ -112,18 +112,21 @@ export function Select<Value>({
       <label htmlFor={id} className={bare ? 'sr-only' : LABEL}>
         {label}
       </label>
-      <select
-        id={id}
-        value={options.findIndex((option) => option.value === value)}
-        onChange={({ target }) => onChange(options[target.selectedIndex]!.value)}
-        className={`control ${bare ? 'max-w-64 bg-card font-semibold' : ''}`}
-      >
-        {options.map((option, index) => (
-          <option key={index} value={index}>
-            {option.label}
-          </option>
-        ))}
-      </select>
+      <div className={`relative flex items-center ${bare ? 'w-fit max-w-full' : ''}`}>
+        <select
+          id={id}
+          value={options.findIndex((option) => option.value === value)}
+          onChange={({ target }) => onChange(options[target.selectedIndex]!.value)}
+          className={`control w-full appearance-none truncate pr-9 ${bare ? 'max-w-64 bg-card font-semibold' : ''}`}
+        >
+          {options.map((option, index) => (
+            <option key={index} value={index}>
+              {option.label}
+            </option>
+          ))}
+        </select>
+        <ChevronDown size={18} className="pointer-events-none absolute right-3 text-muted" />
+      </div>
       {hint && <p className="text-xs text-muted">{hint}</p>}
     </div>
   );
@@ -131,16 +134,18 @@ export function Select<Value>({
 
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   return (
-    <div role="group" aria-label={label} className="flex w-fit flex-wrap rounded-control bg-track p-0.75">
+    <div role="group" aria-label={label} className="flex w-fit flex-wrap rounded-control bg-track">
       {options.map((option) => (
         <button
           key={String(option.value)}
           type="button"
           aria-pressed={option.value === value}
           onClick={() => onChange(option.value)}
-          className="min-h-9.5 rounded-[9px] px-3.5 font-semibold text-muted hover:text-ink aria-pressed:bg-card aria-pressed:text-primary aria-pressed:shadow-sm"
+          className="group grid min-h-12 rounded-control p-0.75 font-semibold text-muted hover:text-ink aria-pressed:text-primary"
         >
-          {option.label}
+          <span className="grid place-items-center rounded-[9px] px-3.5 group-aria-pressed:bg-card group-aria-pressed:shadow-sm">
+            {option.label}
+          </span>
         </button>
       ))}
     </div>
@@ -154,7 +159,7 @@ export function Checkbox({
   onChange,
 }: Omit<ChoiceProps<boolean>, 'options'> & { hint?: string }): ReactElement {
   return (
-    <label className="flex min-h-11 cursor-pointer items-center gap-3">
+    <label className="flex min-h-12 cursor-pointer items-center gap-3">
       <input
         type="checkbox"
         checked={value}

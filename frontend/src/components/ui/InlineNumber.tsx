@@ -36,7 +36,7 @@ export function InlineNumber({ label, field, error: given, placeholder, column, 
         onFocus={({ target }) => target.select()}
         onBlur={() => field.isTouched && !error && save().catch(showError)}
         onKeyDown={({ key, currentTarget }) => key === 'Enter' && !error && moveOn(currentTarget)}
-        className="control min-h-10 w-full px-2 text-right tabular-nums"
+        className="control w-full px-2 text-right tabular-nums"
       />
       <span id={id} aria-live="polite" className="block text-xs font-semibold whitespace-normal text-danger">
         {error}

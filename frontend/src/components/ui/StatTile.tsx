@@ -35,5 +35,5 @@ export function StatTile({
 }
 
 export const StatGrid = ({ children }: { children: ReactNode }): ReactElement => (
-  <div className="grid grid-cols-[repeat(auto-fit,minmax(14rem,1fr))] gap-4">{children}</div>
+  <div className="grid grid-cols-[repeat(auto-fit,minmax(min(16rem,100%),1fr))] gap-4">{children}</div>
 );

@@ -29,7 +29,7 @@ export function EmptyState({
       <span style={toneStyle(tone)} className="grid size-16 place-items-center rounded-row">
         <Icon size={30} />
       </span>
-      <h2 className="text-[17px] font-bold">{title}</h2>
+      <h2 className="text-lg font-bold">{title}</h2>
       {message && <p className="text-muted">{message}</p>}
       {children && <div className="mt-2 flex flex-wrap justify-center gap-3">{children}</div>}
     </div>

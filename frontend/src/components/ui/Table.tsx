@@ -18,6 +18,8 @@ export interface Column<Row> {
   sortBy?: (row: Row) => SortKey;
   /** Right-aligned and never wrapped. */
   numeric?: boolean;
+  /** Stands at the top of a tall row. */
+  top?: boolean;
   /** Under the last row. */
   total?: ReactNode;
 }
@@ -60,13 +62,13 @@ function Heading<Row>({
     <th
       scope="col"
       aria-sort={own && (own.isDescending ? 'descending' : 'ascending')}
-      className={`${cellClass(column)} h-11 font-semibold whitespace-nowrap`}
+      className={`${cellClass(column)} h-12 font-semibold whitespace-nowrap`}
     >
       {sortBy ? (
         <button
           type="button"
           onClick={() => onSort({ title, by: sortBy, isDescending: own ? !own.isDescending : numeric })}
-          className={`inline-flex h-10 items-center gap-1 ${numeric ? 'flex-row-reverse' : ''}`}
+          className={`inline-flex h-12 min-w-12 -outline-offset-2 items-center gap-1 ${numeric ? 'flex-row-reverse' : ''}`}
         >
           {title}
           <Arrow size={14} className={own ? 'text-accent' : 'opacity-60'} />
@@ -121,7 +123,10 @@ export function Table<Row>({
             {shown.map((row) => (
               <tr key={keyOf(row)} className="bg-card even:bg-stripe hover:bg-tint">
                 {columns.map((column) => (
-                  <td key={column.title} className={`${cellClass(column)} h-11 py-1.5`}>
+                  <td
+                    key={column.title}
+                    className={`${cellClass(column)} h-12 ${column.top ? 'py-3.5 align-top' : 'py-1'}`}
+                  >
                     {column.cell(row)}
                   </td>
                 ))}
