@@ -2,10 +2,18 @@ import { testRaster } from '@sugarhouse/backend/terrain/testRaster';
 import { signUp } from '@sugarhouse/backend/testing/signUp';
 import { newMap } from '@sugarhouse/core/maps/makers';
 import { seedRecords, signedIn, submitSignInPage } from './support/account';
-import { expectAccessible, expectSynced, field, goOffline, goOnline, press, shown } from './support/app';
+import { expectSynced, field, goOffline, goOnline, press, shown } from './support/app';
 import { figure, onMap, openFeature, scaleBar, tapMap, WOODS } from './support/map';
 import { PHONE } from './support/phone';
-import { choose, DESKTOP, follow, plannerGoesOffline, plannerSignedIn, syncNow } from './support/planner';
+import {
+  choose,
+  DESKTOP,
+  expectUsable,
+  follow,
+  plannerGoesOffline,
+  plannerSignedIn,
+  syncNow,
+} from './support/planner';
 import { decodeQr } from './support/qr';
 import { expect, test } from './support/test';
 
@@ -31,7 +39,7 @@ test('a line drawn in the planner appears on the phone, and an edit made there o
   const { email } = (await signUp(server.url)).session;
   await page.goto('/planner/terrain');
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page);
   await press(page, 'Sign in');
   await submitSignInPage(page, email);
 
@@ -47,7 +55,7 @@ test('a line drawn in the planner appears on the phone, and an edit made there o
   });
   await picker.setInputFiles({ name: 'hill.tif', mimeType: 'image/tiff', buffer });
   await expect(shown(page, 'hill.tif was added')).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page);
   await press(page, 'Start a map here');
   await field(page, 'Map name').fill('North woods');
   await press(page, 'Start map');
@@ -61,7 +69,7 @@ test('a line drawn in the planner appears on the phone, and an edit made there o
   await expect(figure(page, 'Grade')).toContainText('3.0 %');
   await expect(figure(page, 'Flow')).toContainText('south');
   await expectSynced(page);
-  await expectAccessible(page);
+  await expectUsable(page);
 
   const phone = await newDevice(PHONE);
   await signedIn(phone, server, { email });
@@ -157,7 +165,7 @@ test('a woods is laid out with the mouse, priced and shared', async ({ page, ser
     await field(page, 'Taps on this line').fill('many');
     await press(page, 'Save');
     await expect(field(page, 'Taps on this line')).toHaveAttribute('aria-invalid', 'true');
-    await expectAccessible(page);
+    await expectUsable(page);
     await page.keyboard.press('Escape');
     await press(page, 'Keep editing');
     await expect(field(page, 'Taps on this line')).toHaveValue('many');
@@ -188,10 +196,10 @@ test('a woods is laid out with the mouse, priced and shared', async ({ page, ser
     await expect(page.getByTestId('bom-total')).toContainText(
       await spouts.getByRole('cell').last().innerText(),
     );
-    await expectAccessible(page);
+    await expectUsable(page);
     await page.getByLabel(/^On hand: Spouts/).fill('100000');
     await press(page, 'Your numbers');
-    await expectAccessible(page);
+    await expectUsable(page);
     await press(page, 'By item');
     await expect(spouts).toContainText('on hand');
     await expect(price).toHaveValue('1');
@@ -199,9 +207,13 @@ test('a woods is laid out with the mouse, priced and shared', async ({ page, ser
 
   await test.step('share, and stop', async () => {
     await follow(page, 'Share code');
+    await expect(shown(page, 'Not shared')).toBeVisible();
+    expect(await server.db.selectFrom('shares').select('id').execute()).toEqual([]);
+    await press(page, 'Start sharing');
+    await expect(shown(page, /^This map is shared/)).toBeVisible();
     const url = await page.getByRole('link', { name: /^http/ }).innerText();
     expect(await decodeQr(await page.getByRole('img', { name: 'Share code' }).screenshot())).toBe(url);
-    await expectAccessible(page);
+    await expectUsable(page);
     const neighbour = await newDevice();
     await neighbour.goto(url);
     await expect(shown(neighbour, 'Woods 1')).toBeVisible();
@@ -215,7 +227,7 @@ test('a woods is laid out with the mouse, priced and shared', async ({ page, ser
   await expect(shown(page, 'No maps yet – start one.')).toBeVisible();
   await press(page, 'Undo');
   await expect(shown(page, '1 line · 1 pin · 1 area')).toBeVisible();
-  await expectAccessible(page);
+  await expectUsable(page);
 });
 
 test('the planner and the phone build share a browser without sharing a sign-in', async ({

@@ -18,6 +18,7 @@ import {
   photographCode,
   photographFrames,
   refuseCamera,
+  sharedTileCount,
   typeCode,
 } from './support/sharing';
 import { expect, test } from './support/test';
@@ -94,6 +95,7 @@ test('acceptance 8: a second device scans a synced map’s code and gets a read-
   server.faults.status = undefined;
   await press(page, 'Share QR');
   const photo = await photographCode(page);
+  await expect(shown(page, /^This map is shared/)).toBeVisible();
   const printedId = await page.getByTestId('share-id').innerText();
   expect(await decodeQr(photo)).toBe(`${server.url}/s/${printedId.replaceAll('-', '')}`);
   await expectAccessible(page);
@@ -109,6 +111,7 @@ test('acceptance 8: a second device scans a synced map’s code and gets a read-
   await expectAccessible(guest);
   await press(guest, 'Materials');
   await expect(shown(guest, /120 taps/)).toBeVisible();
+  await expect(shown(guest, /by your tubing numbers and prices\.$/)).toBeVisible();
   await expect(guest.getByText(/\$/)).toHaveCount(0);
   await back(guest);
   await openFeature(guest, 'Main tank');
@@ -145,6 +148,12 @@ test('acceptance 8: a second device scans a synced map’s code and gets a read-
   await press(guest, 'Duplicate');
   await expect(guest.getByRole('heading', { name: 'Sugar hill copy' })).toBeVisible();
   await expect(guest.getByRole('button', { name: 'Draw line' })).toBeVisible();
+
+  await guest.goto('/maps');
+  expect(await sharedTileCount(guest)).toBeGreaterThan(0);
+  await press(guest, 'Remove Sugar hill');
+  await confirm(guest, 'Remove');
+  await expect.poll(() => sharedTileCount(guest)).toBe(0);
 });
 
 test('field case 20: other codes get a message, scanning goes on, and the map opens', async ({
@@ -208,7 +217,7 @@ test('a typed ID waits for signal, a link opens in a browser, and an ended code 
   await confirm(page, 'Stop sharing');
   await expect(shown(page, 'Not shared')).toBeVisible();
   await page.reload();
-  await expect(page.getByRole('button', { name: 'Share with a new code' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start sharing' })).toBeVisible();
   await guest.goto('/maps');
   await expect(receivedRows(guest)).toHaveText([/No longer shared/]);
   await press(guest, 'Remove Home woods');
@@ -265,6 +274,9 @@ test('the sample travels as a file, and its copy stands on the same hillside', a
   await chooseFile(guest, 'Open a shared map file', file);
   await expect(shown(guest, /^Read-only copy.*Simulated hillside/)).toBeVisible();
   await expect(guest.locator('canvas[data-terrain=shown]').first()).toBeVisible();
+  await press(guest, 'Materials');
+  await expect(shown(guest, /amounts may differ a little from its owner’s/)).toBeVisible();
+  await back(guest);
   await press(guest, 'Duplicate');
   await expect(guest.getByRole('heading', { name: 'Demo sugarbush copy' })).toBeVisible();
   await press(guest, /^Terrain/);

@@ -61,3 +61,13 @@ export async function chooseFile(page: Page, button: string, file: { name: strin
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
   await chooser.setFiles({ ...file, mimeType: 'application/octet-stream' });
 }
+
+/** How many terrain tiles of shared maps the browser holds. */
+export const sharedTileCount = (page: Page) =>
+  page.evaluate(async () => {
+    const result = <Value>(request: IDBRequest<Value>) =>
+      new Promise<Value>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('sugarhouse-terrain'));
+    const keys = await result(database.transaction('tiles').objectStore('tiles').getAllKeys());
+    return keys.filter((key) => String(key).includes('shares')).length;
+  });

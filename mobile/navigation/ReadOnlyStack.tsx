@@ -9,30 +9,42 @@ import { ViewerNoticeContext } from './viewerNotice';
 
 const Stack = createNativeStackNavigator<ParamList & { Start: undefined }>();
 
+/** It edits the user's own tubing numbers, so it must not be called read-only. */
+const OWN_SCREEN = 'BomNumbers';
+
 interface Props {
   /** From `RecordStore.readOnly`. */
   store: RecordStore;
   start: ComponentType;
   /** Shown on every screen, so that no one takes this data for their own. */
   notice: string;
+  /** Takes its place on the screens named. */
+  noticeOn?: Partial<Record<keyof ParamList | 'Start', string>>;
   seasonYear?: number;
 }
 
 /** The real screens over someone else's records: the sample, or a shared map. */
-export function ReadOnlyStack({ store, start, notice, seasonYear }: Props): ReactElement {
+export function ReadOnlyStack({ store, start, notice, noticeOn, seasonYear }: Props): ReactElement {
   const [year, chooseYear] = useState(seasonYear ?? currentSeasonYear);
   const season = useMemo(() => ({ year, chooseYear }), [year]);
   return (
     <ViewedStoreContext value={store}>
       <ViewedSeasonContext value={season}>
-        <ViewerNoticeContext value={notice}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="Start" component={start} />
-            {READ_ONLY_SCREENS.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-        </ViewerNoticeContext>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => (
+            <ViewerNoticeContext
+              value={route.name === OWN_SCREEN ? null : (noticeOn?.[route.name] ?? notice)}
+            >
+              {children}
+            </ViewerNoticeContext>
+          )}
+        >
+          <Stack.Screen name="Start" component={start} />
+          {READ_ONLY_SCREENS.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
       </ViewedSeasonContext>
     </ViewedStoreContext>
   );

@@ -31,7 +31,9 @@ export async function settleShare(
   const withNotes = request.withNotes ?? live?.withNotes === 1;
   const notesColumn = { withNotes: withNotes ? (1 as const) : (0 as const) };
 
-  if (latest && (!request.replace || live?.id === request.shareId)) {
+  const { shareId, resume, replace } = request;
+  const isStartAsked = live ? replace && live.id !== shareId : replace || resume || !latest;
+  if (!shareId || !isStartAsked) {
     if (!live) return { shareId: null, withNotes: false };
     await db.updateTable('shares').set(notesColumn).where('id', '=', live.id).execute();
     return { shareId: live.id, withNotes };
@@ -40,7 +42,7 @@ export async function settleShare(
   await endShare(db, accountId, mapId);
   const started = await db
     .insertInto('shares')
-    .values({ id: request.shareId, accountId, mapId, isLive: 1, ...notesColumn })
+    .values({ id: shareId, accountId, mapId, isLive: 1, ...notesColumn })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();

@@ -90,6 +90,18 @@ test('a stopped share stays stopped until a new code is asked for', async () => 
   expect((await lookUp((await share({ replace: true })).shareId)).statusCode).toBe(200);
 });
 
+test('reading starts no code, and a device that is behind does not end another’s by starting', async () => {
+  const { share, call } = await owner();
+  expect((await share({ shareId: undefined, resume: true })).shareId).toBeNull();
+  expect((await call('GET', '/api/shares')).json()).toEqual({ mapIds: [] });
+
+  await share();
+  await call('DELETE', '/api/maps/woods/share');
+  const resumed = await share({ resume: true });
+  expect((await lookUp(resumed.shareId)).statusCode).toBe(200);
+  expect([await share({ resume: true }), await share({ shareId: undefined })]).toEqual([resumed, resumed]);
+});
+
 test('deleting the map ends its code, and undoing that does not bring the code back', async () => {
   const { share, save, ask } = await owner();
   const { shareId } = await share();

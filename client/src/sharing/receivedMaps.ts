@@ -63,7 +63,15 @@ export class ReceivedMaps extends Observable<ReceivedState> {
       const earlier = this.find(key);
       // This copy may hold edits that the server lacks, so the link replaces it only once the server's changes.
       const link = earlier && !earlier.problem ? earlier.link : null;
-      return this.put({ key, document, link, receivedAt: Date.now(), isChanged: false, problem: null });
+      return this.put({
+        key,
+        document,
+        link,
+        isRounded: true,
+        receivedAt: Date.now(),
+        isChanged: false,
+        problem: null,
+      });
     });
   }
 

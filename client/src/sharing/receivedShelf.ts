@@ -14,6 +14,8 @@ export interface Received {
   document: MapDocument | null;
   /** Null for a map that came in a code or a file. */
   link: (ShareAddress & { version?: string }) | null;
+  /** It came in a code or a file, though it may keep an earlier link. */
+  isRounded?: boolean;
   receivedAt: number;
   /** Its owner has changed it since it was last opened. */
   isChanged: boolean;

@@ -20,7 +20,7 @@ export type ReceivedView =
   | { state: 'waiting'; shareId: string }
   | { state: 'failed'; message: string; retry?: () => void }
   /** Give `terrainPath` to `TerrainPathContext`. */
-  | { state: 'ready'; document: MapDocument; notice: string; terrainPath: string };
+  | { state: 'ready'; document: MapDocument; notice: string; listNotice: string; terrainPath: string };
 
 function noticeOf({ document, link, problem }: Received, wasChanged: boolean): string {
   const simulated = document?.map.terrain === 'sample' ? ' Simulated hillside.' : '';
@@ -28,6 +28,14 @@ function noticeOf({ document, link, problem }: Received, wasChanged: boolean): s
   if (problem) return `Read-only copy. Its owner no longer shares it.${simulated}`;
   if (wasChanged) return `Read-only copy. Its owner has changed it since you last looked.${simulated}`;
   return `Read-only copy, shared with you${link ? '' : ' by code or file'}.${simulated}`;
+}
+
+/** Two people comparing their bills of materials must know why they may differ. */
+function listNoticeOf({ link, isRounded = !link }: Received): string {
+  const rounded = isRounded
+    ? ' A code or file rounds positions, so amounts may differ a little from its owner’s.'
+    : '';
+  return `A shared map, listed by your tubing numbers and prices.${rounded}`;
 }
 
 /** The map that a share ID or a kept map's key names. A kept copy opens at once, and is then brought up to date. */
@@ -66,7 +74,13 @@ export function useReceivedMap(typed: string): ReceivedView {
       : { state: 'waiting', shareId: code };
   const terrainShare = terrainShareOf(kept);
   const terrainPath = terrainShare ? shareTerrainPath(terrainShare) : OWN_TERRAIN_PATH;
-  return { state: 'ready', document, notice: noticeOf(kept, wasChanged), terrainPath };
+  return {
+    state: 'ready',
+    document,
+    notice: noticeOf(kept, wasChanged),
+    listNotice: listNoticeOf(kept),
+    terrainPath,
+  };
 }
 
 /** Saves the terrain around a received map, so that it shows in the woods too. */

@@ -10,16 +10,17 @@ import { useIsOnline, useSession, useUnits } from '../state/hooks';
 import { useIsReadOnly } from '../store/hooks';
 import type { PackedMap } from './codec';
 import { loadCodec } from './loadCodec';
-import { useShareLink, type ShareLink } from './useShareLink';
-import { explainFrames, LINK_EXPLANATION, TOO_MANY_FRAMES, type ShareWay } from './wording';
+import { useSharedMapIds } from './useSharedMapIds';
+import { useShareLink, type OnOpening, type ShareLink } from './useShareLink';
+import { explainFrames, LINK_EXPLANATION, SHARED_NOTICES, TOO_MANY_FRAMES, type ShareWay } from './wording';
 
 export type ShareCode =
   /** Nothing is drawn on the map. */
   | { state: 'empty' }
   | { state: 'preparing' }
   | { state: 'link'; link: ShareLink }
-  /** Start again with `replace`. */
-  | { state: 'stopped' }
+  /** There is no link until `start`. */
+  | { state: 'unshared' }
   | { state: 'frames'; cycle: FrameCycle }
   | { state: 'failed'; message: string; retry?: () => void };
 
@@ -28,6 +29,8 @@ export interface ShareView {
   way: ShareWay;
   /** Says which way this is, and why. */
   explanation: string;
+  /** Says that the map has a live link. Null if it has none. */
+  notice: string | null;
   /** Null where only the no-signal way is open: a guest's map, or the sample. */
   chooseWay: ((way: ShareWay) => void) | null;
   /** Exactly what a receiver gets. */
@@ -35,7 +38,10 @@ export interface ShareView {
   /** How many pins have a note. */
   noteCount: number;
   withNotes: boolean;
+  /** False until the server has said whether a link shows them. */
+  canChooseNotes: boolean;
   chooseNotes: (withNotes: boolean) => Promise<void>;
+  start: () => Promise<void>;
   /** Ends the old link at once, and starts a new one. */
   replace: () => Promise<void>;
   stop: () => Promise<void>;
@@ -64,7 +70,7 @@ function useFrames(copy: MapDocument, isWanted: boolean): ShareCode {
 }
 
 /** All that a Share view shows and does. It picks the link where it can be had, else the map in the code itself. */
-export function useShare(document: MapDocument): ShareView {
+export function useShare(document: MapDocument, onOpening: OnOpening): ShareView {
   const units = useUnits();
   const isOnline = useIsOnline();
   const isGuest = useSession() === null;
@@ -76,22 +82,30 @@ export function useShare(document: MapDocument): ShareView {
   const canLink = !isGuest && !isReadOnly;
   const isEmpty = featuresOf(document).length === 0;
   const way = canLink ? (chosen ?? (linkTrouble ? 'frames' : 'link')) : 'frames';
-  const { query, change, stop } = useShareLink(document.map.id, way === 'link' && isOnline && !isEmpty);
+  const { query, change, stop } = useShareLink(
+    document.map.id,
+    way === 'link' && isOnline,
+    isEmpty ? 'read' : onOpening,
+  );
   const linkError = query.isFetching ? undefined : query.error?.message;
   // Once made, the fall back holds: a flicker of signal must not change the code under someone's scanner.
   if (!linkTrouble && (linkError || !isOnline)) setLinkTrouble(linkError ?? 'There is no signal.');
   const whyNoLink = isGuest ? 'You are not signed in.' : linkTrouble;
-  const withNotes = way === 'link' ? (query.data?.withNotes ?? false) : chosenNotes;
+  const link = way === 'link' ? query.data : undefined;
+  const wasShared = useSharedMapIds().includes(document.map.id) && canLink;
+  const isShared = way === 'link' ? Boolean(link) : wasShared;
+  const withNotes = link?.withNotes ?? chosenNotes;
   const copy = useMemo(() => sharedCopy(document, { withNotes }), [document, withNotes]);
   const frames = useFrames(copy, way === 'frames' && !isEmpty);
 
   function linkCode(): ShareCode {
     if (linkError) return { state: 'failed', message: linkError, retry: () => void query.refetch() };
-    if (query.data) return { state: 'link', link: query.data };
-    if (query.data === null) return { state: 'stopped' };
+    if (link) return { state: 'link', link };
+    if (link === null) return { state: 'unshared' };
     return isOnline ? { state: 'preparing' } : { state: 'failed', message: 'A link needs signal.' };
   }
-  const code: ShareCode = isEmpty ? { state: 'empty' } : way === 'link' ? linkCode() : frames;
+  // A map that was emptied may still have a live link, which must stay in reach to be stopped.
+  const code: ShareCode = isEmpty && !link ? { state: 'empty' } : way === 'link' ? linkCode() : frames;
 
   function sheet(): ShareView['sheet'] {
     if (code.state === 'link') return (qrMarkup) => renderWallSheet(copy, code.link, qrMarkup, units);
@@ -110,14 +124,17 @@ export function useShare(document: MapDocument): ShareView {
     code,
     way,
     explanation: way === 'link' ? LINK_EXPLANATION : explainFrames(chosen || isReadOnly ? null : whyNoLink),
+    notice: isShared ? SHARED_NOTICES[way] : null,
     chooseWay: canLink ? chooseWay : null,
     copy,
     noteCount: document.pins.filter(({ note }) => note !== '').length,
     withNotes,
+    canChooseNotes: way === 'frames' || link !== undefined,
     async chooseNotes(wanted) {
-      if (way === 'link') await change({ withNotes: wanted });
+      if (link) await change({ withNotes: wanted });
       setChosenNotes(wanted);
     },
+    start: () => change({ resume: true, withNotes }),
     replace: () => change({ replace: true }),
     stop,
     file: async () => ({

@@ -17,26 +17,28 @@ export interface ShareLink {
   withNotes: boolean;
 }
 
+/** Whether opening a Share view starts a link for a map that has never had one. */
+export type OnOpening = 'start' | 'read';
+
 export interface ShareLinkControl {
-  /** Its data is null once sharing has been stopped. */
+  /** Its data is null while the map is not shared. */
   query: UseQueryResult<ShareLink | null>;
   change: (request: Omit<ShareRequest, 'shareId'>) => Promise<void>;
   stop: () => Promise<void>;
 }
 
-/** A map's link, started on first asking. It syncs first, so that a receiver gets what this device shows. */
-export function useShareLink(mapId: string, isWanted: boolean): ShareLinkControl {
+/** A map's link. It syncs first, so that a receiver gets what this device shows. */
+export function useShareLink(mapId: string, isWanted: boolean, onOpening: OnOpening): ShareLinkControl {
   const runtime = useRuntime();
   const store = useOwnRecordStore();
   const { api, queryClient } = runtime;
   const queryKey = ['shareLink', mapId];
+  const newShareId = (): string => shareIdFrom(runtime.newId());
   const path = `/api/maps/${mapId}/share`;
   const refreshChips = (): void => void queryClient.invalidateQueries({ queryKey: SHARED_MAPS_QUERY });
 
-  async function request(change: Omit<ShareRequest, 'shareId'>): Promise<ShareLink | null> {
-    const { shareId, withNotes, origin } = await api
-      .post<Share>(path, { shareId: shareIdFrom(runtime.newId()), ...change })
-      .finally(refreshChips);
+  async function request(change: ShareRequest): Promise<ShareLink | null> {
+    const { shareId, withNotes, origin } = await api.post<Share>(path, change).finally(refreshChips);
     if (shareId === null) return null;
     const link = publicLink(origin, api.baseUrl, sharePath(shareId));
     return { ...link, shareId, printedId: formatShareId(shareId), withNotes };
@@ -53,7 +55,7 @@ export function useShareLink(mapId: string, isWanted: boolean): ShareLinkControl
         ({ record }) => record.id === mapId || groupOf(record) === mapId,
       );
       if (isRefused) throw new Error('The server refused part of this map, so a link would leave it out.');
-      return request({});
+      return request(onOpening === 'start' ? { shareId: newShareId() } : {});
     },
   });
 
@@ -69,7 +71,7 @@ export function useShareLink(mapId: string, isWanted: boolean): ShareLinkControl
   }
   return {
     query,
-    change: (change) => show(request(change)),
+    change: (change) => show(request({ shareId: newShareId(), ...change })),
     stop: () =>
       show(
         api

@@ -26,6 +26,19 @@ export const STOP_QUESTION = {
   confirmLabel: 'Stop sharing',
 };
 
+/** For a map with a live link, by the way that is showing. */
+export const SHARED_NOTICES: Record<ShareWay, string> = {
+  link: 'This map is shared. Anyone who has this code can see it, until you stop sharing.',
+  frames: 'This map is also shared by link. You can stop that under Link.',
+};
+
+export const UNSHARED = {
+  title: 'Not shared',
+  message:
+    'No link opens this map. Start one, and anyone who has its code can see the map until you stop it.',
+  action: 'Start sharing',
+};
+
 export const LINK_EXPLANATION =
   'This code is a link. Any phone’s camera opens it, with no app or account, and it follows your changes.';
 
@@ -40,7 +53,7 @@ export function describeShare(copy: MapDocument, way: ShareWay): { seen: string[
     seen: [
       `${formatContents(copy)}, with their figures`,
       ...(copy.map.terrain === 'sample' ? ['The simulated hillside'] : ownTerrain),
-      'The bill of materials',
+      'The bill of materials, by their own tubing numbers',
     ],
     unseen: 'Not your prices, log or other maps',
   };

@@ -2,16 +2,21 @@ import { z } from 'zod';
 import { isShareId } from './shareId';
 
 export const shareRequestSchema = z.object({
-  /** Made by the device, so that a request sent twice makes one code. Used only if a code is started. */
-  shareId: z.string().refine(isShareId, 'This is not a share ID.'),
-  /** Ends the present code and starts this one. Without it, only a map that was never shared gets a code. */
+  /**
+   * Made by the device, so that a request sent twice makes one code. Without it no code is started,
+   * and with it alone only for a map that was never shared.
+   */
+  shareId: z.string().refine(isShareId, 'This is not a share ID.').optional(),
+  /** Starts this code after sharing was stopped, too. A live code is kept. */
+  resume: z.boolean().optional(),
+  /** Ends the present code and starts this one. */
   replace: z.boolean().optional(),
   withNotes: z.boolean().optional(),
 });
 export type ShareRequest = z.infer<typeof shareRequestSchema>;
 
 export const shareSchema = z.object({
-  /** Null once sharing has been stopped. */
+  /** Null while the map is not shared. */
   shareId: z.string().nullable(),
   withNotes: z.boolean(),
   /** The server's `PUBLIC_URL`. */

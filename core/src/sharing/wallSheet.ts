@@ -8,12 +8,16 @@ import { formatShareId } from './shareId';
 /** Three pages of codes. */
 export const MAX_PRINTED_FRAMES = 30;
 
+/** A longer name is set smaller, or it would push the code onto a second page. */
+const LONG_NAME = 40;
+
 export type PrintedCode = { url: string; shareId: string } | { frames: readonly string[] };
 
 const STYLE = `
 @page { margin: 0.5in }
 body { max-width: 7.2in; margin: 0.2in auto 0; font: 13pt/1.35 system-ui, sans-serif; color: #111827; text-align: center }
 h1 { margin: 0; font-size: 28pt; line-height: 1.15; color: #0F4A2F; overflow-wrap: anywhere }
+h1.long { font-size: 15pt }
 p { margin: 0.08in 0 }
 svg { display: block; width: 100% }
 .outline { margin: 0.15in 0; border: 1px solid #6B7280; border-radius: 12px }
@@ -48,6 +52,6 @@ export function renderWallSheet(
   const simulated = document.map.terrain === 'sample' ? ' · Simulated hillside' : '';
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width"><title>${name}</title><style>${STYLE}</style></head><body>
-<h1>${name}</h1><p>${formatContents(document)}${simulated}</p>
+<h1${document.map.name.length > LONG_NAME ? ' class="long"' : ''}>${name}</h1><p>${formatContents(document)}${simulated}</p>
 <div class="outline">${mapOutline(document, { system })}</div>${codeSection(code, qrMarkup)}</body></html>`;
 }

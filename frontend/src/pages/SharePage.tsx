@@ -1,17 +1,19 @@
 import { useShare } from '@sugarhouse/client/sharing/useShare';
 import { WAY_OPTIONS } from '@sugarhouse/client/sharing/wording';
 import type { MapDocument } from '@sugarhouse/core/records/map';
-import { QrCode } from 'lucide-react';
+import { Globe, QrCode } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { MapPage } from '@/components/map/MapPage';
 import { CodeCard } from '@/components/share/CodeCard';
 import { ShareOptions } from '@/components/share/ShareOptions';
+import { Banner } from '@/components/ui/Banner';
 import { LinkButton } from '@/components/ui/Button';
 import { Segmented } from '@/components/ui/Fields';
 import { EmptyState } from '@/components/ui/States';
 
 function Share({ document }: { document: MapDocument }): ReactElement {
-  const share = useShare(document);
+  // This is a tab, and looking through tabs must publish nothing.
+  const share = useShare(document, 'read');
   if (share.code.state === 'empty') {
     return (
       <EmptyState icon={QrCode} title="Nothing to share yet" message="Draw a line, a pin or an area first.">
@@ -24,6 +26,7 @@ function Share({ document }: { document: MapDocument }): ReactElement {
       {share.chooseWay && (
         <Segmented label="Way to share" options={WAY_OPTIONS} value={share.way} onChange={share.chooseWay} />
       )}
+      {share.notice && <Banner tone="info" icon={Globe} message={share.notice} />}
       <div className="grid items-start gap-5 lg:grid-cols-2">
         <CodeCard share={share} />
         <ShareOptions share={share} />

@@ -2,19 +2,22 @@ import { useMapDocument } from '@sugarhouse/client/maps/useMapDocument';
 import { useShare } from '@sugarhouse/client/sharing/useShare';
 import { WAY_OPTIONS } from '@sugarhouse/client/sharing/wording';
 import type { MapDocument } from '@sugarhouse/core/records/map';
+import Globe from 'lucide-react-native/icons/globe';
 import MapIcon from 'lucide-react-native/icons/map';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { CodeCard } from '@/components/sharing/CodeCard';
 import { ReceiverCard } from '@/components/sharing/ReceiverCard';
 import { LinkControls, OtherWays } from '@/components/sharing/ShareActions';
+import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { EmptyState, RecordsLoading } from '@/components/ui/States';
 import { useParams } from '@/navigation/hooks';
 
 function Share({ document }: { document: MapDocument }): ReactElement {
-  const share = useShare(document);
+  // The only way here is a button named Share QR.
+  const share = useShare(document, 'start');
   if (share.code.state === 'empty') {
     return (
       <EmptyState
@@ -29,10 +32,11 @@ function Share({ document }: { document: MapDocument }): ReactElement {
       {share.chooseWay && (
         <Segmented label="Way to share" options={WAY_OPTIONS} value={share.way} onChange={share.chooseWay} />
       )}
+      {share.notice && <Banner icon={Globe} message={share.notice} />}
       <CodeCard share={share} />
-      {share.code.state !== 'stopped' && <ReceiverCard share={share} mapId={document.map.id} />}
-      <OtherWays share={share} />
       {share.code.state === 'link' && <LinkControls share={share} />}
+      <ReceiverCard share={share} mapId={document.map.id} />
+      <OtherWays share={share} />
     </>
   );
 }

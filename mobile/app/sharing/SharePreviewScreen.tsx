@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { EmptyState, RecordsLoading } from '@/components/ui/States';
 import { useParams } from '@/navigation/hooks';
 
-const NOTICE = 'Preview. They see their own prices here, never yours.';
+const NOTICE = 'Preview. They see their own tubing numbers and prices, never yours.';
 
 export default function SharePreviewScreen(): ReactElement {
   const { previewId, notes } = useParams<'SharePreview'>();

@@ -26,7 +26,12 @@ export default function SharedMapScreen(): ReactElement {
     return (
       <TerrainPathContext value={view.terrainPath}>
         {isOnline && <TerrainKeeper document={view.document} />}
-        <CopyViewer key={view.document.map.id} copy={view.document} notice={view.notice} />
+        <CopyViewer
+          key={view.document.map.id}
+          copy={view.document}
+          notice={view.notice}
+          listNotice={view.listNotice}
+        />
       </TerrainPathContext>
     );
   }

@@ -1,5 +1,6 @@
 import { LOOPBACK_NOTE } from '@sugarhouse/client/api/publicLink';
 import type { ShareView } from '@sugarhouse/client/sharing/useShare';
+import { UNSHARED } from '@sugarhouse/client/sharing/wording';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -16,16 +17,11 @@ import { MovingCode } from './MovingCode';
 const LARGEST_CODE = 400;
 const LARGEST_LINK_CODE = 280;
 
-function Stopped({ share }: { share: ShareView }): ReactElement {
-  const starting = useAction(share.replace);
+function Unshared({ share }: { share: ShareView }): ReactElement {
+  const starting = useAction(share.start);
   return (
-    <EmptyState
-      icon={Link2Off}
-      tone="neutral"
-      title="Not shared"
-      message="Its old code no longer opens this map."
-    >
-      <Button label="Share with a new code" busy={starting.isBusy} onPress={starting.run} />
+    <EmptyState icon={Link2Off} tone="neutral" title={UNSHARED.title} message={UNSHARED.message}>
+      <Button label={UNSHARED.action} busy={starting.isBusy} onPress={starting.run} />
     </EmptyState>
   );
 }
@@ -39,7 +35,7 @@ export function CodeCard({ share }: { share: ShareView }): ReactElement {
   if (code.state !== 'link' && code.state !== 'frames') {
     return (
       <Card style={[styles.waiting, { minHeight: size }]}>
-        {code.state === 'stopped' && <Stopped share={share} />}
+        {code.state === 'unshared' && <Unshared share={share} />}
         {code.state === 'failed' && (
           <ErrorState title="No code" message={code.message} onRetry={code.retry} />
         )}

@@ -18,11 +18,18 @@ const ViewedMap = lazyScreen(async () => {
   return { default: OnlyMap };
 });
 
+interface Props {
+  copy: MapDocument;
+  notice: string;
+  listNotice?: string;
+}
+
 /** The real map and materials screens over a shared copy. */
-export function CopyViewer({ copy, notice }: { copy: MapDocument; notice: string }): ReactElement {
+export function CopyViewer({ copy, notice, listNotice }: Props): ReactElement {
   const [store, setStore] = useState<RecordStore>();
   useEffect(() => void RecordStore.readOnly(recordsOf(copy)).then(setStore), [copy]);
-  if (store) return <ReadOnlyStack store={store} start={ViewedMap} notice={notice} />;
+  if (store)
+    return <ReadOnlyStack store={store} start={ViewedMap} notice={notice} noticeOn={{ Bom: listNotice }} />;
   return (
     <Screen title={copy.map.name}>
       <LoadingState />

@@ -28,7 +28,7 @@ function Point({ icon: Glyph, color, text }: { icon: Icon; color?: string; text:
 
 /** What a receiver will see, the choice of pin notes, and a way to look for oneself. */
 export function ReceiverCard({ share, mapId }: { share: ShareView; mapId: string }): ReactElement {
-  const { copy, way, code, noteCount, withNotes } = share;
+  const { copy, way, noteCount, withNotes } = share;
   const navigation = useNav();
   const isReadOnly = useIsReadOnly();
   const notes = useAction(share.chooseNotes);
@@ -44,7 +44,7 @@ export function ReceiverCard({ share, mapId }: { share: ShareView; mapId: string
           label="Include pin notes"
           hint={`${formatCount(noteCount, 'note')}, ${withNotes ? 'included' : 'left out'}`}
           value={withNotes}
-          disabled={notes.isBusy || (way === 'link' && code.state !== 'link')}
+          disabled={notes.isBusy || !share.canChooseNotes}
           onChange={notes.run}
         />
       )}

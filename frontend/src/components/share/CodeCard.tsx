@@ -2,6 +2,7 @@ import { LOOPBACK_NOTE } from '@sugarhouse/client/api/publicLink';
 import { qrMarkup } from '@sugarhouse/client/sharing/qrMarkup';
 import { useFrame } from '@sugarhouse/client/sharing/useFrame';
 import type { ShareView } from '@sugarhouse/client/sharing/useShare';
+import { UNSHARED } from '@sugarhouse/client/sharing/wording';
 import { CircleAlert, Link2Off, Pause, Play } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -38,21 +39,16 @@ function MovingCode({ cycle }: { cycle: Parameters<typeof useFrame>[0] }): React
   );
 }
 
-export function CodeCard({ share: { code, way, explanation, replace } }: { share: ShareView }): ReactElement {
-  const starting = useAction(replace);
+export function CodeCard({ share: { code, way, explanation, start } }: { share: ShareView }): ReactElement {
+  const starting = useAction(start);
   return (
     <div className="panel flex min-h-100 flex-col items-center justify-center gap-3 p-4 text-center sm:p-6">
       {code.state === 'preparing' && (
         <Loading label={way === 'link' ? 'Syncing your latest edits…' : 'Packing the map…'} />
       )}
-      {code.state === 'stopped' && (
-        <EmptyState
-          icon={Link2Off}
-          tone="neutral"
-          title="Not shared"
-          message="Its old code no longer opens this map."
-        >
-          <Button label="Share with a new code" busy={starting.isBusy} onClick={starting.run} />
+      {code.state === 'unshared' && (
+        <EmptyState icon={Link2Off} tone="neutral" title={UNSHARED.title} message={UNSHARED.message}>
+          <Button label={UNSHARED.action} busy={starting.isBusy} onClick={starting.run} />
         </EmptyState>
       )}
       {code.state === 'failed' && (

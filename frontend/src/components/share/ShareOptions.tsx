@@ -34,7 +34,7 @@ export function ShareOptions({ share }: { share: ShareView }): ReactElement {
             <Lock size={20} className="shrink-0" /> {unseen}
           </li>
         </ul>
-        {(noteCount > 0 || withNotes) && (way === 'frames' || code.state === 'link') && (
+        {(noteCount > 0 || withNotes) && share.canChooseNotes && (
           <Checkbox
             label="Include pin notes"
             hint={formatCount(noteCount, 'note')}
