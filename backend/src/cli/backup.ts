@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
-import { readConfig } from '../config';
-import { print } from './support';
+import { loadConfig, print } from './support';
 
 export function addBackupCommand(program: Command): void {
   program
@@ -9,7 +8,7 @@ export function addBackupCommand(program: Command): void {
     .action(async (folder: string | undefined, _options, command: Command) => {
       const { backUp } = await import('../backup/backUp');
       const stamp = new Date().toISOString().slice(0, 19).replaceAll(':', '');
-      const backup = await backUp(readConfig(process.env), folder ?? `sugarhouse-backup-${stamp}`);
+      const backup = await backUp(await loadConfig(), folder ?? `sugarhouse-backup-${stamp}`);
       print(command, backup, `Backed up the database and ${backup.files} uploaded files to ${backup.folder}`);
     });
 }

@@ -1,12 +1,11 @@
 import { SENSOR_KINDS } from '@sugarhouse/core/monitoring/site';
 import { formatCount } from '@sugarhouse/core/units/format';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { readConfig } from '../config';
 import type { Services } from '../http/routes';
 import type { NewSensor } from '../monitoring/operator';
 import type { Simulation } from '../monitoring/simulate';
 import type { SiteRow } from '../monitoring/tables';
-import { print, withServices } from './support';
+import { loadConfig, print, withServices } from './support';
 
 type Operator = typeof import('../monitoring/operator');
 type Outcome = [result: unknown, text: string];
@@ -60,7 +59,7 @@ async function postSimulated(
   const { simulate } = await import('../monitoring/simulate');
   if (options.every && command.optsWithGlobals().json)
     throw new Error('--every never ends, so it cannot print JSON.');
-  const url = options.url ?? `http://127.0.0.1:${readConfig(process.env).port}`;
+  const url = options.url ?? `http://127.0.0.1:${(await loadConfig()).port}`;
   for await (const stored of simulate({ ...options, url }))
     print(command, { stored }, `Stored ${formatCount(stored, 'simulated reading')}.`);
 }

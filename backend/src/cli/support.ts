@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { readConfig } from '../config';
+import type { Config } from '../config';
 import type { Services } from '../http/routes';
 
 /** Prints `result` as one JSON document under `--json`, and `text` otherwise. */
@@ -7,10 +7,12 @@ export function print(command: Command, result: unknown, text: string): void {
   console.log(command.optsWithGlobals().json ? JSON.stringify(result, null, 2) : text);
 }
 
-/** Opens the server's database. It is imported here so that commands without one start quickly. */
+/** This and the database are imported on demand, so that commands without them start quickly. */
+export const loadConfig = async (): Promise<Config> => (await import('../config')).readConfig(process.env);
+
 export async function openServices(): Promise<Services> {
   const { openDatabase } = await import('../db/open');
-  const config = readConfig(process.env);
+  const config = await loadConfig();
   return { db: await openDatabase(config), config, now: Date.now };
 }
 
