@@ -139,6 +139,20 @@ test('names show where the owner allows them; notes and the site’s own name ne
   expect(seen).not.toMatch(new RegExp(`${NOTE}|farm|house`));
 });
 
+test('guests see a changed map, and lose the names, at once', async () => {
+  const owner = await ownerWithWoods({ showsNames: true });
+  const { site } = owner;
+  const seen = async () => JSON.stringify(await seenByGuest(site));
+  await publish(server.db, site);
+  expect(await seen()).toContain(`${FAMILY} line`);
+  await Commit.run(server.db, site.accountId, server.now(), (commit) =>
+    commit.save([newLine({ id: 'line', mapId: 'woods', name: `${FAMILY} ridge`, points })]),
+  );
+  expect(await seen()).toContain(`${FAMILY} ridge`);
+  await owner.call('PUT', '/consent', { publicName: 'A Vermont hillside', showsNames: false });
+  expect(await seen()).not.toContain(FAMILY);
+});
+
 test('guests get the owner’s terrain around the map, and none beyond', async () => {
   const { site } = await ownerWithWoods();
   const intake = new Intake(server, site.accountId, `${FAMILY}.tif`);

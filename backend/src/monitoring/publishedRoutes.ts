@@ -6,9 +6,11 @@ import {
   type SiteList,
 } from '@sugarhouse/core/monitoring/protocol';
 import { publishedSite } from '@sugarhouse/core/monitoring/publication';
+import type { MapDocument } from '@sugarhouse/core/records/map';
 import { LRUCache } from 'lru-cache';
 import { HttpError } from '../http/errors';
 import type { Routes } from '../http/routes';
+import { readCounter } from '../imports/storedImports';
 import { tileRoutes } from '../terrain/tileRoutes';
 import { findPublication, readPublishedMap, type Publication } from './publication';
 import { historySchema, readHistory, siteParams } from './rollUps';
@@ -28,6 +30,21 @@ export const publishedRoutes: Routes = async (app, services) => {
     return publication;
   }
 
+  // Every guest polls the site and asks for dozens of tiles, so its map is read once for each change.
+  const maps = new LRUCache<string, { map?: MapDocument; bounds: Bounds | null }, Publication>({
+    max: 1,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context }) {
+      const map = await readPublishedMap(db, context);
+      return { map, bounds: map ? documentBounds(map) : null };
+    },
+  });
+  async function drawingOf(publication: Publication) {
+    const { accountId, mapId } = publication.site;
+    const key = JSON.stringify([accountId, mapId, publication.consent, await readCounter(db, accountId)]);
+    return maps.forceFetch(key, { context: publication });
+  }
+
   app.get(
     PUBLISHED_SITES_PATH,
     { config: limitedTo(600), schema: { summary: 'The published site, as a list of one or none' } },
@@ -35,7 +52,7 @@ export const publishedRoutes: Routes = async (app, services) => {
       const publication = await findPublication(db);
       if (!publication) return { now: now(), sites: [] };
       const { site, consent } = publication;
-      const map = await readPublishedMap(db, publication);
+      const { map } = await drawingOf(publication);
       return { now: now(), sites: [publishedSite(await serveSite(services, site), consent, map)] };
     },
   );
@@ -47,26 +64,16 @@ export const publishedRoutes: Routes = async (app, services) => {
   app.get(
     `${SITE}/map`,
     { config: limitedTo(120), schema: { summary: 'The published site’s map, or null', params: siteParams } },
-    async ({ params }) => (await readPublishedMap(db, await requirePublication(params.siteId))) ?? null,
+    async ({ params }) => (await drawingOf(await requirePublication(params.siteId))).map ?? null,
   );
 
-  // A screen asks for dozens of tiles at once, and each would otherwise read the whole map.
-  const extents = new LRUCache<string, { bounds: Bounds | null }, Publication>({
-    max: 1,
-    ttl: 5000,
-    ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context }) {
-      const map = await readPublishedMap(db, context);
-      return { bounds: map ? documentBounds(map) : null };
-    },
-  });
   await app.register(tileRoutes, {
     services,
     path: PUBLISHED_TERRAIN_PATH,
     async scopeOf() {
       const publication = await requirePublication();
-      const { accountId, mapId } = publication.site;
-      const { bounds } = await extents.forceFetch(`${accountId}/${mapId}`, { context: publication });
+      const { accountId } = publication.site;
+      const { bounds } = await drawingOf(publication);
       return bounds ? { accountId, bounds: padBounds(bounds, TERRAIN_MARGIN_M) } : { accountId: null };
     },
   });
