@@ -12,16 +12,21 @@ import type { SiteRow } from './tables';
 
 export const UNKNOWN_KEY = 'This gateway key is unknown or revoked.';
 
+/** Under this many readings, asking which rows were taken costs less than finding out beforehand. */
+const LARGE_BATCH = 200;
+
+async function followsStored(db: Database, site: SiteRow, readings: readonly Reading[]): Promise<boolean> {
+  const lastAt = new Map((await endReadings(db, site, 'desc')).map(({ sensorId, at }) => [sensorId, at]));
+  return readings.every(({ sensorId, at }) => at > (lastAt.get(sensorId) ?? 0) && lastAt.set(sensorId, at));
+}
+
 /**
- * Returns those that were new. The first value for a sensor and time stands. Nearly every batch is all new and in
- * order, and is spared asking the database which rows it took.
+ * Returns those that were new. The first value for a sensor and time stands. Nearly every large batch is all new and
+ * in order, and is spared asking the database which rows it took.
  */
 async function insertNew(db: Database, site: SiteRow, readings: readonly Reading[]): Promise<Reading[]> {
   const { accountId } = site;
-  const lastAt = new Map((await endReadings(db, site, 'desc')).map(({ sensorId, at }) => [sensorId, at]));
-  const isAllNew = readings.every(
-    ({ sensorId, at }) => at > (lastAt.get(sensorId) ?? 0) && lastAt.set(sensorId, at),
-  );
+  const isAllNew = readings.length >= LARGE_BATCH && (await followsStored(db, site, readings));
   const added: Reading[] = [];
   for (const chunk of inChunks(readings)) {
     const insert = db

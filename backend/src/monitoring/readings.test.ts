@@ -62,6 +62,22 @@ test('a repeat keeps the first value, and a late reading does not become the lat
   expect((await owner.history(season)).series[latest[0].sensorId].min).toEqual([22, 24]);
 });
 
+test('a large batch is stored once, though its sensors cover different days and it is sent again', async () => {
+  const owner = await TestOwner.on(server);
+  const batchOf = (sensor, count, endsAt) =>
+    Array.from({ length: count }, (_, step) => ({
+      sensor,
+      at: endsAt - (count - 1 - step) * FINEST_STEP_MS,
+      value: 20,
+    }));
+  const earlier = [...batchOf('north', 300, NOW - HOUR_MS), ...batchOf('pump', 20, NOW - HOUR_MS)];
+  expect(await owner.post(earlier)).toMatchObject({ stored: 320, repeated: 0 });
+  const later = [...batchOf('north', 400, NOW), ...batchOf('pump', 26, NOW)];
+  expect(await owner.post(later)).toMatchObject({ stored: 106, repeated: 320 });
+  const { series } = await owner.history({ from: NOW - 4 * DAY_MS, to: NOW });
+  expect(['north', 'pump'].map((name) => series[owner.site.sensorIds[name]].last.length)).toEqual([400, 26]);
+});
+
 test('readings in other units are stored in inHg, percent and °F', async () => {
   const owner = await TestOwner.on(server, {
     sensors: [

@@ -43,16 +43,22 @@ export async function addToRollUps(
     sensorId,
     byDay: groupBy(readings, ({ at }) => floorTo(at, DAY_MS)),
   }));
+  // Sensors nearly always report on the same days, which then make one condition and not one each.
+  const byDays = [...groupBy(bySensor, ({ byDay }) => [...byDay.keys()].join()).values()];
   const stored = await db
     .selectFrom('rollUps')
     .select(['sensorId', 'day', 'detail'])
     .where(({ or, and, eb }) =>
       or(
-        bySensor.map(({ sensorId, byDay }) =>
+        byDays.map((sensors) =>
           and([
             eb('accountId', '=', accountId),
-            eb('sensorId', '=', sensorId),
-            eb('day', 'in', [...byDay.keys()]),
+            eb(
+              'sensorId',
+              'in',
+              sensors.map(({ sensorId }) => sensorId),
+            ),
+            eb('day', 'in', [...sensors[0]!.byDay.keys()]),
           ]),
         ),
       ),
