@@ -161,3 +161,55 @@ test('a workbook that unpacks to more than the limit is refused unread', async (
   zip.writeUInt32LE(1e8, zip.indexOf('PK\x01\x02', 0, 'latin1') + 24);
   await expect(read(zip)).rejects.toThrow('sap unpacks to over 80 MB.');
 });
+
+test.each(['macintosh', 'cp850'])('accents saved as %s are refused, not garbled', async (encoding) => {
+  const text = 'Date;Fournisseur;Quantité (L);°Brix\r2025-03-14;Hélène Côté;400;2,1\r';
+  await expect(read(iconv.encode(text, encoding))).rejects.toThrow('old Mac or DOS encoding');
+});
+
+test.each([
+  'Hélène Côté',
+  'Érablière Lefèvre',
+  'François Noël',
+  'Sœurs Bélanger',
+  'Boisé d’en haut',
+  'Benoît',
+  'Eugène',
+])('%s in a short Windows-1252 file keeps its accents', async (name) => {
+  for (const headings of ['Date;Nom;Litres;Brix', 'Date;Supplier;Gallons;°Brix']) {
+    const text = `${headings}\r\n2025-03-14;${name};400;2,1\r\n`;
+    expect(await recordsOf(iconv.encode(text, 'win1252'), 'supplier')).toMatchObject([{ name }]);
+  }
+});
+
+test('a merged date or name is each row’s, and a merged amount is counted once', async () => {
+  const merged = (value) => ({ value, rowSpan: 2 });
+  const workbook = await writeXlsxFile([
+    ['Date', 'Supplier', 'Gallons', 'Amount'],
+    [merged('2026-03-14'), merged('Ann'), 400, merged(210)],
+    [null, null, 300, null],
+  ]).toBuffer();
+  expect((await read(workbook)).preview).toMatchObject({
+    loads: 2,
+    valueCents: 21_000,
+    problems: [],
+    balances: [{ name: 'Ann' }],
+  });
+});
+
+test('a hidden sheet and a formula with no result are named', async () => {
+  const messagesOf = async (workbook) =>
+    (await read(workbook)).preview.problems.map(({ message }) => message);
+  expect(
+    await messagesOf(
+      edited('workbook', (xml) =>
+        xml.replace('state="visible"', '').replace('<sheet ', '<sheet state="hidden" '),
+      ),
+    ),
+  ).toEqual(['This sheet is hidden, and is read like any other.']);
+  const formula = (xml) =>
+    xml.replace(/<c r="D(2)"><v>[\d.]+<\/v><\/c>/, '<c r="D$1"><f>1+1</f><v /></c>');
+  expect((await messagesOf(edited('worksheets/sheet2', formula))).join()).toContain(
+    '“#UNCALCULATED!” is not',
+  );
+});

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { looksLikeDate } from '@sugarhouse/core/imports/cells/date';
 import { IMPORT_LIMITS } from '@sugarhouse/core/imports/protocol';
-import { ImportRefusal, refuseOver, type Sheet } from '@sugarhouse/core/imports/sheet';
+import { ImportRefusal, quoted, refuseOver, type Sheet } from '@sugarhouse/core/imports/sheet';
 import { isHeadingRow } from '@sugarhouse/core/imports/tables/headings';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
@@ -10,6 +10,8 @@ import Papa from 'papaparse';
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 20_000;
 const SAMPLE_ROWS = 60;
+/** How é, è, É and ° come out when Mac Roman or code page 850 is read as Windows text. */
+const GARBLED_ACCENT = /[a-z][ŽŠ‚]|[A-Z][Ž‚][a-z]|ƒ[a-z]|[¡ø]B(rix|x)/;
 
 export const NOT_A_SPREADSHEET = 'is not a CSV, TSV or xlsx file. Save it as one of those.';
 
@@ -18,7 +20,14 @@ function decode(bytes: Buffer): string {
   const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - SAMPLE_BYTES / 2);
   const encoding = isUtf8(bytes) ? 'utf8' : chardet.detect(bytes.subarray(start, start + SAMPLE_BYTES));
   if (!encoding || !iconv.encodingExists(encoding)) throw new ImportRefusal(NOT_A_SPREADSHEET);
-  return iconv.decode(bytes, encoding);
+  const text = iconv.decode(bytes, encoding);
+  const garbled = encoding === 'utf8' ? null : GARBLED_ACCENT.exec(text);
+  if (garbled) {
+    throw new ImportRefusal(
+      `has accents in an old Mac or DOS encoding, near ${quoted(text.slice(Math.max(0, garbled.index - 8), garbled.index + 8))}. Save it as “CSV UTF-8” or xlsx.`,
+    );
+  }
+  return text;
 }
 
 /** The one under which headings and dates appear. Counting separators is misled by titles and decimal commas. */

@@ -4,13 +4,12 @@ import { ImportRefusal, refuseOver, textOf, type Cell, type Sheet } from '@sugar
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { NOT_A_SPREADSHEET } from './readText';
+import { columnNumber, fillDown, layoutsOf } from './sheetLayout';
 
 const FILLED_CELL =
   /<(?:\w+:)?c [^<>]*?\br="([A-Z]{1,3})(\d+)"[^<>]*[^/<>]>|<(?:\w+:)?c r="([A-Z]{1,3})(\d+)">/g;
+const FORMULA_WITH_NO_RESULT = /(<c r="\w+"(?: s="\d+")?)><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 const ROW_NUMBER = /<(?:\w+:)?row [^<>]*?\br="(\d{8,})"/;
-
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   let size = 0;
@@ -26,7 +25,7 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   return parts;
 }
 
-/** Measures each sheet before the reader fills in its whole rectangle, and mends two things that the reader gets wrong. */
+/** Measures each sheet before the reader fills in its whole rectangle, and mends what that the reader gets wrong. */
 function prepare(parts: Record<string, Uint8Array>): Uint8Array {
   let rows = 0;
   for (const [name, part] of Object.entries(parts)) {
@@ -39,9 +38,10 @@ function prepare(parts: Record<string, Uint8Array>): Uint8Array {
       refuseOver('rows', rows + lastRow - 1);
     }
     rows += lastRow;
-    // It would give `#REF!` as an empty cell, and take LibreOffice's 1904 dates as four years earlier.
+    // It would give `#REF!` and a formula with no result as empty cells, and take LibreOffice's 1904 dates as four years earlier.
     const mended = xml
       .replace(/(<(?:\w+:)?c [^<>]*?)\bt="e"/g, '$1t="str"')
+      .replace(FORMULA_WITH_NO_RESULT, '$1 t="str"><v>#UNCALCULATED!</v></c>')
       .replace('date1904="true"', 'date1904="1"');
     if (mended !== xml) parts[name] = Buffer.from(mended, 'latin1');
   }
@@ -59,11 +59,14 @@ function cellOf(value: unknown): Cell {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const sheets = await readXlsxFile(new Blob([prepare(unpack(bytes)) as Uint8Array<ArrayBuffer>]));
-    return sheets.map(({ sheet, data = [] }) => ({
-      name: textOf(sheet),
-      rows: data.map((row) => row.map(cellOf)),
-    }));
+    const parts = unpack(bytes);
+    const sheets = await readXlsxFile(new Blob([prepare(parts) as Uint8Array<ArrayBuffer>]));
+    const layouts = layoutsOf(parts);
+    return sheets.map(({ sheet, data = [] }, index) => {
+      const rows = data.map((row) => row.map(cellOf));
+      for (const merge of layouts[index]?.merges ?? []) fillDown(rows, merge);
+      return { name: textOf(sheet), isHidden: layouts[index]?.isHidden, rows };
+    });
   } catch (error) {
     if (error instanceof ImportRefusal) throw error;
     throw new ImportRefusal('is damaged or cut off. Open it in a spreadsheet and save it again.', {

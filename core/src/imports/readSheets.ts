@@ -1,10 +1,12 @@
 import { groupBy } from '../log/sapTotals';
 import { formatCount } from '../units/format';
+import { NOT_VOLUMES } from './cells/units';
 import { optionsOf } from './decisions';
 import { describeRow } from './describeRow';
 import type { TablePreview } from './protocol';
 import { withoutRepeats, type ReadTable } from './repeatedTables';
 import { readRows, type RecordRow } from './rows/readRows';
+import { noticeOtherYear, noticeParts } from './rows/tableNotices';
 import { TableReader, type Reading } from './rows/tableReader';
 import {
   clipped,
@@ -14,6 +16,7 @@ import {
   quoted,
   refuseOver,
   textOf,
+  wordsOf,
   type Sheet,
 } from './sheet';
 import { findTables, guessHeadingRow, type Table } from './tables/findTables';
@@ -98,7 +101,11 @@ function readTable(table: Table, preview: TablePreview, name: string, reading: R
     );
     return [];
   }
-  if (kind === null) return leaveAllOut('no heading says whether they are loads, payments or barrels');
+  if (kind === null) {
+    const other = table.headings.find((heading) => NOT_VOLUMES.test(wordsOf(heading)));
+    const hint = other ? `, and ${quoted(other)} is not in gallons, litres or quarts` : '';
+    return leaveAllOut(`no heading says whether they are loads, payments or barrels${hint}`);
+  }
   if (kind === 'skip')
     return leaveAllOut(guess === 'skip' ? 'no columns of dates and quantities were found' : 'you chose so');
 
@@ -120,10 +127,10 @@ function readTable(table: Table, preview: TablePreview, name: string, reading: R
       `Columns of numbers that are not imported: ${names.join(', ')}`,
     );
   }
-  const records = readRows(
-    new TableReader(reading, table, { id: preview.id, name, guesses: preview.guesses }, roles),
-    kind,
-  );
+  const reader = new TableReader(reading, table, { id: preview.id, name, guesses: preview.guesses }, roles);
+  const records = readRows(reader, kind);
+  noticeParts(reader, unread);
+  noticeOtherYear(reader, records);
   preview.examples = records
     .slice(0, EXAMPLES)
     .map((record) => `Row ${record.row}: ${describeRow(record, reading.system)}`);
@@ -161,7 +168,9 @@ export function readSheets(
     }
     tables.forEach((table, index) => {
       const corner = `${columnLetter(table.firstColumn)}${table.headingRow || 1}`;
-      const name = [sheet.name, tables.length > 1 && `table at ${corner}`].filter(Boolean).join(', ');
+      const name = [sheet.name, table.group ?? (tables.length > 1 && `table at ${corner}`)]
+        .filter(Boolean)
+        .join(', ');
       const id = `${sheetIndex + 1}${index === 0 ? '' : columnLetter(index).toLowerCase()}`;
       const title = name.replace(/^table/, 'Table');
       const preview: TablePreview = {
@@ -172,7 +181,14 @@ export function readSheets(
         columns: [],
       };
       previews.push(preview);
-      if (table.rows.length > 0) read.push({ preview, records: readTable(table, preview, title, reading) });
+      if (table.rows.length === 0) return;
+      const records = readTable(table, preview, title, reading);
+      read.push({ preview, records });
+      if (sheet.isHidden && records.length > 0)
+        reading.report.doubt(
+          { sheet: sheet.name, row: null },
+          'This sheet is hidden, and is read like any other.',
+        );
     });
   });
   if (previews.length === 0) {

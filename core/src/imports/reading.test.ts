@@ -166,7 +166,7 @@ test('each row that is left out or guessed at is named', () => {
     '2: “about 420” is read as 420.',
     '3: “21O” is not a Brix from 0.5 to 30, and is not used.',
     '4: 20 Brix is high unless this was concentrate.',
-    '4: No supplier, so it goes to Own woods.',
+    '4: No supplier.',
     '5: “2026-02-30” is not a date.',
     '6: No date.',
     '7: “20-25” is not a volume.',

@@ -38,6 +38,21 @@ function repeats({ gallonsByDay, names }: Days, others: readonly Days[]): boolea
   return [...names].every((name) => name === OWN_WOODS_NAME || others.some((other) => other.names.has(name)));
 }
 
+/** A copy that has since been edited no longer agrees day by day, but still shares most of its rows. */
+function doubtSharedLoads(tables: readonly ReadTable[]): void {
+  const firstTable = new Map<string, TablePreview>();
+  for (const { preview, records } of tables) {
+    for (const record of records) {
+      if (record.kind !== 'load') continue;
+      const key = [record.supplierName, record.at, record.gallons, record.brix].join('|');
+      const first = firstTable.get(key) ?? preview;
+      firstTable.set(key, first);
+      if (first !== preview)
+        record.doubts.push(`${quoted(first.title)} has a load just like this one. Both are kept.`);
+    }
+  }
+}
+
 /** A workbook often has a daily summary or a copy beside its loads, and importing both would double the sap. */
 export function withoutRepeats(tables: readonly ReadTable[], { decisions, report }: Reading): ReadTable[] {
   if (tables.length < 2) return [...tables];
@@ -61,5 +76,7 @@ export function withoutRepeats(tables: readonly ReadTable[], { decisions, report
       `${quoted(preview.title)} repeats the rest of the file.`,
     );
   }
-  return [...kept].map(({ table }) => table);
+  const read = [...kept].map(({ table }) => table);
+  doubtSharedLoads(read);
+  return read;
 }

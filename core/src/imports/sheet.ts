@@ -9,6 +9,7 @@ export type Cell = string | number | null;
 export interface Sheet {
   /** Empty for a text file. */
   name: string;
+  isHidden?: boolean;
   /** Empty rows keep their place, so that a row's number is the one that the user sees. */
   rows: Cell[][];
 }

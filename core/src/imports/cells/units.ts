@@ -27,6 +27,14 @@ export const WEIGHT_UNITS = {
   kg: { label: 'Kilograms', perStored: KILOGRAMS_PER_POUND, words: /\b(kgs?|kilo(gram|gramme)?s?)\b/ },
 } satisfies FileUnits;
 
+/** Measures of sap that cannot be turned into gallons here. */
+export const NOT_VOLUMES =
+  /\b(lbs?|pounds|kgs?|buckets?|pails?|barrels?|drums?|tanks|totes?|loads|inches|cm|ml|oz|cups|m3|hl|hectolit\w+)\b/;
+
+/** `North Lot (gal)` is North Lot. */
+export const withoutVolumeUnit = (heading: string): string =>
+  heading.replace(/\s*\(?\b(gal(lon)?s?|L|lit(re|er)s?)\.?\)?$/i, '');
+
 export const unitNamedIn = (words: string, units: FileUnits): string | undefined =>
   words === '' ? undefined : Object.keys(units).find((id) => units[id]!.words.test(words));
 

@@ -11,6 +11,7 @@ import {
   type DateOrder,
   type WrittenDate,
 } from '../cells/date';
+import { seemSwapped, swapped } from '../cells/swappedDates';
 import { optionsOf, type Choice } from '../decisions';
 import { quoted, textOf, wordsOf, type Cell } from '../sheet';
 import type { Role } from '../tables/roles';
@@ -32,6 +33,7 @@ export class DateReader {
   readonly parse = remembering<Cell, WrittenDate | null>(parseDate);
   private readonly isSupported = remembering((day: string) => localDate.safeParse(day).success);
   private above: Cell = null;
+  private maybeSwapped?: boolean;
 
   constructor(private readonly reader: TableReader) {}
 
@@ -102,7 +104,8 @@ export class DateReader {
   private dayOf(cell: Cell, from?: string): string {
     const written = this.parse(cell);
     const order = written && 'parts' in written ? this.order() : null;
-    const found = written && dayUnder(written, order ?? 'ymd');
+    const read = written && dayUnder(written, order ?? 'ymd');
+    const found = read && !order && read.year && read.day <= 12 && this.isSwapped() ? swapped(read) : read;
     const day = found && isoDay(found.year ?? this.yearFor(found, from), found);
     if (day && this.isSupported(day)) return day;
     const how = order ? ` when read ${ORDER_NAMES[order].toLowerCase()}` : '';
@@ -119,9 +122,29 @@ export class DateReader {
 
   private takesDateAbove(): boolean {
     const options = optionsOf({ skip: 'Leave them out', above: 'Take the date above' });
-    return (
-      this.reader.decide('noDate', () => ({ label: 'Rows with no date', options, guess: 'skip' })) === 'above'
-    );
+    const describe = (): Choice => ({
+      label: 'What about the rows with no date?',
+      detail: `Row ${this.reader.row.number} has none, and comes after ${quoted(textOf(this.above))}.`,
+      options,
+    });
+    return this.reader.decide('noDate', describe) === 'above';
+  }
+
+  /** Typed into a spreadsheet set to the other order, `10/03` becomes October 3 while `13/03` stays text. */
+  private isSwapped(): boolean {
+    const { reader } = this;
+    this.maybeSwapped ??=
+      reader.table.sheet !== '' &&
+      seemSwapped(
+        reader.table.rows.map(({ cells }) => this.parse(cells[reader.column('date')?.index ?? -1] ?? null)),
+      );
+    if (!this.maybeSwapped) return false;
+    const answer = reader.decide('swappedDates', () => ({
+      label: 'Did the spreadsheet swap days and months?',
+      detail: 'Its dates up to the 12th fit the others better with day and month exchanged.',
+      options: optionsOf({ yes: 'Yes: swap them back', no: 'No: they are right' }),
+    }));
+    return answer === 'yes';
   }
 
   private order(): DateOrder {

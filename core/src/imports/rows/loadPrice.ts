@@ -2,7 +2,10 @@ import { loadValueCents, volumeInRateUnit } from '../../log/loadValue';
 import { formatRateBasis } from '../../log/rates';
 import type { Load } from '../../records/load';
 import { rateSchema, type Rate } from '../../records/supplier';
+import { formatCents } from '../../units/format';
+import { parseQuantity } from '../cells/quantity';
 import { unitNamedIn, VOLUME_UNITS } from '../cells/units';
+import { optionsOf } from '../decisions';
 import type { Option } from '../protocol';
 import { quoted, wordsOf } from '../sheet';
 import type { Column } from '../tables/guessColumns';
@@ -26,6 +29,10 @@ export const BASIS_OPTIONS: Option[] = Object.entries(RATE_BASES).map(([value, b
 
 const MAX_VALUE_CENTS = 1e9;
 const isWithinACent = (a: number | null, b: number): boolean => a !== null && Math.abs(a - b) <= 1;
+
+/** A rate may be shown rounded, and a value rounded to the dollar. */
+const isNear = (a: number | null, b: number): boolean =>
+  a !== null && Math.abs(a - b) <= Math.max(100, b * 0.02);
 
 /** From `per L per Brix`, `$/gal` or `Price per point`. */
 function basisNamedIn(text: string, volumeUnit: () => string): string | undefined {
@@ -52,6 +59,17 @@ function readValue(reader: TableReader): number | null {
   return null;
 }
 
+/** A program that writes formulas without working them out saves each result as 0. */
+function isFree(reader: TableReader): boolean {
+  if (reader.column('value')!.samples.some((cell) => parseQuantity(cell)?.value)) return true;
+  const answer = reader.decide('zeroValue', () => ({
+    label: `Why is every ${quoted(reader.column('value')!.heading)} 0?`,
+    detail: `Row ${reader.row.number} has a rate of ${quoted(reader.text('rate'))}.`,
+    options: optionsOf({ rate: 'It was not worked out: use the rate', free: 'The sap was free' }),
+  }));
+  return answer !== 'rate';
+}
+
 /** The file's value stands. Its rate is kept beside it only if it explains that value. Both are null for an unpriced load. */
 export function readPrice(reader: TableReader, sap: Sap, volumeColumn: Column): Price {
   const valueCents = readValue(reader);
@@ -66,8 +84,13 @@ export function readPrice(reader: TableReader, sap: Sap, volumeColumn: Column): 
   };
   const stated =
     basisNamedIn(reader.text('rateBasis'), volumeUnit) ?? basisNamedIn(reader.text('rate'), volumeUnit);
-  if (valueCents !== null) {
+  if (valueCents !== null && (valueCents > 0 || amount * sap.gallons < 1 || isFree(reader))) {
     const prices = (stated ? [stated] : Object.keys(RATE_BASES)).map(priceOn);
+    if (valueCents > 0 && !prices.some((price) => isNear(price.valueCents, valueCents))) {
+      reader.doubts.push(
+        `The rate ${quoted(reader.text('rate'))} does not give the value ${formatCents(valueCents)}. The value is kept.`,
+      );
+    }
     return {
       rate: prices.find((price) => isWithinACent(price.valueCents, valueCents))?.rate ?? null,
       valueCents,

@@ -1,6 +1,7 @@
 import { formatNumber } from '../../units/format';
 import { hasOnlyWords, isNothing, parseQuantity, type DecimalMark, type Quantity } from '../cells/quantity';
 import {
+  NOT_VOLUMES,
   unitNamedIn,
   VOLUME_UNITS,
   WEIGHT_UNITS,
@@ -19,8 +20,8 @@ const SMALL: Role[] = ['brix', 'rate', 'price', 'light'];
 
 const CURRENCY = /[$€]|\b(usd?|cad?|can|c|dollars?)\b/g;
 const PERCENT = /%|\b(brix|bx|b|deg\w*|percent|pct|sugar)\b/g;
-const NOT_VOLUMES =
-  /\b(lbs?|pounds|kgs?|buckets?|pails?|barrels?|drums?|tanks|totes?|loads|inches|cm|ml|oz|cups|m3|hl)\b/;
+const FRENCH =
+  /\b(fournisseurs?|producteur|quantite|qte|d?eau|seve|sucre|prix|montant|heure|sirop|classe|nom)\b/;
 const REMARK_AFTER_NUMBER = /^[\d.,]+ ?(\(|[,;–-] )\p{L}/u;
 const MAX_DOLLARS = 10_000_000;
 
@@ -89,9 +90,14 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
   const hasOtherUnit = measure === 'volume' && NOT_VOLUMES.test(wordsOf(column.heading));
   const stated = inHeadings ?? (hasOtherUnit ? undefined : (inTitle ?? inTheirCells));
   const name = column.heading && !sharesUnit(column, measure) ? quoted(column.heading) : measure;
-  const isAsked = !stated && (hasOtherUnit || inCells.size > 0);
+  const isAsked = !stated && (hasOtherUnit || inCells.size > 0 || reader.column('unit') !== undefined);
   if (!stated && !isAsked)
     reader.notice(`The file gives no unit of ${measure}. Check the unit that was taken.`);
+  const headings = wordsOf(reader.table.headings.join(' '));
+  if (stated === 'gal' && FRENCH.test(headings) && !/\b(us|americains?)\b/.test(headings))
+    reader.notice(
+      'Gallons in Quebec are often imperial, a fifth larger than US gallons. Check the unit that was taken.',
+    );
   return {
     label: isAsked ? `What unit are the plain numbers of ${name} in?` : `Unit of ${name}`,
     options: Object.entries(units).map(([value, { label }]) => ({ value, label })),
@@ -99,8 +105,14 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
   };
 }
 
-/** The unit of a column's plain numbers. */
+/** The unit of a column's plain number, in the reader's row. */
 export function unitOf(reader: TableReader, column: Column, measure: MeasureName): string {
+  const written = reader.text('unit');
+  if (written !== '') {
+    const named = unitNamedIn(wordsOf(written), VOLUME_UNITS);
+    if (!named) throw new RowFault(`${quoted(written)} is not gallons, litres or quarts.`);
+    return named;
+  }
   const part = sharesUnit(column, measure) ? undefined : column.index + 1;
   const unit = reader.decide(`${measure}Unit`, () => describeUnit(reader, column, measure), part);
   if (unit === null) throw new Unanswered(`the unit of ${measure} is not clear`);

@@ -3,7 +3,7 @@ import { looksLikeDate } from '../cells/date';
 import { parseQuantity } from '../cells/quantity';
 import { filledTexts, quoted, textOf, wordsOf } from '../sheet';
 import { looksLikeRecord, type Row } from '../tables/findTables';
-import type { TableKind } from '../tables/roles';
+import type { Role, TableKind } from '../tables/roles';
 import { readBarrelRow, type BarrelRow } from './barrelRow';
 import { DateReader } from './dates';
 import { readLoadRow, type LoadRow } from './loadRow';
@@ -25,6 +25,7 @@ const SUM = /\b((sub|sous)?totals?|totaux|sum|somme)\b/;
 const OTHER_SUMMARY = /\b(average|avg|mean|moyenne|balance|solde|ytd)\b/;
 const JUST_A_TOTAL = /^((grand|sub|sous|daily|day|weekly|week|monthly|month|season)[ -]?)?totals?:?$/i;
 const ENDS_IN_TOTAL = /totals?( \d{4})?:? ?$/i;
+const VOID = /^\W*(void(ed)?|cancell?ed|annul[eé]e?)\W*$/i;
 const YEAR = /(?<!\d)(19[5-9]\d|20\d\d)(?!\d)/g;
 
 const rowText = ({ cells }: Row): string => filledTexts(cells).join(' ').slice(0, 300);
@@ -79,8 +80,12 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
     else report.passOver(place, `Title: ${quoted(rowText(row))}`);
     followTitle(reader, row.number, rowText(row));
   }
+  if (table.group) reader.title = table.group;
   for (const { number } of table.extraHeadingRows)
     report.passOver({ sheet: table.sheet, row: number }, 'Headings');
+
+  const lacks = (role: Role): boolean =>
+    Boolean(reader.column(role)?.samples.length) && reader.text(role) === '';
 
   /** Reports a total or a title, and says whether the row was one. */
   function passesOver(row: Row): boolean {
@@ -89,7 +94,15 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
       JUST_A_TOTAL.test(reader.text('supplier')) ||
       (row.cells.some((cell) => typeof cell === 'string' && ENDS_IN_TOTAL.test(cell)) &&
         totals.isSumOfRowsAbove());
-    if (isDated && !isDatedTotal) return false;
+    if (isDated && !isDatedTotal) {
+      if (!lacks('supplier') || !lacks('brix') || !totals.isSumOfRowsAbove()) return false;
+      report.leaveOut(
+        reader.source,
+        'It has no supplier or Brix and adds up the rows above, so it is taken for a total.',
+      );
+      totals.check();
+      return true;
+    }
     const noteless = row.cells.filter((_, index) => index === 0 || index !== reader.column('note')?.index);
     const words = wordsOf(rowText(reader.text('date') === '' ? row : { ...row, cells: noteless }));
     const isBare = reader.text('date') === '' && reader.text('supplier') === '';
@@ -115,6 +128,8 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
     readers.dates.noteRow();
     readers.suppliers.noteRow();
     try {
+      const voided = row.cells.find((cell) => typeof cell === 'string' && VOID.test(cell));
+      if (voided) throw new RowFault(`It is marked ${quoted(textOf(voided))}.`);
       if (hasSplitNumber(row))
         throw new RowFault('It has more cells than headings. Put quotes around a cell that has a comma.');
       for (const record of READERS[kind](readers)) {

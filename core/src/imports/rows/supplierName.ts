@@ -1,6 +1,7 @@
 import { OWN_WOODS_NAME } from '../../log/suppliers';
 import { nameKey } from '../../maps/places/nameKey';
 import { isNothing } from '../cells/quantity';
+import { withoutVolumeUnit } from '../cells/units';
 import { optionsOf, type Choice } from '../decisions';
 import { clipped, filledTexts, oneLine, quoted, wordsOf } from '../sheet';
 import { titleWords, type Column } from '../tables/guessColumns';
@@ -28,7 +29,7 @@ export class SupplierReader {
 
   /** Call it for every row, so that a ditto mark means the row above even if that one was left out. */
   noteRow(): void {
-    const text = this.reader.text('supplier');
+    const text = this.written();
     if (!isNothing(text) && !isDitto(text)) this.above = text;
   }
 
@@ -38,24 +39,30 @@ export class SupplierReader {
     );
   }
 
-  /** `North Lot (gal)` is North Lot. */
   ofHeading({ heading }: Column): string {
-    return checked(heading.replace(/\s*\(?\b(gal(lon)?s?|L|lit(re|er)s?)\.?\)?$/i, ''));
+    return checked(withoutVolumeUnit(heading));
+  }
+
+  private written(): string {
+    const [first, last] = [this.reader.text('firstName'), this.reader.text('supplier')];
+    return isDitto(last) || isNothing(first) ? last : `${first} ${last}`.trim();
   }
 
   private inColumn(): string {
     const { reader, above } = this;
-    const text = reader.text('supplier');
+    const text = this.written();
     if (isDitto(text) && above) return above;
     if (!isNothing(text) && !isDitto(text)) return text;
     const options = optionsOf({ own: OWN_WOODS_NAME, above: 'The supplier above' });
+    // A blank under a name is as often "the same again", and taking it for own sap would erase a debt.
     const choice = reader.decide('noSupplier', () => ({
-      label: 'Rows with no supplier',
+      label: above ? 'Whose are the rows with no supplier?' : 'Rows with no supplier',
+      detail: above ? `Row ${reader.row.number} has none, and comes after ${quoted(above)}.` : undefined,
       options,
-      guess: 'own',
+      guess: above ? null : 'own',
     }));
     const name = (choice === 'above' && above) || OWN_WOODS_NAME;
-    reader.doubts.push(`No supplier, so it goes to ${name}.`);
+    reader.doubts.push(choice === null ? 'No supplier.' : `No supplier, so it goes to ${name}.`);
     return name;
   }
 
@@ -71,18 +78,20 @@ export class SupplierReader {
   private describeTable(): Choice {
     const { reader } = this;
     const { supplierNames } = reader.reading;
-    const title = ` ${titleWords(reader.table)} `;
+    const { group, isBeside, rows, extraHeadingRows } = reader.table;
+    const title = ` ${group ? wordsOf(group) : titleWords(reader.table)} `;
     const named = supplierNames.filter((name) => title.includes(` ${nameKey(name)} `));
     const holdsMoney = reader.columns('rate', 'value', 'paid').some(({ samples }) => samples.length > 0);
     const isBought =
       holdsMoney || named.length > 0 || / (bought|purchased?|supplier|achats?|achetee?) /.test(title);
-    const hasLaterTitles = (): boolean =>
-      reader.table.rows.some(({ cells }) => filledTexts(cells).length === 1);
+    const hasLaterTitles = (): boolean => rows.some(({ cells }) => filledTexts(cells).length === 1);
     const mayBeName = (text: string): boolean => text !== '' && !USUAL_TITLE.test(wordsOf(text));
+    const startsWithTitle = filledTexts(rows[0]!.cells).length === 1;
     const mayBeBought =
       isBought ||
       (reader.reading.sheetCount > 1 && mayBeName(reader.table.sheet)) ||
-      (hasLaterTitles() && reader.table.extraHeadingRows.length > 0 && mayBeName(reader.title));
+      (mayBeName(reader.title) &&
+        (isBeside || startsWithTitle || (extraHeadingRows.length > 0 && hasLaterTitles())));
     const guess = named.length === 1 && !hasLaterTitles() ? named[0] : mayBeBought ? null : OWN_WOODS_NAME;
     const names = new Set([OWN_WOODS_NAME, ...named, reader.table.sheet, ...supplierNames].filter(Boolean));
     const options = [...names].map((name) => ({ value: name, label: name }));

@@ -25,7 +25,7 @@ export class TotalChecker {
 
   isSumOfRowsAbove(): boolean {
     const { since } = this;
-    const stated = since.count > 1 ? this.stated() : null;
+    const stated = since.count > 1 || (since.count === 0 && this.all > 0) ? this.stated() : null;
     return stated !== null && (isClose(stated, since.gallons) || isClose(stated, this.all));
   }
 

@@ -1,6 +1,6 @@
 import { looksLikeDate } from '../cells/date';
 import { parseQuantity } from '../cells/quantity';
-import { unitNamedIn, VOLUME_UNITS, WEIGHT_UNITS } from '../cells/units';
+import { unitNamedIn, VOLUME_UNITS, WEIGHT_UNITS, withoutVolumeUnit } from '../cells/units';
 import { filledTexts, oneLine, textOf, wordsOf, type Cell, type Sheet } from '../sheet';
 import { isHeadingRow, matchHeading } from './headings';
 
@@ -17,6 +17,10 @@ export interface Table {
   headings: string[];
   /** Where it starts on the sheet, which its rows' cells do not show. */
   firstColumn: number;
+  /** Whether it shares its rows with another table, so that its title tells the two apart. */
+  isBeside?: boolean;
+  /** The name over its columns, where it shares its dates too. */
+  group?: string;
   titles: Row[];
   /** A second line of headings, and the headings again on a later page. */
   extraHeadingRows: Row[];
@@ -89,11 +93,48 @@ function splitSideBySide(table: Table): Table[] {
         .filter(({ cells }) => filledTexts(cells).length > 0);
     return {
       ...table,
+      isBeside: true,
       firstColumn: slice[0],
       headings: headings.slice(...slice),
       titles: cut(table.titles),
       extraHeadingRows: cut(table.extraHeadingRows),
       rows: cut(table.rows),
+    };
+  });
+}
+
+/** One column of dates, then a volume and a Brix for each supplier or tank: `Ridge gal, Ridge Brix, North gal, North Brix`. */
+function splitGroups(table: Table): Table[] {
+  const { headings } = table;
+  const matches = headings.map(matchHeading);
+  const starts = matches.flatMap((match, index) => (match?.meaning === 'volume' ? [index] : []));
+  const names = starts.map((start) => withoutVolumeUnit(headings[start]!));
+  const width = starts[1]! - starts[0]!;
+  const isGroup = (start: number, index: number): boolean =>
+    start === starts[0]! + index * width &&
+    matches[start]!.rank === matches[starts[0]!]!.rank &&
+    !['', headings[start]].includes(names[index]) &&
+    matches.slice(start, start + width).some((match) => match?.meaning === 'brix');
+  if (starts.length < 2 || !starts.every(isGroup)) return [table];
+  return starts.map((start, index) => {
+    const isShared = (column: number): boolean =>
+      column < starts[0]! || column >= starts[0]! + starts.length * width;
+    const isKept = (column: number): boolean =>
+      isShared(column) || (column >= start && column < start + width);
+    const hasNothingOfIts = (row: Row): boolean =>
+      looksLikeRecord(row) && filledTexts(row.cells.slice(start, start + width)).length === 0;
+    return {
+      ...table,
+      isBeside: true,
+      group: names[index],
+      headings: headings.map((heading, column) => (isKept(column) ? heading : '')),
+      rows: table.rows
+        .filter((row) => !hasNothingOfIts(row))
+        .map(({ number, cells }) => ({
+          number,
+          cells: cells.map((cell, column) => (isKept(column) ? cell : null)),
+        }))
+        .filter(({ cells }) => filledTexts(cells).length > 0),
     };
   });
 }
@@ -139,5 +180,5 @@ export function findTables(sheet: Sheet, headingRow: number): Table[] {
       table.rows.push(row);
     }
   }
-  return tables.flatMap(splitSideBySide);
+  return tables.flatMap(splitSideBySide).flatMap(splitGroups);
 }

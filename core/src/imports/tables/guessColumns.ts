@@ -3,7 +3,7 @@ import { parseQuantity } from '../cells/quantity';
 import { unitNamedIn, VOLUME_UNITS } from '../cells/units';
 import { filledTexts, textOf, wordsOf, type Cell } from '../sheet';
 import type { Table } from './findTables';
-import { matchHeading, type HeadingMatch, type Meaning } from './headings';
+import { matchHeading, PER_TRIP, type HeadingMatch, type Meaning } from './headings';
 import { ROLES, type Role, type TableKind } from './roles';
 
 export interface Column {
@@ -45,6 +45,10 @@ const holdsVolumes = (column: Column): boolean =>
 const holdsUpTo = (column: Column, most: number): boolean =>
   mostly(column, (cell) => (parseQuantity(cell)?.value ?? Infinity) <= most);
 
+const isVolumeUnit = (cell: Cell): boolean =>
+  !/[$¢/]|per /i.test(textOf(cell)) && unitNamedIn(wordsOf(textOf(cell)), VOLUME_UNITS) !== undefined;
+
+const PAID_OR_NOT = /^((un|im|not |non )?(paid|pd|payee?)|settled|owed|owing|due)\b/;
 const SWEETEST_SAP = 50;
 const HEAVIEST_SYRUP = 80;
 const USUAL_BRIX = 5;
@@ -80,7 +84,10 @@ export function guessKind(table: Table, columns: readonly Column[]): TableKind |
   if (volume) return mayBeOther || (!isSap && !supplier && find('destination')) ? null : 'loads';
   if (columns.some(holdsVolumes) || (isSap && find('amount', 'total'))) return 'loads';
   const saysPayments =
-    find('paid', 'paidOn', 'method') ?? /\b(payments?|paid|paiements?|checks|cheques)\b/.test(title);
+    find('paid', 'paidOn', 'method') ??
+    /\b(payments?|paid|payee?|paiements?|checks|cheques)\b/.test(
+      `${title} ${wordsOf(supplier?.heading ?? '')}`,
+    );
   if (saysPayments && find('paid', 'amount', 'value', 'total') && !find('destination')) return 'payments';
   return columns.some(holdsNumbers) ? null : 'skip';
 }
@@ -102,6 +109,18 @@ function roleInLoads(column: Column, columns: readonly Column[]): HeadingMatch |
       ? { meaning: 'value', rank: 0 }
       : null;
   }
+  const volumes = columns.filter((each) => each.match?.meaning === 'volume');
+  if (match?.meaning === 'trips')
+    return volumes.length > 0 && volumes.every((each) => each.match!.rank === PER_TRIP) ? match : null;
+  if (match?.meaning === 'unit') {
+    const isStated = volumes.some(({ heading }) => unitNamedIn(wordsOf(heading), VOLUME_UNITS));
+    return !isStated && column.samples.some(isVolumeUnit) ? match : null;
+  }
+  if (
+    (match?.meaning ?? 'status') === 'status' &&
+    mostly(column, (cell) => PAID_OR_NOT.test(wordsOf(textOf(cell))))
+  )
+    return { meaning: 'paid', rank: 0 };
   const isSyrupBrix =
     match?.meaning === 'brix' && holdsUpTo(column, HEAVIEST_SYRUP) && !holdsUpTo(column, SWEETEST_SAP);
   if (isSyrupBrix) return null;
@@ -119,7 +138,9 @@ function fillByContent(roles: Map<Column, Role | null>, columns: readonly Column
   const [first, ...others] = numbers.sort(
     (a, b) => Number(holdsUpTo(a, USUAL_BRIX)) - Number(holdsUpTo(b, USUAL_BRIX)),
   );
-  roles.set(first!, quantity);
+  // Several named columns of sap may each be a supplier's, and the first is no likelier to be the producer's own.
+  const isOneOfSeveral = first!.heading !== '' && others.some((other) => !holdsUpTo(other, USUAL_BRIX));
+  roles.set(first!, isOneOfSeveral ? null : quantity);
   for (const other of others) {
     const isBrix = kind === 'loads' && !taken.has('brix') && holdsUpTo(other, USUAL_BRIX);
     roles.set(other, isBrix ? 'brix' : null);
@@ -174,6 +195,8 @@ export function guessRoles(columns: readonly Column[], kind: TableKind): Map<Col
     if (dated && named) roles.delete(named);
     if (dated) roles.set(dated, 'date');
   }
+  if (winners.has('firstName') && !winners.has('supplier'))
+    roles.set(winners.get('firstName')!.column, 'supplier');
   fillByContent(roles, columns, kind);
   if (kind !== 'barrels') askAboutNames(roles, columns);
   return roles;

@@ -15,7 +15,7 @@ const having = (...groups: string[]): RegExp =>
   new RegExp(`^${groups.map((words) => `(?=.*${anyOf(words)})`).join('')}`);
 const just = (words: string): RegExp => new RegExp(`^(?:${words})$`);
 
-const DATE = 'dates?|datetime|timestamp|fecha|datum';
+const DATE = 'dates?|datetime|timestamp|horodateur|fecha|datum';
 const SAP = 'sap|seve|eau|deau';
 const SYRUP = 'syrup|sirop';
 const SUGAR = 'brix|bx|sugar|sucre|ssc|sweetness|density|densite';
@@ -26,6 +26,9 @@ const MONEY = '[$€¢]|dollars|usd|cad|cents';
 const PRICE = 'price|prix|rate|taux|tarif';
 const PAID = 'paid|payments?|pmt|paye|paiements?|settled';
 
+/** The rank of a volume that is for each of several trips. */
+export const PER_TRIP = -1;
+
 // English and French. The first rule that fits wins; null marks a column that only looks like one of ours.
 const RULES: [RegExp, Meaning | null, number?][] = [
   [having('cumul\\w*|cum|running|ytd|to date|so far|balance|solde|per tap|par entaille|ratio|unpaid'), null],
@@ -33,6 +36,8 @@ const RULES: [RegExp, Meaning | null, number?][] = [
   [having(`${DATE}|on|le`, PAID), 'paidOn'],
   [having(`${DATE}|on|le`, 'ship|shipped|sold|sale|vente|vendu|expedi\\w*'), 'shippedOn'],
   [having(`${DATE}|on|le`, 'stored|entrepose'), 'storedOn'],
+  // A form stamps each row with when it was filled in.
+  [having(DATE, 'timestamp|horodateur|entered|entry|created|updated|modified|saisie'), 'date'],
   [having(DATE), 'date', 2],
   [
     just('(?:day|jour|when|filled|packed|drummed|rempli|(?:collected|delivered|received) on)(?: on| le)?'),
@@ -42,6 +47,10 @@ const RULES: [RegExp, Meaning | null, number?][] = [
   [just('year|yr|annee|season|saison'), 'year'],
   [just('month|mois'), 'month'],
   [having('basis|rate type'), 'rateBasis'],
+  [just('units?|unites?|uom|unit of measure'), 'unit'],
+  [just('(?:(?:#|no|number|nb|nombre) (?:of |de )?)?(?:loads|trips|voyages)'), 'trips'],
+  [just('first name|given name|prenom'), 'firstName'],
+  [just('net pay|(?:total |net )?(?:to pay|a payer)'), 'value', 3],
   [having(`${MONEY}|${PRICE}`, `${WEIGHT}|bulk|${SYRUP}`), 'price'],
   [
     having(`${MONEY}|${PRICE}|${PAID}|pay|cost|value`, `(?:per|par) (?:${VOLUME_UNIT}|${SUGAR}|point|pt|%)`),
@@ -49,7 +58,12 @@ const RULES: [RegExp, Meaning | null, number?][] = [
     2,
   ],
   [having('flow rate|per (?:hour|hr|min)|vacuum|temp|temperature|taps?|entailles?|phone|email'), null],
-  [having('boil\\w*|permeate|ro|concentrate|dumped|start|end|level|depth|capacity|remaining|left'), null],
+  [
+    having(
+      'boil\\w*|permeate|ro|conc|concentrate|concentre|dumped|start|end|level|depth|capacity|remaining|left',
+    ),
+    null,
+  ],
   [having('paid to|paye a|payee|sugar ?maker|sugar ?bush'), 'supplier', 2],
   [having('method|mode|paid by|paid with|payment type|how paid|ref|reference'), 'method'],
   [just('(?:check|cheque|chq|ck)(?: (?:#|no|num|number))?'), 'method'],
@@ -65,7 +79,7 @@ const RULES: [RegExp, Meaning | null, number?][] = [
   [having(SAP, `${WEIGHT}|buckets?|pails?|inches|cm|ml|oz`), null],
   [having('gross|brut|full weight'), 'gross'],
   [having('tare|empty|drum (?:weight|wt)'), 'tare'],
-  [having('(?:per|par) (?:load|trip|voyage)', VOLUME), 'volume', -1],
+  [having('(?:per|par) (?:load|trip|voyage)', VOLUME), 'volume', PER_TRIP],
   [having('total', VOLUME), 'volume', 0],
   [having(SAP, VOLUME), 'volume', 3],
   [having(VOLUME_UNIT), 'volume', 2],
@@ -77,7 +91,7 @@ const RULES: [RegExp, Meaning | null, number?][] = [
   [having('colou?r|couleur'), 'grade'],
   [having('suppliers?|fournisseurs?|producer|producteur|seller|vendor|vendeur|farmer'), 'supplier', 3],
   [having('buyer|customer|destination|(?:sold|shipped) to|acheteur|client|packer|vendu a'), 'destination'],
-  [having('who|whose|from|source|farm|ferme|name|nom|owner|neighbou?r|hauler|erabliere'), 'supplier'],
+  [having('who|whose|from|source|farm|ferme|name|nom|surname|owner|neighbou?r|hauler|erabliere'), 'supplier'],
   [having(SYRUP), 'syrup'],
   [having(`${SAP}|collected|gathered|recolte`), 'volume'],
   [just('(?:(?:no|numero|code) (?:de |du )?)?(?:lot|batch)(?: (?:code|#|no|number|id))?|code'), 'lot'],

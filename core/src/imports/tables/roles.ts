@@ -1,5 +1,6 @@
 export type TableKind = 'loads' | 'payments' | 'barrels';
 
+const WHO = { supplier: 'Supplier', firstName: 'Supplier’s first name' };
 const WHEN = { date: 'Date', year: 'Year', month: 'Month' };
 
 /** What a column can hold in each kind of table, as the user is offered it. */
@@ -7,9 +8,11 @@ export const ROLES = {
   loads: {
     ...WHEN,
     time: 'Time',
-    supplier: 'Supplier',
+    ...WHO,
     volume: 'Volume of sap',
     supplierVolume: 'Volume from the supplier in its heading',
+    unit: 'Unit of the volume',
+    trips: 'Number of loads of that volume',
     brix: 'Brix',
     rate: 'Rate',
     rateBasis: 'Rate basis',
@@ -19,7 +22,7 @@ export const ROLES = {
     method: 'Payment method',
     note: 'Note',
   },
-  payments: { ...WHEN, supplier: 'Supplier', paid: 'Amount paid', method: 'Method or note' },
+  payments: { ...WHEN, ...WHO, paid: 'Amount paid', method: 'Method or note' },
   barrels: {
     ...WHEN,
     lot: 'Lot code',
