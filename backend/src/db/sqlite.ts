@@ -33,7 +33,14 @@ function keepingStatements(connection: Sqlite.Database): SqliteDatabase {
     sizeCalculation: (_statement, sql) => sql.length,
     memoMethod: (sql) => connection.prepare(sql),
   });
-  return { prepare: (sql) => statements.memo(sql), close: () => connection.close() };
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => connection.close(),
+    // SQLite rolls back by itself on a full disk. Unless Kysely sees that, its own rollback fails and hides the cause.
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
 }
 
 export function sqliteDialect(file: string): Dialect {
