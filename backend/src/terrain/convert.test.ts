@@ -48,6 +48,7 @@ const statePlane = (more = {}) => ({
 test.each(
   Object.entries({
     UTM: {},
+    'big-endian strips': { isBigEndian: true, cells: 300 },
     'UTM that also names its geographic system': {
       geoKeys: projected(26918, { [GEO_KEY.geographic]: 4269 }),
     },

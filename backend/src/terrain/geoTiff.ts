@@ -50,7 +50,6 @@ async function refuseCutShort(image: GeoTIFFImage, size: number): Promise<void> 
   const chunks =
     Math.ceil(image.getWidth() / image.getTileWidth()) * Math.ceil(image.getHeight() / image.getTileHeight());
 
-  // One by one, because geotiff reads the whole list of a big-endian file in the wrong byte order.
   for (let at = 0; at < chunks; at++) {
     const start = Number(await tags.loadValueIndexed(`${kind}Offsets`, at));
     const length = Number(await tags.loadValueIndexed(`${kind}ByteCounts`, at));
@@ -59,6 +58,8 @@ async function refuseCutShort(image: GeoTIFFImage, size: number): Promise<void> 
 }
 
 async function describe(tiff: GeoTIFF, size: number, givenUnit?: HeightUnit): Promise<ElevationFile> {
+  // geotiff reads a list that it has put off in the wrong byte order, if the file is big-endian.
+  tiff.parser.eager = !tiff.littleEndian;
   const image = await tiff.getImage();
   if (!(image.getWidth() > 0 && image.getHeight() > 0)) throw refusal(DAMAGED);
   if (image.getSamplesPerPixel() > 2) throw refusal(`is a colour picture, ${NOT_ELEVATION}`);
@@ -71,6 +72,9 @@ async function describe(tiff: GeoTIFF, size: number, givenUnit?: HeightUnit): Pr
   }
   if (Math.max(image.getWidth(), image.getHeight()) > MAX_SIDE_CELLS) {
     throw refusal(`is over ${formatNumber(MAX_SIDE_CELLS)} cells on a side. Crop it to your area.`);
+  }
+  if (!tiff.littleEndian && ((await image.getFileDirectory().loadValue('Predictor')) ?? 1) > 1) {
+    throw refusal('is big-endian and has a predictor, which cannot be read. Save it with no predictor.');
   }
   await refuseCutShort(image, size);
 

@@ -15,6 +15,8 @@ export interface RasterOptions {
   /** Moves the raster east by this many cells. */
   shift?: number;
   bits?: 8 | 32;
+  /** Written as Java tools do: big-endian, with a strip for each row. */
+  isBigEndian?: boolean;
   noData?: string;
   /** GDAL's band metadata, such as `{ UNITTYPE: 'ft' }`. */
   band?: Record<string, string>;
@@ -37,29 +39,38 @@ const TIFF_TYPES: Record<string, number> = { Buffer: 2, Uint16Array: 3, Uint32Ar
 
 type Tag = [number, Buffer | Uint16Array | Uint32Array | Float64Array];
 
-/** A little-endian TIFF: its header, its tags, their longer values, then one strip of `pixels`. */
-function tiffOf(given: Tag[], pixels: Buffer): Buffer {
-  const stripOffset = new Uint32Array(1);
-  const tags = [...given, [273, stripOffset] as Tag, [279, Uint32Array.of(pixels.length)] as Tag].sort(
+/** A TIFF: its header, its tags, their longer values, then `pixels` in strips of equal size. */
+function tiffOf(
+  given: Tag[],
+  pixels: Uint8Array | Float32Array,
+  strips: number,
+  isBigEndian: boolean,
+): Buffer {
+  function bytesOf(values: Tag[1] | typeof pixels): Buffer {
+    const bytes = Buffer.copyBytesFrom(values);
+    const size = values.BYTES_PER_ELEMENT;
+    return isBigEndian && size > 1 ? bytes[`swap${(size * 8) as 16 | 32 | 64}`]() : bytes;
+  }
+  const short = (...values: number[]): Buffer => bytesOf(Uint16Array.from(values));
+  const word = (value: number): Buffer => bytesOf(Uint32Array.of(value));
+  const stripBytes = pixels.byteLength / strips;
+  const offsets = new Uint32Array(strips);
+  const tags = [...given, [273, offsets] as Tag, [279, new Uint32Array(strips).fill(stripBytes)] as Tag].sort(
     ([one], [other]) => one - other,
   );
-  const head = Buffer.alloc(14 + 12 * tags.length);
   const long = tags.map(([, values]) => values).filter((values) => values.byteLength > 4);
-  stripOffset[0] = long.reduce((size, values) => size + values.byteLength, head.length);
-  head.write('II*\0\x08', 'latin1');
-  head.writeUInt16LE(tags.length, 8);
-  const bytesOf = (values: Tag[1]): Buffer =>
-    Buffer.from(values.buffer, values.byteOffset, values.byteLength);
-  let next = head.length;
-  tags.forEach(([tag, values], index) => {
-    const at = 10 + 12 * index;
-    head.writeUInt16LE(tag, at);
-    head.writeUInt16LE(TIFF_TYPES[values.constructor.name]!, at + 2);
-    head.writeUInt32LE(values.length, at + 4);
-    if (values.byteLength <= 4) bytesOf(values).copy(head, at + 8);
-    else head.writeUInt32LE((next += values.byteLength) - values.byteLength, at + 8);
-  });
-  return Buffer.concat([head, ...long.map(bytesOf), pixels]);
+  let next = 14 + 12 * tags.length;
+  const start = long.reduce((size, values) => size + values.byteLength, next);
+  offsets.set(offsets.map((_, index) => start + index * stripBytes));
+  const entries = tags.flatMap(([tag, values]) => [
+    short(tag, TIFF_TYPES[values.constructor.name]!),
+    word(values.length),
+    values.byteLength <= 4
+      ? Buffer.concat([bytesOf(values)], 4)
+      : word((next += values.byteLength) - values.byteLength),
+  ]);
+  const header = [Buffer.from(isBigEndian ? 'MM' : 'II'), short(42), word(8), short(tags.length)];
+  return Buffer.concat([...header, ...entries, word(0), ...long.map(bytesOf), bytesOf(pixels)]);
 }
 
 /** A made-up GeoTIFF for tests and benchmarks: 200 cells of 2 m in UTM unless told otherwise. */
@@ -73,6 +84,7 @@ export function testRaster(options: RasterOptions): Buffer<ArrayBuffer> {
     cells = 200,
     shift = 0,
     bits = 32,
+    isBigEndian = false,
     noData = '-9999',
     band = {},
   } = { ...UTM_18, ...options };
@@ -102,7 +114,7 @@ export function testRaster(options: RasterOptions): Buffer<ArrayBuffer> {
     259: 1,
     262: 1,
     277: 1,
-    278: cells,
+    278: isBigEndian ? 1 : cells,
     339: bits === 8 ? 1 : 3,
   };
   const tags: Tag[] = [
@@ -113,5 +125,5 @@ export function testRaster(options: RasterOptions): Buffer<ArrayBuffer> {
     [42112, Buffer.from(`<GDALMetadata>${items.join('')}</GDALMetadata>\0`)],
     [42113, Buffer.from(`${noData}\0`)],
   ];
-  return Buffer.from(tiffOf(tags, Buffer.from(values.buffer)));
+  return Buffer.from(tiffOf(tags, values, isBigEndian ? cells : 1, isBigEndian));
 }
