@@ -88,7 +88,11 @@ export class Gatherer {
   }
 
   private addLine(shape: Shape, filePoints: LinePoint[], name: string, properties: Properties): void {
-    const lineKind = properties.choice('kind', lineSchema.shape.lineKind.options, 'mainline');
+    const lineKind = properties.choice(
+      'kind',
+      lineSchema.shape.lineKind.options,
+      /^lateral$/i.test(properties.text(20, 'type')) ? 'lateral' : 'mainline',
+    );
     const diameterIn = properties.number(
       'diameterIn',
       lineSchema.shape.diameterIn,

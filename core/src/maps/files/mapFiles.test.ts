@@ -207,3 +207,39 @@ describe('bad files', () => {
     );
   });
 });
+
+describe('as other programs save them', () => {
+  const path = {
+    type: 'LineString',
+    coordinates: [
+      [-72.8, 44.5],
+      [-72.8, 44.501],
+    ],
+  };
+
+  test.each([
+    [
+      { Diameter: '1 1/4"', Taps: '1,000' },
+      { diameterIn: 1.25, taps: 1000 },
+    ],
+    [{ DIA: '3/4 in' }, { diameterIn: 0.75 }],
+    [
+      { type: 'Lateral', diameterIn: '5/16' },
+      { lineKind: 'lateral', diameterIn: 0.3125 },
+    ],
+  ])('a line with %j', (properties, line) => {
+    expect(read(geoJson(path, properties))).toMatchObject({ document: { lines: [line] }, findings: [] });
+  });
+
+  test('a KMZ with a file for each layer', () => {
+    const links =
+      '<kml><Document><NetworkLink><Link><href>layers/a.kml</href></Link></NetworkLink></Document></kml>';
+    const { document } = read(zipSync({ 'doc.kml': strToU8(links), 'layers/a.kml': strToU8(KML) }));
+    expect(document.lines).toEqual(read(KML).document.lines);
+  });
+
+  test('latitude first is refused', () => {
+    const coordinates = path.coordinates.map(([lon, lat]) => [lat, lon]);
+    expect(() => read(geoJson({ ...path, coordinates }))).toThrow('latitudes and longitudes exchanged');
+  });
+});

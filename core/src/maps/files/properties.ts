@@ -3,6 +3,23 @@ import { numberIn } from './positions';
 
 const squeezed = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
 
+/** What a column is often called instead. A shapefile cuts names to ten letters. */
+const OTHER_KEYS: Record<string, string[]> = {
+  diameterIn: ['diameter', 'diametre', 'diamètre', 'diam', 'dia', 'pipesize'],
+  tapsPerAcre: ['tapsperacr'],
+  taps: ['entailles'],
+};
+
+/** Also `1,000`, and inches as pipe is sold: `3/4`, `1 1/4"`, `1-1/2 in`. */
+function figureIn(value: unknown): number {
+  if (typeof value !== 'string') return numberIn(value);
+  const text = value.trim().replace(/ ?(["”″]|in\.?|inch(es)?|po)$/i, '');
+  const [, whole = 0, over, under] = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/.exec(text) ?? [];
+  return under
+    ? Number(whole) + Number(over) / Number(under)
+    : numberIn(text.replace(/^([1-9]\d{0,2}),(\d{3})$/, '$1$2'));
+}
+
 /** Text that a record will accept, from whatever the file held. */
 export function textIn(value: unknown, maxLength: number): string {
   const text = typeof value === 'string' || typeof value === 'number' ? String(value) : '';
@@ -29,7 +46,7 @@ export class Properties {
   }
 
   number<Value extends number | null>(key: string, schema: z.ZodType<Value>, fallback: Value): Value {
-    return this.read(key, fallback, (value) => schema.safeParse(numberIn(value)).data);
+    return this.read(key, fallback, (value) => schema.safeParse(figureIn(value)).data);
   }
 
   choice<Value extends string | boolean>(key: string, options: readonly Value[], fallback: Value): Value {
@@ -38,7 +55,9 @@ export class Properties {
   }
 
   private read<Value>(key: string, fallback: Value, parse: (value: unknown) => Value | undefined): Value {
-    const value = this.values.get(squeezed(key));
+    const value = [squeezed(key), ...(OTHER_KEYS[key] ?? [])]
+      .map((each) => this.values.get(each))
+      .find((each) => each !== undefined);
     if (value === undefined) return fallback;
     const parsed = parse(value);
     if (parsed === undefined) this.onUnreadable(key, textIn(value, 40), String(fallback ?? 'none'));

@@ -25,22 +25,23 @@ function refuseLarge(bytes: number): void {
   }
 }
 
-function kmlInside(zip: Uint8Array): Uint8Array {
+/** GDAL's `doc.kml` only links to one more for each layer. */
+function kmlsInside(zip: Uint8Array): Uint8Array[] {
   let total = 0;
   const files = unzipSync(zip, {
     filter: ({ name, originalSize }) => {
-      if (!/\.kml$/i.test(name)) return false;
+      if (!/\.kml$/i.test(name) || name.startsWith('__MACOSX/')) return false;
       refuseLarge((total += originalSize));
       return true;
     },
   });
-  const kml = files['doc.kml'] ?? Object.values(files)[0];
-  if (!kml) throw new MapFileError('is a zip with no KML inside. Save a shapefile as GeoJSON or KML first.');
-  return kml;
+  const kmls = Object.values(files);
+  if (kmls.length === 0)
+    throw new MapFileError('is a zip with no KML inside. Save a shapefile as GeoJSON or KML first.');
+  return kmls;
 }
 
-function textOf(file: Uint8Array): string {
-  const bytes = file[0] === 0x50 && file[1] === 0x4b ? kmlInside(file) : file;
+function textOf(bytes: Uint8Array): string {
   const declaresLatin1 = /encoding=["'](iso-8859-1|windows-1252)/i.test(
     strFromU8(bytes.subarray(0, 100), true),
   );
@@ -49,6 +50,13 @@ function textOf(file: Uint8Array): string {
 
 function contentsOf(content: string | Uint8Array): FileContents {
   refuseLarge(content.length);
+  if (typeof content === 'string' || content[0] !== 0x50 || content[1] !== 0x4b)
+    return contentsOfText(content);
+  const layers = kmlsInside(content).map(contentsOfText);
+  return { ...layers[0]!, shapes: layers.flatMap(({ shapes }) => shapes) };
+}
+
+function contentsOfText(content: string | Uint8Array): FileContents {
   const text = (typeof content === 'string' ? content : textOf(content)).trim();
   if (text === '') throw new MapFileError('is empty.');
   if (/^.{0,3}[<{]\0/s.test(text)) throw new MapFileError('is saved as UTF-16. Save it as UTF-8.');
@@ -63,6 +71,13 @@ function mapFrom({ name, exported, shapes }: FileContents, fileName: string, new
     throw new MapFileError(
       'is in feet or metres, not latitude and longitude. Export it as WGS 84 (EPSG:4326).',
     );
+  }
+  // North America with its latitude first lands in Antarctica, where every length is wrong.
+  if (
+    positions.length > 0 &&
+    positions.every(([x, y]) => numberIn(y) < -60 && numberIn(x) > 30 && numberIn(x) < 60)
+  ) {
+    throw new MapFileError('has its latitudes and longitudes exchanged. Export it with the longitude first.');
   }
   const id = newId();
   const own = exportedMap.safeParse(exported).data;
