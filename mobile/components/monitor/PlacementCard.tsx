@@ -2,10 +2,11 @@ import { useMapDocument } from '@sugarhouse/client/maps/useMapDocument';
 import type { SiteEditor } from '@sugarhouse/client/monitoring/siteEditor';
 import type { LiveSite } from '@sugarhouse/client/monitoring/siteSource';
 import { useRecords } from '@sugarhouse/client/store/hooks';
+import { compareNames } from '@sugarhouse/core/bom/wording';
 import { featureName, LINE_KIND_NAMES, PIN_TYPE_NAMES } from '@sugarhouse/core/maps/names';
 import type { Sensor } from '@sugarhouse/core/monitoring/site';
 import type { Line, MapDocument, Pin } from '@sugarhouse/core/records/map';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/overlays';
 import { PickerField } from '@/components/ui/PickerField';
@@ -18,51 +19,49 @@ interface Props {
   editor: SiteEditor;
 }
 
-const byName = (one: { name: string }, other: { name: string }): number =>
-  one.name.localeCompare(other.name, undefined, { numeric: true });
+const byName = (one: { name: string }, other: { name: string }): number => compareNames(one.name, other.name);
 
-/** Only vacuum colours a line. Nameless laterals run to thousands, and could not be told apart in a list. */
-function placesFor({ kind, atPump }: Sensor, { lines, pins }: MapDocument): (Line | Pin)[] {
-  const watchable =
-    kind === 'vacuum' && !atPump
-      ? lines.filter((line) => line.lineKind === 'mainline' || line.name !== '')
-      : [];
-  return [...watchable.sort(byName), ...[...pins].sort(byName)];
+const optionsOf = (features: readonly (Line | Pin)[]) =>
+  [...features].sort(byName).map((feature) => ({
+    feature,
+    value: feature.id,
+    label: featureName(feature),
+    detail:
+      feature.kind === 'line' ? LINE_KIND_NAMES[feature.lineKind] : `${PIN_TYPE_NAMES[feature.type]} pin`,
+  }));
+
+/** Sorted once for all sensors. Nameless laterals run to thousands, and could not be told apart in a list. */
+function placesOn({ lines, pins }: MapDocument) {
+  const none = { feature: undefined, value: '', label: 'Not on the map' };
+  const lineOptions = optionsOf(lines.filter((line) => line.lineKind === 'mainline' || line.name !== ''));
+  const pinOptions = optionsOf(pins);
+  return { pins: [none, ...pinOptions], linesAndPins: [none, ...lineOptions, ...pinOptions] };
 }
 
 function SensorPlaces({ site, editor, mapId }: Props & { mapId: string }): ReactNode {
   const document = useMapDocument(mapId);
+  const places = useMemo(() => document && placesOn(document), [document]);
   const place = useAction((sensor: Sensor, feature?: Line | Pin) =>
     editor.placeSensor(sensor.id, {
       lineId: feature?.kind === 'line' ? feature.id : null,
       pinId: feature?.kind === 'pin' ? feature.id : null,
     }),
   );
-  if (document === undefined) return <RecordsLoading />;
-  if (document === null) return <Text variant="caption">This map has not synced to this device yet.</Text>;
+  if (places === undefined) return <RecordsLoading />;
+  if (places === null) return <Text variant="caption">This map has not synced to this device yet.</Text>;
 
   return site.sensors.map((sensor) => {
-    const places = placesFor(sensor, document);
-    const options = places.map((feature) => ({
-      value: feature.id,
-      label: featureName(feature),
-      detail:
-        feature.kind === 'line' ? LINE_KIND_NAMES[feature.lineKind] : `${PIN_TYPE_NAMES[feature.type]} pin`,
-    }));
+    // Only vacuum colours a line.
+    const options = sensor.kind === 'vacuum' && !sensor.atPump ? places.linesAndPins : places.pins;
     return (
       <PickerField
         key={sensor.id}
         label={sensor.name}
         placeholder="Not on the map"
-        options={[{ value: '', label: 'Not on the map' }, ...options]}
+        options={options}
         value={sensor.lineId ?? sensor.pinId ?? ''}
         disabled={place.isBusy}
-        onChange={(id) =>
-          place.run(
-            sensor,
-            places.find((feature) => feature.id === id),
-          )
-        }
+        onChange={(id) => place.run(sensor, options.find(({ value }) => value === id)?.feature)}
       />
     );
   });
