@@ -1,7 +1,9 @@
 import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
+import { sumOf } from '../arithmetic';
 import { listMaterials } from '../bom/list/materials';
 import { readNetwork } from '../bom/network/network';
+import { areaFigures } from '../maps/areaFigures';
 import { documentBounds, featuresOf, positionsOf, type Feature } from '../maps/document';
 import { unsaved } from '../maps/makers';
 import type { LinePoint, MapDocument } from '../records/map';
@@ -27,6 +29,8 @@ const FINER: Fineness[] = [
 ];
 /** Eight frames, or two seconds of scanning. */
 export const QUICK_SCAN_BYTES = 2000;
+/** A list takes time for each tap, and is worked out up to five times before the code shows. */
+const MAX_COMPARED_TAPS = 10_000;
 
 const columns = z.array(z.array(z.unknown())).min(1);
 const listSchema = z.tuple([
@@ -65,7 +69,7 @@ const columnsOf = (kind: Feature['kind'], features: readonly Feature[]): unknown
 
 function packAt(copy: MapDocument, least: Fineness): Uint8Array {
   const features = featuresOf(copy);
-  const pointCount = features.reduce((sum, feature) => sum + positionsOf(feature).length, 0);
+  const pointCount = sumOf(features, (feature) => positionsOf(feature).length);
   if (features.length > MAX_SHARED_FEATURES || pointCount > MAX_SHARED_POINTS)
     throw new Error(TOO_LARGE_TO_PACK);
 
@@ -82,8 +86,7 @@ function packAt(copy: MapDocument, least: Fineness): Uint8Array {
   ];
   const shapes = features.map((feature) => shapeOf(feature, stretch, least));
   const sections = [strToU8(JSON.stringify(list)), ...writeShapes(shapes, stretch)];
-  if (sections.reduce((sum, { length }) => sum + length, 0) > MAX_PACKED_BYTES)
-    throw new Error(TOO_LARGE_TO_PACK);
+  if (sumOf(sections, ({ length }) => length) > MAX_PACKED_BYTES) throw new Error(TOO_LARGE_TO_PACK);
   return wrapSections(sections);
 }
 
@@ -99,7 +102,8 @@ export const listReading = (document: MapDocument): string =>
  */
 export function packMap(copy: MapDocument): Uint8Array {
   let packed = packAt(copy, COARSEST);
-  if (packed.length > QUICK_SCAN_BYTES) return packed;
+  const taps = sumOf(copy.areas, (area) => areaFigures(area).estTaps);
+  if (packed.length > QUICK_SCAN_BYTES || taps > MAX_COMPARED_TAPS) return packed;
   const wanted = listReading(copy);
   for (const least of FINER) {
     if (listReading(unpackMap(packed)) === wanted) break;
