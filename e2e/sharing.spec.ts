@@ -3,7 +3,7 @@ import { testRaster } from '@sugarhouse/backend/terrain/testRaster';
 import { qrMarkup } from '@sugarhouse/client/sharing/qrMarkup';
 import { priceRecord } from '@sugarhouse/core/bom/ownRecords';
 import { area, box, line, pin, woods } from '@sugarhouse/core/bom/testWoods';
-import { recordsOf } from '@sugarhouse/core/maps/document';
+import { featuresOf, recordsOf } from '@sugarhouse/core/maps/document';
 import { writeGeoJson } from '@sugarhouse/core/maps/files/writeGeoJson';
 import { wanderingWoods } from '@sugarhouse/core/sharing/testMaps';
 import sharp from 'sharp';
@@ -178,7 +178,7 @@ test('a typed ID waits for signal, a link opens in a browser, and an ended code 
   server,
   newDevice,
 }) => {
-  await ownerOfHome(page, server);
+  const accountId = await ownerOfHome(page, server);
   await page.goto('/maps/woods/share');
   const first = await page.getByTestId('share-id').innerText();
   const sheet = await download(page, /^Save the sheet/);
@@ -213,9 +213,18 @@ test('a typed ID waits for signal, a link opens in a browser, and an ended code 
   await typeCode(guest, second);
   await expect(shown(guest, 'Read-only copy, shared with you.')).toBeVisible();
 
+  // An emptied map keeps its link, so the link's controls must stay.
+  await seedRecords(
+    server,
+    accountId,
+    featuresOf(HOME).map((feature) => ({ ...feature, deleted: true })),
+  );
+  await page.reload();
+  await expect(shown(page, /whatever you draw on it/)).toBeVisible();
   await press(page, 'Stop sharing');
   await confirm(page, 'Stop sharing');
-  await expect(shown(page, 'Not shared')).toBeVisible();
+  await expect(shown(page, 'Nothing to share yet')).toBeVisible();
+  await seedRecords(server, accountId, featuresOf(HOME));
   await page.reload();
   await expect(page.getByRole('button', { name: 'Start sharing' })).toBeVisible();
   await guest.goto('/maps');

@@ -6,6 +6,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { printAsync } from 'expo-print';
 import { App } from '@/App';
 import { runtime } from '@/services/runtime';
+import { terrainDevice } from '@/services/terrainDevice';
 
 const mockDrawn = new Set();
 jest.mock(
@@ -60,4 +61,12 @@ test('a phone shows and prints a moving code, and its scanner reads those frames
   await screen.findByText(/^Read-only copy/, {}, SLOW);
   await screen.findByText('Duplicate', {}, SLOW);
   expect(notificationAsync).toHaveBeenLastCalledWith('success');
+});
+
+test('a phone removes one share’s terrain files, and keeps its own', async () => {
+  const { cache } = terrainDevice;
+  const keys = ['share/heights/1', 'own/heights/1'];
+  for (const key of keys) await cache.write(key, 'stamp', Uint8Array.of(1));
+  await cache.removeFolder('share');
+  expect(await Promise.all(keys.map(cache.stampOf))).toEqual([null, 'stamp']);
 });

@@ -31,7 +31,7 @@ export interface ShareView {
   explanation: string;
   /** Says that the map has a live link. Null if it has none. */
   notice: string | null;
-  /** Null where only the no-signal way is open: a guest's map, or the sample. */
+  /** Null where there is no choice: a guest's map, the sample, or an empty map. */
   chooseWay: ((way: ShareWay) => void) | null;
   /** Exactly what a receiver gets. */
   copy: MapDocument;
@@ -125,7 +125,7 @@ export function useShare(document: MapDocument, onOpening: OnOpening): ShareView
     way,
     explanation: way === 'link' ? LINK_EXPLANATION : explainFrames(chosen || isReadOnly ? null : whyNoLink),
     notice: isShared ? SHARED_NOTICES[way] : null,
-    chooseWay: canLink ? chooseWay : null,
+    chooseWay: canLink && !isEmpty ? chooseWay : null,
     copy,
     noteCount: document.pins.filter(({ note }) => note !== '').length,
     withNotes,

@@ -49,9 +49,10 @@ export const explainFrames = (whyNoLink: string | null): string =>
 /** What a receiver will and will not see. */
 export function describeShare(copy: MapDocument, way: ShareWay): { seen: string[]; unseen: string } {
   const ownTerrain = way === 'link' ? ['Your terrain around this map'] : [];
+  const contents = formatContents(copy);
   return {
     seen: [
-      `${formatContents(copy)}, with their figures`,
+      contents ? `${contents}, with their figures` : 'The map’s name, and whatever you draw on it',
       ...(copy.map.terrain === 'sample' ? ['The simulated hillside'] : ownTerrain),
       'The bill of materials, by their own tubing numbers',
     ],
