@@ -39,6 +39,17 @@ test.each([
     'Date,Quantity,Unit\n3/14/2026,400,gal\n3/15/2026,1000,L',
     ['03-14 own 400 null', '03-15 own 264 null'],
   ],
+  [
+    'imperial gallons in the title',
+    'In imperial gallons\nDate,Gallons\n3/14/2026,100',
+    ['03-14 own 120 null'],
+  ],
+  [
+    'gal under Canadian gallons',
+    'Date,Canadian gallons\n3/14/2026,100 gal\n3/14/2026,100 US gal',
+    ['03-14 own 120 null', '03-14 own 100 null'],
+  ],
+  ['a due date', 'Due date,Delivery date,Gallons\n5/1/2026,3/14/2026,400', ['03-14 own 400 null']],
   ['a count of trips', 'Date,Loads,Gal/load\n3/14/2026,2,275', ['03-14 own 550 null']],
   ['a count beside the day’s gallons', 'Date,Loads,Gallons\n3/14/2026,2,550', ['03-14 own 550 null']],
   [
@@ -65,6 +76,12 @@ test.each([
   ['a status of unpaid', 'Amount,Status', '120,Unpaid', {}, 12_000],
   ['a cheque number under Paid', 'Amount,Paid', '120,1042', { paidNumbers: 'cheques' }, 0],
   ['a round sum under Paid', 'Amount,Paid', '120,100', { paidNumbers: 'amounts' }, 2000],
+  ['what is still due after Paid', 'Total,Paid,Due', '$120,$100,$20', {}, 2000],
+  ['an amount to be paid', 'To be paid', '120', {}, 12_000],
+  ['a tick under Not paid', 'Amount,Not paid', '120,x', {}, 12_000],
+  ['a cheque that is pending', 'Amount,Paid', '120,Check pending', {}, 12_000],
+  ['pay in syrup', 'Amount,Paid in syrup (gal)', '120,4.5', {}, 12_000],
+  ['a rate for 100 gallons', 'Rate ($/100 gal)', '30', {}, 12_000],
   ['pay after hauling', 'Amount,Hauling,Net pay', '120,10,110', {}, 11_000],
   ['formulas saved as 0', '$/gal,Amount', '0.30,0', { zeroValue: 'rate' }, 12_000],
 ])('the balance with %s', (_, headings, cells, answers, owed) => {
@@ -79,6 +96,12 @@ test.each([
   ['Date,Supplier,Gallons,Price/gal,Amount\n3/14/2026,Ann,400,0.30,210', 'does not give the value $210.00'],
   ['Date,Supplier,Gallons,Amount,Notes\n3/14/2026,Ann,400,120,paid cash', '“paid cash” may mean paid'],
   ['Date,Supplier,Gallons,Amount,Check #\n3/14/2026,Ann,400,120,1042', '“1042” may mean paid'],
+  ['Date,Supplier,Gallons,Amount\nBalance forward,Ann,,250\n3/14/2026,Ann,400,120', 'is carried over'],
+  ['Date,Supplier,Gallons,Amount\n3/14/2026,Ann,400,120\nAll paid in full', 'no payment is made of it'],
+  [
+    `Date,Total gallons${[100, 250, 400, 720, 900].map((sum) => `\n3/14/2026,${sum}`).join('')}`,
+    'only rises',
+  ],
   ['Date,Fournisseur,Gallons\n2026-03-14,Côté,400', 'often imperial'],
   ['Date,Supplier,Sap (lbs),Brix\n3/14/2026,Ann,3360,2', '“Sap (lbs)” is not in gallons'],
   ['Date,Quantity,Unit\n3/14/2026,4,bbl\n3/14/2026,4,gal', '“bbl” is not gallons'],
@@ -86,6 +109,10 @@ test.each([
   ['2024 season\nDate,Gallons\n3/14/2026,400', 'The title says 2024, but the dates are in the 2026 season.'],
 ])('%j is remarked on', (file, message) => {
   expect(problemsOf(plan(file))).toEqual([expect.stringContaining(message)]);
+});
+
+test('a lone Due after Paid is asked about', () => {
+  expect(openIds(plan('Date,Supplier,Gallons,Paid,Due\n3/14/2026,Ann,400,$100,$20'))).toContain('column.1.E');
 });
 
 test('an edited copy of a sheet is remarked on', () => {

@@ -6,7 +6,7 @@ import { describeRow } from './describeRow';
 import type { TablePreview } from './protocol';
 import { withoutRepeats, type ReadTable } from './repeatedTables';
 import { readRows, type RecordRow } from './rows/readRows';
-import { noticeOtherYear, noticeParts } from './rows/tableNotices';
+import { noticeOtherYear, noticeParts, noticeRunningTotals } from './rows/tableNotices';
 import { TableReader, type Reading } from './rows/tableReader';
 import {
   clipped,
@@ -130,6 +130,7 @@ function readTable(table: Table, preview: TablePreview, name: string, reading: R
   const reader = new TableReader(reading, table, { id: preview.id, name, guesses: preview.guesses }, roles);
   const records = readRows(reader, kind);
   noticeParts(reader, unread);
+  noticeRunningTotals(reader);
   noticeOtherYear(reader, records);
   preview.examples = records
     .slice(0, EXAMPLES)

@@ -15,7 +15,7 @@ export const VOLUME_UNITS = {
   imperial: {
     label: 'Imperial gallons',
     perStored: LITRES_PER_GALLON / LITRES_PER_IMPERIAL_GALLON,
-    words: /\b((imp|imperial|uk) gal(lon)?s?|gal(lon)?s? (imp\w*|uk))\b/,
+    words: /\b((imp|imperial|uk|canadian|cdn) gal(lon)?s?|gal(lon)?s? (imp\w*|uk|canadi\w+|cdn))\b/,
   },
   gal: { label: 'US gallons', perStored: 1, words: /\b(us )?gal(l?ons?|s)?( us)?\b|^g$/ },
   L: { label: 'Litres', perStored: LITRES_PER_GALLON, words: /\b(l|lts?|ltrs?|lit(re|er|ro)s?)\b/ },

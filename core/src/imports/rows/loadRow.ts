@@ -30,9 +30,11 @@ const USUAL_MAX_CENTS = 100;
 const OFF_SEASON = /^\d{4}-0[6-9]/;
 const UNPAID = /^(no?|non|false|faux|unpaid|not( yet)?( paid)?|owed?|owing|due|pending|open|☐)$/i;
 const PAID =
-  /^(y|yes|oui|o|x|[✓✔☑√✅]\uFE0F?|true|vrai|ok|done)$|^(paid|pd|pay[eé]|settled|cash|comptant|che(ck|que)|ch?[kq]|e-?transfer|venmo)(?![a-z])|^#\s*\d+$/i;
+  /^(y|yes|oui|o|x|[✓✔☑√✅]\uFE0F?|true|vrai|ok|done)$|^(paid|pd|pay[eé]e?|settled|cash|comptant|che(ck|que)|ch?[kq]|e-?transfer|venmo)(?![a-z])|^#\s*\d+$/i;
 
-const SAYS_PAID = /(?<!not |non )\b(paid|pd|payé)(?![a-z])/i;
+const NOT_IN_FULL =
+  /\$|\b(pending|half|part\w*|some|most|to come|owe\w*|due|bounced|nsf|void|moiti|acompte)|\?/i;
+export const SAYS_PAID = /(?<!not |non )\b(paid|pd|payé)(?![a-z])/i;
 
 function readTime(reader: TableReader): string | null {
   const text = reader.text('time');
@@ -84,7 +86,7 @@ function readPaid(readers: RowReaders, load: LoadRow): PaymentRow[] {
     const payment = { supplierName, at: paidOn ?? day, amountCents: cents, method: methodOf(reader) };
     return [{ kind: 'payment', ...reader.source, doubts: [], ...payment }];
   }
-  if (isDated || isCheque || PAID.test(text) || (cents === null && paidOn)) {
+  if (isDated || isCheque || (PAID.test(text) && !NOT_IN_FULL.test(text)) || (cents === null && paidOn)) {
     const stated =
       /cash|comptant|che|\d|transfer|venmo/i.test(text) && !isDated ? clipped(oneLine(text), 80) : '';
     load.paidMark = { at: paidOn ?? day, method: methodOf(reader) || stated };

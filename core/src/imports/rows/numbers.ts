@@ -77,6 +77,13 @@ function sizeOf(reader: TableReader, quantity: Quantity): number {
 const sharesUnit = ({ heading }: Column, measure: MeasureName): boolean =>
   measure === 'weight' && unitNamedIn(wordsOf(heading), WEIGHT_UNITS) === undefined;
 
+const SAYS_US = /\b(us|americains?)\b/;
+
+/** Whether a heading or title has said which gallon a plain "gal" is. */
+const gallonsAreImperial = (reader: TableReader, { heading }: Column): boolean =>
+  !SAYS_US.test(wordsOf(heading)) &&
+  VOLUME_UNITS.imperial.words.test(`${wordsOf(heading)} | ${titleWords(reader.table)}`);
+
 function describeUnit(reader: TableReader, column: Column, measure: MeasureName): Choice {
   const { units, [reader.reading.system]: usual } = MEASURES[measure];
   const namedIn = (words: string): string | undefined => unitNamedIn(words, units);
@@ -88,13 +95,16 @@ function describeUnit(reader: TableReader, column: Column, measure: MeasureName)
   // A lone L in a title is more often an initial.
   const inTitle = namedIn(titleWords(reader.table).replace(/\b\w\w?\b(?<!lb|kg)/g, ''));
   const hasOtherUnit = measure === 'volume' && NOT_VOLUMES.test(wordsOf(column.heading));
-  const stated = inHeadings ?? (hasOtherUnit ? undefined : (inTitle ?? inTheirCells));
+  const stated =
+    measure === 'volume' && gallonsAreImperial(reader, column) && inHeadings === 'gal'
+      ? 'imperial'
+      : (inHeadings ?? (hasOtherUnit ? undefined : (inTitle ?? inTheirCells)));
   const name = column.heading && !sharesUnit(column, measure) ? quoted(column.heading) : measure;
   const isAsked = !stated && (hasOtherUnit || inCells.size > 0 || reader.column('unit') !== undefined);
   if (!stated && !isAsked)
     reader.notice(`The file gives no unit of ${measure}. Check the unit that was taken.`);
   const headings = wordsOf(reader.table.headings.join(' '));
-  if (stated === 'gal' && FRENCH.test(headings) && !/\b(us|americains?)\b/.test(headings))
+  if (stated === 'gal' && FRENCH.test(headings) && !SAYS_US.test(headings))
     reader.notice(
       'Gallons in Quebec are often imperial, a fifth larger than US gallons. Check the unit that was taken.',
     );
@@ -146,7 +156,9 @@ export function readMeasure(
   ) {
     reader.doubts.push(`${quoted(text)} is read as ${formatNumber(size, 3)}.`);
   }
-  const { perStored } = units[ownUnit ?? unitOf(reader, column, measure)]!;
+  const isColumnsGallon =
+    ownUnit === 'gal' && !SAYS_US.test(quantity.after) && gallonsAreImperial(reader, column);
+  const { perStored } = units[ownUnit && !isColumnsGallon ? ownUnit : unitOf(reader, column, measure)]!;
   return perStored === 1 ? size : withoutConversionNoise(size / perStored);
 }
 
@@ -162,7 +174,7 @@ export function readCents(reader: TableReader, role: Role): number | null | unde
   return Math.abs(dollars) > MAX_DOLLARS ? undefined : Math.round(Number((dollars * 100).toPrecision(13)));
 }
 
-/** A price in dollars for each unit, which may be written in cents. Null if there is none to read. */
+/** A price in dollars for each unit, which may be written in cents or for each 100. Null if there is none to read. */
 export function readUnitPrice(reader: TableReader, role: Role): number | null {
   const column = reader.column(role);
   const text = textOf(reader.cell(column));
@@ -174,7 +186,9 @@ export function readUnitPrice(reader: TableReader, role: Role): number | null {
   }
   const isCents =
     /¢|\bcents?\b/.test(`${quantity.after} ${column.heading.toLowerCase()}`) || /^c\b/.test(quantity.after);
-  return isCents ? Number((quantity.value / 100).toPrecision(12)) : quantity.value;
+  const per = /(?:\/|per |par ) ?(100|1[, ]?000)\b/i.exec(column.heading)?.[1]?.replace(/\D/, '');
+  const divisor = (isCents ? 100 : 1) * Number(per ?? 1);
+  return divisor === 1 ? quantity.value : Number((quantity.value / divisor).toPrecision(12));
 }
 
 /**

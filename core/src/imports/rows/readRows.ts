@@ -6,7 +6,7 @@ import { looksLikeRecord, type Row } from '../tables/findTables';
 import type { Role, TableKind } from '../tables/roles';
 import { readBarrelRow, type BarrelRow } from './barrelRow';
 import { DateReader } from './dates';
-import { readLoadRow, type LoadRow } from './loadRow';
+import { readLoadRow, SAYS_PAID, type LoadRow } from './loadRow';
 import { readPaymentRow, type PaymentRow } from './paymentRow';
 import type { RowReaders } from './rowReaders';
 import { SupplierReader } from './supplierName';
@@ -23,6 +23,8 @@ const READERS: Record<TableKind, (readers: RowReaders) => RecordRow[]> = {
 
 const SUM = /\b((sub|sous)?totals?|totaux|sum|somme)\b/;
 const OTHER_SUMMARY = /\b(average|avg|mean|moyenne|balance|solde|ytd)\b/;
+const CARRIED_OVER =
+  /\b(balance (forward|fwd|b per f)|(opening|previous|prior) balance|solde (reporte|anterieur|precedent))\b/;
 const JUST_A_TOTAL = /^((grand|sub|sous|daily|day|weekly|week|monthly|month|season)[ -]?)?totals?:?$/i;
 const ENDS_IN_TOTAL = /totals?( \d{4})?:? ?$/i;
 const VOID = /^\W*(void(ed)?|cancell?ed|annul[eé]e?)\W*$/i;
@@ -107,6 +109,13 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
     const words = wordsOf(rowText(reader.text('date') === '' ? row : { ...row, cells: noteless }));
     const isBare = reader.text('date') === '' && reader.text('supplier') === '';
     const isSum = isDatedTotal || SUM.test(words) || (isBare && totals.isSumOfRowsAbove());
+    if (CARRIED_OVER.test(words) && /[1-9]/.test(words)) {
+      report.leaveOut(
+        reader.source,
+        `${quoted(rowText(row))} is carried over, and is in no balance here. Import the season that it comes from.`,
+      );
+      return true;
+    }
     if (isSum || OTHER_SUMMARY.test(words)) {
       report.passOver(reader.source, `Total: ${quoted(rowText(row))}`);
       if (isSum && waiting.size === 0) totals.check();
@@ -116,7 +125,9 @@ export function readRows(reader: TableReader, kind: TableKind): RecordRow[] {
     const hasFigures =
       texts.length > 1 ? /\d/.test(words) : quantities.some((column) => parseQuantity(reader.cell(column)));
     if (hasFigures || row.cells.some(looksLikeDate)) return false;
-    report.passOver(reader.source, `Title or remark: ${quoted(rowText(row))}`);
+    if (kind === 'loads' && SAYS_PAID.test(words))
+      report.leaveOut(reader.source, `${quoted(rowText(row))} is a remark, so no payment is made of it.`);
+    else report.passOver(reader.source, `Title or remark: ${quoted(rowText(row))}`);
     followTitle(reader, row.number, rowText(row));
     return true;
   }

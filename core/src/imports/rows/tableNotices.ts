@@ -6,7 +6,9 @@ import { ROLES } from '../tables/roles';
 import type { RecordRow } from './readRows';
 import type { TableReader } from './tableReader';
 
+const PRINTED_ON = /\b(print|export|generat|creat|updat|imprim)\w*|\b\d{4} \d\d \d\d/;
 const ROWS_TO_COMPARE = 20;
+const FEWEST_TO_SHOW_A_RISE = 5;
 
 /** With a column for each supplier and one for their total, reading the total alone would lose every debt. */
 export function noticeParts(reader: TableReader, unread: readonly Column[]): void {
@@ -23,12 +25,27 @@ export function noticeParts(reader: TableReader, unread: readonly Column[]): voi
   );
 }
 
+/** "Total gallons" is the day's in one log and the season's so far in another. */
+export function noticeRunningTotals(reader: TableReader): void {
+  for (const { heading, samples } of reader.columns('volume', 'value', 'paid')) {
+    const figures = samples
+      .map((cell) => parseQuantity(cell))
+      .map((each) => (each?.doubtfulMark ? each.value * 1000 : (each?.value ?? NaN)));
+    const onlyRises =
+      figures.length >= FEWEST_TO_SHOW_A_RISE &&
+      figures.slice(1).every((figure, index) => figure > figures[index]!);
+    if (onlyRises && /total/i.test(heading))
+      reader.notice(
+        `${quoted(heading)} only rises. If it is a running total, add a column of each row’s own figure.`,
+      );
+  }
+}
+
 /** A spreadsheet gives `3/14` the year in which it was typed, which may be long after the season. */
 export function noticeOtherYear(reader: TableReader, records: readonly RecordRow[]): void {
-  const named =
-    titleWords(reader.table)
-      .match(/\b(19[5-9]\d|20\d\d)\b/g)
-      ?.map(Number) ?? [];
+  const title = titleWords(reader.table);
+  if (PRINTED_ON.test(title)) return;
+  const named = title.match(/\b(19[5-9]\d|20\d\d)\b/g)?.map(Number) ?? [];
   const seasons = records.flatMap((record) => (record.kind === 'load' ? [seasonYearOf(record.at)] : []));
   if (named.length === 0 || seasons.length === 0) return;
   const [first, last] = [Math.min(...named), Math.max(...named)];

@@ -49,6 +49,7 @@ const isVolumeUnit = (cell: Cell): boolean =>
   !/[$¢/]|per /i.test(textOf(cell)) && unitNamedIn(wordsOf(textOf(cell)), VOLUME_UNITS) !== undefined;
 
 const PAID_OR_NOT = /^((un|im|not |non )?(paid|pd|payee?)|settled|owed|owing|due)\b/;
+const STILL_DUE = /\b(owed|owing|due|to pay|to be paid|a payer)\b/;
 const SWEETEST_SAP = 50;
 const HEAVIEST_SYRUP = 80;
 const USUAL_BRIX = 5;
@@ -99,6 +100,12 @@ const STAND_INS: Record<TableKind, Partial<Record<Meaning, Role>>> = {
   barrels: { volume: 'syrup', rate: 'price', amount: 'value' },
 };
 
+/** After the amount paid, "Due" may be what is left of the value. */
+const mayBeRemainder = ({ match, heading, index }: Column, columns: readonly Column[]): boolean =>
+  match?.meaning === 'value' &&
+  STILL_DUE.test(wordsOf(heading)) &&
+  columns.some((each) => each.match?.meaning === 'paid' && each.index < index);
+
 function roleInLoads(column: Column, columns: readonly Column[]): HeadingMatch | null {
   const { match } = column;
   const has = (meaning: Meaning): boolean => columns.some((each) => each.match?.meaning === meaning);
@@ -109,6 +116,9 @@ function roleInLoads(column: Column, columns: readonly Column[]): HeadingMatch |
       ? { meaning: 'value', rank: 0 }
       : null;
   }
+  const isOtherValue = (each: Column): boolean =>
+    each !== column && ['value', 'amount', 'total'].includes(each.match?.meaning ?? '');
+  if (mayBeRemainder(column, columns) && columns.some(isOtherValue)) return null;
   const volumes = columns.filter((each) => each.match?.meaning === 'volume');
   if (match?.meaning === 'trips')
     return volumes.length > 0 && volumes.every((each) => each.match!.rank === PER_TRIP) ? match : null;
@@ -197,6 +207,8 @@ export function guessRoles(columns: readonly Column[], kind: TableKind): Map<Col
   }
   if (winners.has('firstName') && !winners.has('supplier'))
     roles.set(winners.get('firstName')!.column, 'supplier');
+  const value = winners.get('value')?.column;
+  if (value && !winners.has('rate') && mayBeRemainder(value, columns)) roles.set(value, null);
   fillByContent(roles, columns, kind);
   if (kind !== 'barrels') askAboutNames(roles, columns);
   return roles;

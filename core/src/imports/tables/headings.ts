@@ -32,6 +32,8 @@ export const PER_TRIP = -1;
 // English and French. The first rule that fits wins; null marks a column that only looks like one of ours.
 const RULES: [RegExp, Meaning | null, number?][] = [
   [having('cumul\\w*|cum|running|ytd|to date|so far|balance|solde|per tap|par entaille|ratio|unpaid'), null],
+  [having('not paid|non paye|due date|date due|echeance'), null],
+  [having(PAID, 'in syrup|en sirop'), null],
   [having('notes?|comments?|commentaires?|remarks?|remarques?|memo|observations?|description'), 'note'],
   [having(`${DATE}|on|le`, PAID), 'paidOn'],
   [having(`${DATE}|on|le`, 'ship|shipped|sold|sale|vente|vendu|expedi\\w*'), 'shippedOn'],
@@ -64,6 +66,7 @@ const RULES: [RegExp, Meaning | null, number?][] = [
     ),
     null,
   ],
+  [having('to be paid|payments? (?:due|owed|owing)'), 'value'],
   [having('paid to|paye a|payee|sugar ?maker|sugar ?bush'), 'supplier', 2],
   [having('method|mode|paid by|paid with|payment type|how paid|ref|reference'), 'method'],
   [just('(?:check|cheque|chq|ck)(?: (?:#|no|num|number))?'), 'method'],
