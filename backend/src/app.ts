@@ -57,6 +57,8 @@ export async function buildApp({ webDir, ...services }: AppOptions): Promise<Fas
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
+  // Node remembers an address once it is read. Rate limits and lockouts need it even if the caller has hung up.
+  app.server.on('connection', (socket) => void socket.remoteAddress);
   takeTurns(app);
 
   await app.register(helmet, {
