@@ -1,5 +1,5 @@
 import { diameterName } from '../maps/names';
-import { formatCount, formatMeasure, formatNumber } from '../units/format';
+import { formatCount, formatMeasure } from '../units/format';
 import { FEET, GALLONS, type UnitSystem } from '../units/measures';
 import { SETTING_RULES, type SettingKey, type Settings } from './settings';
 
@@ -22,7 +22,6 @@ export const wordingFor = (settings: Settings, system: UnitSystem): Wording => (
 });
 
 export const tapsText = (taps: number): string => formatCount(taps, 'tap');
-export const gradeText = (gradePct: number): string => `${formatNumber(gradePct, 2, 1)} %`;
 
 /** Puts Line 9 before Line 10. */
 export const compareNames = new Intl.Collator('en', { numeric: true }).compare;

@@ -7,6 +7,7 @@ import {
 } from '../../calculators/mainlineCapacity';
 import { ADVISED_GRADE_PCT } from '../../maps/lineFigures';
 import { diameterName, featureName } from '../../maps/names';
+import { formatGrade } from '../../maps/wording';
 import { METRES_PER_FOOT } from '../../units/measures';
 import { reachDropM, reachLengthM } from '../network/flow';
 import type { Mainline, Reach } from '../network/joints';
@@ -14,7 +15,7 @@ import { reachAt } from '../network/laterals';
 import type { Network } from '../network/network';
 import { isOnVacuum } from '../network/outlets';
 import { dropM, pointAt } from '../network/track';
-import { gradeText, tapsText, type Wording } from '../wording';
+import { tapsText, type Wording } from '../wording';
 import type { Finding } from './finding';
 
 /** The wire carries the pipe over smaller bumps in the ground, so grade is judged over about 100 ft or more. */
@@ -72,13 +73,13 @@ export function checkGrade(mainline: Mainline, { plane, settings }: Network, wor
       ? {
           kind: 'uphill',
           title: `${name} runs uphill`,
-          detail: `Sap would have to climb at ${gradeText(-worst.gradePct)} for ${over}, so it will pool and freeze. Reroute the line, or plan a lift.`,
+          detail: `Sap would have to climb at ${formatGrade(-worst.gradePct)} for ${over}, so it will pool and freeze. Reroute the line, or plan a lift.`,
           place,
         }
       : {
           kind: 'tooFlat',
           title: `${name} is too flat`,
-          detail: `It falls ${gradeText(worst.gradePct)} over ${over}. A mainline needs ${words.setting('minGradePct')}, and ${ADVISED_GRADE_PCT} % is better.`,
+          detail: `It falls ${formatGrade(worst.gradePct)} over ${over}. A mainline needs ${words.setting('minGradePct')}, and ${ADVISED_GRADE_PCT} % is better.`,
           place,
         },
   ];
@@ -113,7 +114,7 @@ export function checkSize(mainline: Mainline, network: Network, words: Wording):
   );
   if (!worst) return [];
   const { reach, run, capacity, needsIn } = worst;
-  const conditions = `${heights ? '' : 'an assumed '}${gradeText(run.slopePct)} ${run.vacuum ? `over ${words.length(lengthFt)} on vacuum` : 'on gravity'}`;
+  const conditions = `${heights ? '' : 'an assumed '}${formatGrade(run.slopePct)} ${run.vacuum ? `over ${words.length(lengthFt)} on vacuum` : 'on gravity'}`;
   const cure =
     needsIn === Infinity
       ? 'No single pipe is enough: split the taps between lines.'
