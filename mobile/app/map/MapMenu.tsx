@@ -1,9 +1,9 @@
 import { changeMap, deleteMap, saveCopy } from '@sugarhouse/client/maps/mapActions';
+import { useDeleteQuestion } from '@sugarhouse/client/maps/useDeleteQuestion';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useIsReadOnly, useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { recordsOf } from '@sugarhouse/core/maps/document';
 import { writeGeoJson } from '@sugarhouse/core/maps/files/writeGeoJson';
-import { formatContents } from '@sugarhouse/core/maps/wording';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
@@ -30,6 +30,7 @@ export function MapMenu({ document, onClose, onDeleted, children }: Props): Reac
   const store = useOwnRecordStore();
   const canEdit = !useIsReadOnly();
   const { newId } = useRuntime();
+  const deleteQuestion = useDeleteQuestion(document);
   const [isRenaming, setRenaming] = useState(false);
 
   const duplicating = useAction(async () => {
@@ -41,18 +42,7 @@ export function MapMenu({ document, onClose, onDeleted, children }: Props): Reac
     saveFile({ name: `${name}.geojson`, mimeType: 'application/geo+json', content: writeGeoJson(document) }),
   );
   const deleting = useAction(async () => {
-    const contents = formatContents(document);
-    const message = contents ? `Everything on it goes too: ${contents}.` : undefined;
-    if (
-      !(await confirm({
-        title: `Delete ${name}?`,
-        message,
-        icon: Trash,
-        confirmLabel: 'Delete map',
-        danger: true,
-      }))
-    )
-      return;
+    if (!(await confirm({ ...deleteQuestion, icon: Trash, danger: true }))) return;
     await deleteMap(store, document);
     onClose();
     onDeleted?.();

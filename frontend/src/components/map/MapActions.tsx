@@ -1,11 +1,10 @@
 import { downloadFile } from '@sugarhouse/client/browser/download';
 import { changeMap, deleteMap, saveCopy } from '@sugarhouse/client/maps/mapActions';
-import { useSharedMapIds } from '@sugarhouse/client/sharing/useSharedMapIds';
+import { useDeleteQuestion } from '@sugarhouse/client/maps/useDeleteQuestion';
 import { useRuntime } from '@sugarhouse/client/state/hooks';
 import { useOwnRecordStore } from '@sugarhouse/client/store/hooks';
 import { recordsOf } from '@sugarhouse/core/maps/document';
 import { writeGeoJson } from '@sugarhouse/core/maps/files/writeGeoJson';
-import { formatContents } from '@sugarhouse/core/maps/wording';
 import type { MapDocument } from '@sugarhouse/core/records/map';
 import { Copy, Download, Pencil, Trash } from 'lucide-react';
 import { useState, type ReactElement } from 'react';
@@ -20,7 +19,7 @@ export function MapActions({ document }: { document: MapDocument }): ReactElemen
   const navigate = useNavigate();
   const store = useOwnRecordStore();
   const { newId } = useRuntime();
-  const isShared = useSharedMapIds().includes(id);
+  const deleteQuestion = useDeleteQuestion(document);
   const [isRenaming, setRenaming] = useState(false);
 
   const duplicating = useAction(() =>
@@ -34,10 +33,7 @@ export function MapActions({ document }: { document: MapDocument }): ReactElemen
     }),
   );
   const deleting = useAction(async () => {
-    const code = isShared ? ' Its share code stops working for good.' : '';
-    const message = `Everything on it goes too, on all your devices.${code} ${formatContents(document)}`;
-    if (!(await confirm({ title: `Delete ${name}?`, message, confirmLabel: 'Delete map', danger: true })))
-      return;
+    if (!(await confirm({ ...deleteQuestion, danger: true }))) return;
     await deleteMap(store, document);
     offerUndo(`${name} deleted.`, () => store.save(recordsOf(document)));
     await navigate('/maps', { replace: true });
