@@ -33,9 +33,9 @@ function noticeOf({ document, link, problem }: Received, wasChanged: boolean): s
 /** Two people comparing their bills of materials must know why they may differ. */
 function listNoticeOf({ link, isRounded = !link }: Received): string {
   const rounded = isRounded
-    ? ' A code or file rounds positions, so amounts may differ a little from its owner’s.'
+    ? ' It came by code or file, so amounts may differ a little from its owner’s.'
     : '';
-  return `A shared map, listed by your tubing numbers and prices.${rounded}`;
+  return `Listed by your tubing numbers and prices.${rounded}`;
 }
 
 /** The map that a share ID or a kept map's key names. A kept copy opens at once, and is then brought up to date. */

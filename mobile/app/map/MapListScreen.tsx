@@ -50,6 +50,7 @@ function MapRow({
       testID="map-row"
       leading={<MapThumbnail document={document} />}
       title={map.name}
+      titleLines={3}
       subtitle={`${size}\nUpdated ${formatDay(toLocalDate(new Date(latest.updatedAt)))}`}
       chips={
         <>

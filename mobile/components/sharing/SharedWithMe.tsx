@@ -81,6 +81,7 @@ export function SharedWithMe(): ReactElement | null {
           icon={map.problem ? Link2Off : CloudOff}
           tone={map.problem ? 'danger' : 'warning'}
           title={nameOf(map)}
+          titleLines={3}
           subtitle={statusOf(map)}
           action={
             <IconButton

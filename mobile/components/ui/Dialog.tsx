@@ -21,11 +21,11 @@ export function Dialog({ question }: { question: OpenQuestion }): ReactElement {
         <View style={styles.dialog}>
           <View style={styles.words}>
             {icon && <IconTile icon={icon} tone={isDangerous ? 'danger' : 'primary'} size={64} />}
-            <Text variant="heading" center>
+            <Text variant="heading" center style={styles.wide}>
               {title}
             </Text>
             {message ? (
-              <Text color={colors.muted} center>
+              <Text color={colors.muted} center style={styles.wide}>
                 {message}
               </Text>
             ) : null}
@@ -51,5 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
+  // Without it, a browser lets one long word run off both sides.
+  wide: { alignSelf: 'stretch' },
   words: { alignItems: 'center', gap: space.md, paddingBottom: space.sm },
 });

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** Cuts a long title short, for a name that the next screen shows again. */
+  titleLines?: number;
   subtitle?: string;
   icon?: Icon;
   tone?: Tone;
@@ -31,6 +33,7 @@ interface Props {
 
 export function Row({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -61,7 +64,9 @@ export function Row({
       <Body accessible style={[styles.body, flat && styles.flatBody]} {...(onPress && { onPress })}>
         {leading ?? (icon && !IS_TEXT_LARGE && <IconTile icon={icon} tone={tone} />)}
         <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong" numberOfLines={titleLines}>
+            {title}
+          </Text>
           {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           {chips && <View style={styles.under}>{chips}</View>}
           {IS_TEXT_LARGE && end}

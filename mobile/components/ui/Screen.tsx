@@ -39,7 +39,9 @@ export function ScreenFrame({
     <KeyboardAvoidingView behavior="padding" style={styles.page} testID={testID}>
       <View style={[styles.column, { paddingTop: top, paddingBottom: footer ? 0 : bottomInset }]}>
         <ScreenHeader {...header} onBack={isTab ? undefined : goBack} />
-        {viewerNotice ? <NoticeStrip message={viewerNotice} /> : <ConnectionStrip />}
+        <TextLimit value={CRAMPED_TEXT_SCALE}>
+          {viewerNotice ? <NoticeStrip message={viewerNotice} /> : <ConnectionStrip />}
+        </TextLimit>
         {children}
         {footer && (
           <View style={[styles.footer, { paddingBottom: bottomInset + space.md }]}>
