@@ -74,7 +74,7 @@ export function buildStatement(dealings: Dealings, year: number): Statement {
     producerName,
     supplier,
     year,
-    years: activeYears(dealings),
+    years: activeYears({ ...dealings, loads, payments }),
     openingCents,
     entries,
     sap: sapTotals(loads.filter(isInSeason)),

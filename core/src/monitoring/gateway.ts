@@ -50,7 +50,7 @@ const AT_FORM =
 const postedReading = z.object(
   {
     sensor: z.string('"sensor" must be the name of a channel.'),
-    at: z.union([z.iso.datetime({ offset: true, error: AT_FORM }), z.int(AT_FORM)], AT_FORM),
+    at: z.union([z.int(AT_FORM), z.iso.datetime({ offset: true, error: AT_FORM })], AT_FORM),
     value: z.number('"value" must be a number.'),
   },
   'A reading must be an object with "sensor", "at" and "value".',

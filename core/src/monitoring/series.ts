@@ -72,6 +72,8 @@ export function withReadings(series: Series, readings: readonly { at: number; va
     readings.map(({ value }) => value),
   );
   const all = joinSeries([series, added]);
+  if (all.firstAt.every((at, index) => index === 0 || at >= all.firstAt[index - 1]!))
+    return rollUp(all, FINEST_STEP_MS);
   const order = all.firstAt.map((_, index) => index).sort((a, b) => all.firstAt[a]! - all.firstAt[b]!);
   return rollUp(
     seriesFrom((name) => order.map((index) => all[name][index]!)),
