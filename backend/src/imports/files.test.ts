@@ -186,14 +186,14 @@ test('a merged date or name is each row’s, and a merged amount is counted once
   const merged = (value) => ({ value, rowSpan: 2 });
   const workbook = await writeXlsxFile([
     ['Date', 'Supplier', 'Gallons', 'Amount'],
-    [merged('2026-03-14'), merged('Ann'), 400, merged(210)],
+    [merged('2026-03-14'), merged('Ash'), 400, merged(210)],
     [null, null, 300, null],
   ]).toBuffer();
   expect((await read(workbook)).preview).toMatchObject({
     loads: 2,
     valueCents: 21_000,
     problems: [],
-    balances: [{ name: 'Ann' }],
+    balances: [{ name: 'Ash' }],
   });
 });
 
@@ -207,8 +207,7 @@ test('a hidden sheet and a formula with no result are named', async () => {
       ),
     ),
   ).toEqual(['This sheet is hidden, and is read like any other.']);
-  const formula = (xml) =>
-    xml.replace(/<c r="D(2)"><v>[\d.]+<\/v><\/c>/, '<c r="D$1"><f>1+1</f><v /></c>');
+  const formula = (xml) => xml.replace(/<c r="D(2)"><v>[\d.]+<\/v><\/c>/, '<c r="D$1"><f>1+1</f><v /></c>');
   expect((await messagesOf(edited('worksheets/sheet2', formula))).join()).toContain(
     '“#UNCALCULATED!” is not',
   );

@@ -11,25 +11,25 @@ const loadsOf = (done) => {
 
 test('blank dates and names are asked about, since they often mean the same again', () => {
   const file = `Date,Supplier,Gallons,Brix,Value
-    3/14/2026,Ann,400,2.1,120
+    3/14/2026,Ash,400,2.1,120
     ,,300,2,90
     3/15/2026,,200,2,60`;
   expect(openIds(plan(file))).toEqual(['noDate.1', 'noSupplier.1']);
   expect(balancesOf(plan(file, { answers: { noDate: 'above', noSupplier: 'above' } }))).toEqual({
-    Ann: [0, 27_000],
+    Ash: [0, 27_000],
   });
 });
 
 test.each([
-  ['side by side', 'Ann,,,Bob\nDate,Gal,Brix,Date,Gal,Brix\n3/14/2026,400,2.1,3/15/2026,500,2.2'],
-  ['sharing their dates', ',Ann,,Bob,\nDate,Gal,Brix,Gal,Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
-  ['in the headings', 'Date,Ann gal,Ann Brix,Bob gal,Bob Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
+  ['side by side', 'Ash,,,Birch\nDate,Gal,Brix,Date,Gal,Brix\n3/14/2026,400,2.1,3/15/2026,500,2.2'],
+  ['sharing their dates', ',Ash,,Birch,\nDate,Gal,Brix,Gal,Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
+  ['in the headings', 'Date,Ash gal,Ash Brix,Birch gal,Birch Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
   ['over their rows', 'Date,Gal,Brix\nAnn\n3/14/2026,400,2.1\nBob\n3/15/2026,500,2.2'],
 ])('suppliers named %s are not taken for own woods', (_, file) => {
   expect(openIds(plan(file))[0]).toBe('supplier.1');
   expect(loadsOf(plan(file, { answers: { supplier: '(titles)' } }))).toEqual([
-    '03-14 Ann 400 2.1',
-    '03-15 Bob 500 2.2',
+    '03-14 Ash 400 2.1',
+    '03-15 Birch 500 2.2',
   ]);
 });
 
@@ -59,13 +59,13 @@ test.each([
   ],
   [
     'first and last names',
-    'Date,First name,Last name,Gallons\n3/14/2026,Ann,Roy,1\n3/14/2026,Ann,Lee,2',
-    ['03-14 Ann Roy 1 null', '03-14 Ann Lee 2 null'],
+    'Date,First name,Last name,Gallons\n3/14/2026,Ash,Run,1\n3/14/2026,Ash,Lee,2',
+    ['03-14 Ash Run 1 null', '03-14 Ash Lee 2 null'],
   ],
   [
     'totals with no label',
-    'Date,Supplier,Gallons,Brix\n3/14/2026,Ann,100,2\n3/14/2026,Bob,150,2\n3/14/2026,,250,\n,,250,',
-    ['03-14 Ann 100 2', '03-14 Bob 150 2'],
+    'Date,Supplier,Gallons,Brix\n3/14/2026,Ash,100,2\n3/14/2026,Birch,150,2\n3/14/2026,,250,\n,,250,',
+    ['03-14 Ash 100 2', '03-14 Birch 150 2'],
   ],
 ])('%s', (_, file, loads) => {
   expect(loadsOf(plan(file))).toEqual(loads);
@@ -85,34 +85,34 @@ test.each([
   ['pay after hauling', 'Amount,Hauling,Net pay', '120,10,110', {}, 11_000],
   ['formulas saved as 0', '$/gal,Amount', '0.30,0', { zeroValue: 'rate' }, 12_000],
 ])('the balance with %s', (_, headings, cells, answers, owed) => {
-  const file = `Date,Supplier,Gallons,${headings}\n3/14/2026,Ann,400,${cells}`;
+  const file = `Date,Supplier,Gallons,${headings}\n3/14/2026,Ash,400,${cells}`;
   expect(openIds(plan(file))).toEqual(Object.keys(answers).map((id) => `${id}.1`));
-  expect(balancesOf(plan(file, { answers }))).toEqual({ Ann: [0, owed] });
+  expect(balancesOf(plan(file, { answers }))).toEqual({ Ash: [0, owed] });
 });
 
 test.each([
-  ['Date,Paid to,Amount,Memo\n3/14/2026,Ann,250,VOID', 'It is marked “VOID”.'],
-  ['Date,Supplier,Gallons,Price/gal\n3/14/2026,Ann,400,30', '$12,000.00 is a lot for 400 gal.'],
-  ['Date,Supplier,Gallons,Price/gal,Amount\n3/14/2026,Ann,400,0.30,210', 'does not give the value $210.00'],
-  ['Date,Supplier,Gallons,Amount,Notes\n3/14/2026,Ann,400,120,paid cash', '“paid cash” may mean paid'],
-  ['Date,Supplier,Gallons,Amount,Check #\n3/14/2026,Ann,400,120,1042', '“1042” may mean paid'],
-  ['Date,Supplier,Gallons,Amount\nBalance forward,Ann,,250\n3/14/2026,Ann,400,120', 'is carried over'],
-  ['Date,Supplier,Gallons,Amount\n3/14/2026,Ann,400,120\nAll paid in full', 'no payment is made of it'],
+  ['Date,Paid to,Amount,Memo\n3/14/2026,Ash,250,VOID', 'It is marked “VOID”.'],
+  ['Date,Supplier,Gallons,Price/gal\n3/14/2026,Ash,400,30', '$12,000.00 is a lot for 400 gal.'],
+  ['Date,Supplier,Gallons,Price/gal,Amount\n3/14/2026,Ash,400,0.30,210', 'does not give the value $210.00'],
+  ['Date,Supplier,Gallons,Amount,Notes\n3/14/2026,Ash,400,120,paid cash', '“paid cash” may mean paid'],
+  ['Date,Supplier,Gallons,Amount,Check #\n3/14/2026,Ash,400,120,1042', '“1042” may mean paid'],
+  ['Date,Supplier,Gallons,Amount\nBalance forward,Ash,,250\n3/14/2026,Ash,400,120', 'is carried over'],
+  ['Date,Supplier,Gallons,Amount\n3/14/2026,Ash,400,120\nAll paid in full', 'no payment is made of it'],
   [
     `Date,Total gallons${[100, 250, 400, 720, 900].map((sum) => `\n3/14/2026,${sum}`).join('')}`,
     'only rises',
   ],
   ['Date,Fournisseur,Gallons\n2026-03-14,Côté,400', 'often imperial'],
-  ['Date,Supplier,Sap (lbs),Brix\n3/14/2026,Ann,3360,2', '“Sap (lbs)” is not in gallons'],
+  ['Date,Supplier,Sap (lbs),Brix\n3/14/2026,Ash,3360,2', '“Sap (lbs)” is not in gallons'],
   ['Date,Quantity,Unit\n3/14/2026,4,bbl\n3/14/2026,4,gal', '“bbl” is not gallons'],
-  ['Date,Ann,Bob,Total gallons\n3/14/2026,400,500,900', '“Total gallons” adds up “Ann, Bob”'],
+  ['Date,Ash,Birch,Total gallons\n3/14/2026,400,500,900', '“Total gallons” adds up “Ash, Birch”'],
   ['2024 season\nDate,Gallons\n3/14/2026,400', 'The title says 2024, but the dates are in the 2026 season.'],
 ])('%j is remarked on', (file, message) => {
   expect(problemsOf(plan(file))).toEqual([expect.stringContaining(message)]);
 });
 
 test('a lone Due after Paid is asked about', () => {
-  expect(openIds(plan('Date,Supplier,Gallons,Paid,Due\n3/14/2026,Ann,400,$100,$20'))).toContain('column.1.E');
+  expect(openIds(plan('Date,Supplier,Gallons,Paid,Due\n3/14/2026,Ash,400,$100,$20'))).toContain('column.1.E');
 });
 
 test('an edited copy of a sheet is remarked on', () => {
