@@ -24,7 +24,7 @@ test.each([
   ['side by side', 'Ash,,,Birch\nDate,Gal,Brix,Date,Gal,Brix\n3/14/2026,400,2.1,3/15/2026,500,2.2'],
   ['sharing their dates', ',Ash,,Birch,\nDate,Gal,Brix,Gal,Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
   ['in the headings', 'Date,Ash gal,Ash Brix,Birch gal,Birch Brix\n3/14/2026,400,2.1,,\n3/15/2026,,,500,2.2'],
-  ['over their rows', 'Date,Gal,Brix\nAnn\n3/14/2026,400,2.1\nBob\n3/15/2026,500,2.2'],
+  ['over their rows', 'Date,Gal,Brix\nAsh\n3/14/2026,400,2.1\nBirch\n3/15/2026,500,2.2'],
 ])('suppliers named %s are not taken for own woods', (_, file) => {
   expect(openIds(plan(file))[0]).toBe('supplier.1');
   expect(loadsOf(plan(file, { answers: { supplier: '(titles)' } }))).toEqual([
