@@ -39,7 +39,8 @@ export async function pull(
     .selectFrom('records')
     .select(['seq', 'body'])
     .where('accountId', '=', accountId)
-    .where('seq', '>', cursor)
+    // A device that was up to date starts after its own records, and spares the database reading past them.
+    .where('seq', '>', cursor === after ? through : cursor)
     .where('seq', '<=', headSeq)
     .where((where) => where.or([where('seq', '<=', after), where('seq', '>', through)]))
     .orderBy('seq')

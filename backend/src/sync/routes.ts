@@ -8,15 +8,28 @@ import { isKnownCommit, pull } from './pull';
 import { push } from './push';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+const MAX_ID_LENGTH = 200;
 const MAX_HISTORY_VERSIONS = 100;
+
+// Each record is checked by itself later, so that a bad one is refused alone. An object schema would also copy it.
+const pushedRecord = z
+  .any()
+  .refine((record) => typeof record?.id === 'string' && record.id.length <= MAX_ID_LENGTH, {
+    error: 'Each record needs an id.',
+    abort: true,
+  })
+  .meta({
+    type: 'object',
+    required: ['id'],
+    properties: { id: { type: 'string', maxLength: MAX_ID_LENGTH } },
+  });
 
 const syncRequest = z.object({
   accountId: z.string().max(64),
   position: z.object({ cursor: z.int().nonnegative(), commit: z.uuid().nullable() }),
   limit: z.int().min(1).max(MAX_BATCH_RECORDS),
-  // Each record is checked by itself later, so that a bad one is refused alone.
   push: z
-    .array(z.looseObject({ id: z.string().max(200) }))
+    .array(pushedRecord)
     .max(MAX_BATCH_RECORDS)
     .refine((records) => new Set(records.map(({ id }) => id)).size === records.length, 'Send each id once.'),
 });

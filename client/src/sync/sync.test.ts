@@ -159,6 +159,20 @@ test('an edit to a record already packed for the next batch is not lost', async 
   expect(phone.store.unsent.queued.size).toBe(0);
 });
 
+test('a failed save while the next batch is on its way loses nothing, the other device’s load included', async () => {
+  const [phone, desk] = await devices(2);
+  await desk.store.save([aLoad({ id: 'from-desk' })]);
+  await desk.sync();
+  await phone.store.save(Array.from({ length: 3000 }, (_, index) => aLoad({ id: `load-${index}` })));
+  server.faults.delayMs = 50;
+  vi.spyOn(phone.storage, 'write').mockRejectedValueOnce(new Error('Full'));
+  await expect(phone.sync()).rejects.toThrow('Not saved');
+  expect(phone.store.unsent.queued.size).toBe(3000);
+  await syncInTurn(phone, desk);
+  expect(await onServer(phone)).toHaveLength(3001);
+  expect(await phone.everything()).toEqual(await desk.everything());
+});
+
 test('a refused record stays with its reason and holds up no other, until it is discarded', async () => {
   const [phone] = await devices(1);
   await phone.store.save([aLoad({ id: 'bad', gallons: 5 })]);

@@ -2,6 +2,7 @@ import type { SyncedRecord } from '@sugarhouse/core/records/record';
 import {
   SERVER_RESTORED_STATUS,
   START_POSITION,
+  type SyncPosition,
   type SyncReply,
   type SyncRequest,
 } from '@sugarhouse/core/sync/protocol';
@@ -14,7 +15,8 @@ import { PackedBatch } from './packedBatch';
 
 /** Smaller drifts are the network's delay, and not worth a write. */
 const CLOCK_DRIFT_MS = 2000;
-const PACK_AFTER_MS = 5;
+/** Time for a request to leave, before other work takes the thread. */
+const LEAVING_MS = 5;
 
 export interface RoundOptions {
   store: RecordStore;
@@ -23,46 +25,61 @@ export interface RoundOptions {
   batchSize: number;
 }
 
-export interface RoundResult {
-  hasMore: boolean;
-  /** The next round's records, packed while the server worked on this one's. */
-  next?: PackedBatch;
+interface Exchange {
+  request: SyncRequest;
+  answer: Promise<{ reply: SyncReply; clockOffsetMs: number }>;
 }
 
-/** One request: pushes the oldest pending records and pulls a page. */
-export async function syncRound(
-  { store, api, now, batchSize }: RoundOptions,
-  packed?: PackedBatch,
-): Promise<RoundResult> {
-  await store.load();
-  const batch = packed ?? new PackedBatch(oldestPending(store, batchSize));
-  const fields = { accountId: store.owner, position: store.marks!.position, limit: batchSize };
+export interface RoundResult {
+  hasMore: boolean;
+  /** The next round's request, already on its way. Dropping it loses nothing: its records stay pending. */
+  next?: Exchange;
+}
 
-  let next: PackedBatch | undefined;
-  // On a timer, so that the request has left before packing takes the thread.
-  const packing = setTimeout(() => {
-    const waiting = oldestPending(store, batchSize, batch.records);
-    if (waiting.length === batchSize) next = new PackedBatch(waiting);
-  }, PACK_AFTER_MS);
-  let reply: SyncReply;
+/**
+ * One request: pushes the oldest pending records and pulls a page. With a long queue, the device packs the next batch
+ * and saves the last reply while the server works.
+ */
+export async function syncRound(options: RoundOptions, begun?: Exchange): Promise<RoundResult> {
+  const { store, batchSize } = options;
+  await store.load();
+  const { request, answer } =
+    begun ?? send(options, new PackedBatch(oldestPending(store, batchSize)), store.marks!.position);
+
+  let packed: PackedBatch | undefined;
+  const packing = setTimeout(
+    () => {
+      const waiting = oldestPending(store, batchSize, request.push);
+      if (waiting.length === batchSize) packed = new PackedBatch(waiting);
+    },
+    begun ? 0 : LEAVING_MS,
+  );
   try {
-    reply = await api.send('/api/sync', batch.toRequest(fields), readJson<SyncReply>);
+    const { reply, clockOffsetMs } = await answer.finally(() => clearTimeout(packing));
+    // Records stamped in the future must go again first.
+    const next = packed && reply.early.length === 0 ? send(options, packed, reply.position) : undefined;
+    if (next) await new Promise((resolve) => setTimeout(resolve, LEAVING_MS));
+    await store.update((stored) => applyReply(stored, request, reply, clockOffsetMs));
+    return { hasMore: reply.more || store.unsent.queued.size > 0, next };
   } catch (error) {
     if (!(error instanceof ApiError && error.status === SERVER_RESTORED_STATUS)) throw error;
     await store.update(queueEverything);
     return { hasMore: true };
-  } finally {
-    clearTimeout(packing);
   }
-  const clockOffsetMs = reply.now - now();
-  await store.update((stored) =>
-    applyReply(stored, { ...fields, push: batch.records }, reply, clockOffsetMs),
-  );
-  return {
-    hasMore: reply.more || store.unsent.queued.size > 0,
-    // Records stamped in the future must go again first.
-    next: reply.early.length === 0 ? next : undefined,
-  };
+}
+
+function send(
+  { store, api, now, batchSize }: RoundOptions,
+  batch: PackedBatch,
+  position: SyncPosition,
+): Exchange {
+  const fields = { accountId: store.owner, position, limit: batchSize };
+  const answer = api
+    .send('/api/sync', batch.toRequest(fields), readJson<SyncReply>)
+    .then((reply) => ({ reply, clockOffsetMs: reply.now - now() }));
+  // It may fail before its round waits for it.
+  answer.catch(() => undefined);
+  return { request: { ...fields, push: batch.records }, answer };
 }
 
 function oldestPending(
