@@ -49,6 +49,10 @@ export function sqliteDialect(file: string): Dialect {
   // WAL's default does not flush each commit, and an acknowledged record must survive a power cut.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // An insert of many rows keeps a journal of its own, which would spill to a temporary file.
+  connection.pragma('temp_store = MEMORY');
+  // 16 MB, not 4: each batch of a long sync rewrites the same index pages, which a checkpoint copies only once.
+  connection.pragma('wal_autocheckpoint = 4000');
   const database = keepingStatements(connection);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new LockingDriver({ database }),
