@@ -91,6 +91,10 @@ test('a workbook’s error cells are reported, and its 1904 dates are honoured',
   ]);
   const mac = edited('workbook', (xml) => xml.replace('<workbookPr ', '<workbookPr date1904="true" '));
   expect((await recordsOf(mac, 'load'))[0].at).toMatch(/^2029-03-10/);
+  const parts = unzipSync(mac);
+  const unformatted = strFromU8(parts['xl/worksheets/sheet1.xml']).replace(/ s="\d+"/g, '');
+  const asSerials = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(unformatted) });
+  expect((await recordsOf(asSerials, 'load'))[0].at).toMatch(/^2029-03-10/);
 });
 
 test.each(['us', 'metric'] as const)('an export in %s units reads back from its bytes', async (system) => {

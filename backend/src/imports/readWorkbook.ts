@@ -1,7 +1,7 @@
 import { wallClockOf } from '@sugarhouse/core/imports/cells/date';
 import { IMPORT_LIMITS } from '@sugarhouse/core/imports/protocol';
 import { ImportRefusal, refuseOver, textOf, type Cell, type Sheet } from '@sugarhouse/core/imports/sheet';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { NOT_A_SPREADSHEET } from './readText';
 import { columnNumber, fillDown, layoutsOf } from './sheetLayout';
@@ -62,10 +62,11 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     const parts = unpack(bytes);
     const sheets = await readXlsxFile(new Blob([prepare(parts) as Uint8Array<ArrayBuffer>]));
     const layouts = layoutsOf(parts);
+    const countsFrom1904 = strFromU8(parts['xl/workbook.xml']!).includes('date1904="1"');
     return sheets.map(({ sheet, data = [] }, index) => {
       const rows = data.map((row) => row.map(cellOf));
       for (const merge of layouts[index]?.merges ?? []) fillDown(rows, merge);
-      return { name: textOf(sheet), isHidden: layouts[index]?.isHidden, rows };
+      return { name: textOf(sheet), isHidden: layouts[index]?.isHidden, countsFrom1904, rows };
     });
   } catch (error) {
     if (error instanceof ImportRefusal) throw error;

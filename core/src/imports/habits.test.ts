@@ -102,6 +102,10 @@ test.each([
     `Date,Total gallons${[100, 250, 400, 720, 900].map((sum) => `\n3/14/2026,${sum}`).join('')}`,
     'only rises',
   ],
+  [
+    'Date,Supplier,Gallons,Value,Total paid\n3/14/2026,Ash,400,120,100\n3/15/2026,Ash,500,150,200',
+    'only rises',
+  ],
   ['Date,Fournisseur,Gallons\n2026-03-14,Côté,400', 'often imperial'],
   ['Date,Supplier,Sap (lbs),Brix\n3/14/2026,Ash,3360,2', '“Sap (lbs)” is not in gallons'],
   ['Date,Quantity,Unit\n3/14/2026,4,bbl\n3/14/2026,4,gal', '“bbl” is not gallons'],

@@ -10,6 +10,8 @@ export interface Sheet {
   /** Empty for a text file. */
   name: string;
   isHidden?: boolean;
+  /** Its workbook numbers days from 1904, as old Macs did, and not from 1900. */
+  countsFrom1904?: boolean;
   /** Empty rows keep their place, so that a row's number is the one that the user sees. */
   rows: Cell[][];
 }

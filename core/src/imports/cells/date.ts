@@ -36,6 +36,7 @@ const TIME_AT_END = new RegExp(
 );
 
 const MS_PER_DAY = 86_400_000;
+const SERIAL_OF_1904 = 1462;
 const SERIAL_OF_1970 = 25_569;
 const SERIALS = { from: 18_264, to: 73_050 };
 const MAX_LENGTH = 60;
@@ -87,10 +88,10 @@ function withMonthName(text: string): CalendarDay | null {
 }
 
 /** The time is as the cell states it. A zone after it is not applied, since records keep the wall clock. */
-export function parseDate(cell: Cell | undefined): WrittenDate | null {
+export function parseDate(cell: Cell | undefined, countsFrom1904 = false): WrittenDate | null {
   const whole = plain(cell);
   if (/^\d{5}([.,]\d+)?$/.test(whole)) {
-    const serial = Number(whole.replace(',', '.'));
+    const serial = Number(whole.replace(',', '.')) + (countsFrom1904 ? SERIAL_OF_1904 : 0);
     if (serial < SERIALS.from || serial > SERIALS.to) return null;
     return parseDate(wallClockOf((serial - SERIAL_OF_1970) * MS_PER_DAY).replace('T00:00:00', ''));
   }

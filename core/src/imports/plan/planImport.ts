@@ -108,7 +108,14 @@ function balanceChanges(
 export function planImport(sheets: readonly Sheet[], { answers, ...options }: PlanOptions): ImportPlan {
   const [decisions, report] = [new Decisions(answers), new Report()];
   const supplierNames = sortedByName(options.log.suppliers).map(({ name }) => name);
-  const planning: Planning = { ...options, decisions, report, supplierNames, sheetCount: sheets.length };
+  const planning: Planning = {
+    ...options,
+    decisions,
+    report,
+    supplierNames,
+    sheetCount: sheets.length,
+    countsFrom1904: sheets.some((sheet) => sheet.countsFrom1904),
+  };
 
   const { records, tables } = readSheets(sheets, planning);
   const names = new Set(records.flatMap((record) => (record.kind === 'barrel' ? [] : record.supplierName)));

@@ -30,7 +30,9 @@ function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Va
 
 /** Reads a table's dates, all in one order of day and month. */
 export class DateReader {
-  readonly parse = remembering<Cell, WrittenDate | null>(parseDate);
+  readonly parse = remembering<Cell, WrittenDate | null>((cell) =>
+    parseDate(cell, this.reader.reading.countsFrom1904),
+  );
   private readonly isSupported = remembering((day: string) => localDate.safeParse(day).success);
   private above: Cell = null;
   private maybeSwapped?: boolean;

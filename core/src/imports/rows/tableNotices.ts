@@ -27,13 +27,15 @@ export function noticeParts(reader: TableReader, unread: readonly Column[]): voi
 
 /** "Total gallons" is the day's in one log and the season's so far in another. */
 export function noticeRunningTotals(reader: TableReader): void {
-  for (const { heading, samples } of reader.columns('volume', 'value', 'paid')) {
+  for (const column of reader.columns('volume', 'value', 'paid')) {
+    const { heading, samples } = column;
+    // Payments counted twice would erase a debt, so two rising ones are enough.
+    const fewest = reader.columns('paid').includes(column) ? 2 : FEWEST_TO_SHOW_A_RISE;
     const figures = samples
       .map((cell) => parseQuantity(cell))
       .map((each) => (each?.doubtfulMark ? each.value * 1000 : (each?.value ?? NaN)));
     const onlyRises =
-      figures.length >= FEWEST_TO_SHOW_A_RISE &&
-      figures.slice(1).every((figure, index) => figure > figures[index]!);
+      figures.length >= fewest && figures.slice(1).every((figure, index) => figure > figures[index]!);
     if (onlyRises && /total/i.test(heading))
       reader.notice(
         `${quoted(heading)} only rises. If it is a running total, add a column of each row’s own figure.`,

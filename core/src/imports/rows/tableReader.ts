@@ -14,6 +14,7 @@ export interface Reading {
   system: UnitSystem;
   today: string;
   sheetCount: number;
+  countsFrom1904: boolean;
   /** Of the suppliers that the log holds. */
   supplierNames: readonly string[];
 }

@@ -36,7 +36,7 @@ export function columnsOf({ headings, rows }: Table): Column[] {
 }
 
 const mostly = ({ samples }: Column, test: (cell: Cell) => unknown): boolean =>
-  samples.filter(test).length * 2 > samples.length;
+  samples.filter((cell) => test(cell)).length * 2 > samples.length;
 export const holdsNumbers = (column: Column): boolean =>
   mostly(column, (cell) => parseQuantity(cell) && !looksLikeDate(cell));
 const holdsMoney = ({ samples }: Column): boolean => samples.some((cell) => /[$€]/.test(textOf(cell)));
