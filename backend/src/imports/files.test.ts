@@ -97,6 +97,40 @@ test('a workbook’s error cells are reported, and its 1904 dates are honoured',
   expect((await recordsOf(asSerials, 'load'))[0].at).toMatch(/^2029-03-10/);
 });
 
+test.each([
+  ['0" L"', 378.5411784, 100],
+  ['#,##0.0\\ \\L_);[Red]\\(#,##0.0\\)', 378.5411784, 100],
+  ['General "litres"', 7.571, 2.00005],
+  ['0.0" qts"', 10, 2.5],
+  ['#,##0.00_)', 100, 100],
+  ['0" approx"', 100, 100],
+])('a number formatted as %s is read in the unit that it shows', async (format, value, gallons) => {
+  const workbook = await writeXlsxFile([
+    ['Date', 'Sap'],
+    ['2025-03-08', { value, format }],
+  ]).toBuffer();
+  expect(await recordsOf(workbook, 'load')).toMatchObject([{ gallons: expect.closeTo(gallons, 4) }]);
+});
+
+test('number formats also give a rate’s unit, a formula’s, and one that is no volume', async () => {
+  const parts = unzipSync(
+    await writeXlsxFile([
+      ['Date', 'Supplier', 'Sap', 'Rate'],
+      ['2026-03-08', 'North Lot', { value: 1000, format: '0" L"' }, { value: 7.5, format: '0.0" ¢/L"' }],
+      ['2026-03-09', 'North Lot', { value: 40, format: '0" pails"' }],
+    ]).toBuffer(),
+  );
+  const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']).replace(
+    '><v>1000',
+    ' t="n"><f>2*500</f><v>1000',
+  );
+  const { preview, drafts } = await read(zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) }));
+  expect(drafts.filter(({ kind }) => kind === 'load')).toMatchObject([
+    { gallons: expect.closeTo(264.17, 2), valueCents: 7500 },
+  ]);
+  expect(preview.problems).toMatchObject([{ row: 3, message: expect.stringContaining('40 pails') }]);
+});
+
 test.each(['us', 'metric'] as const)('an export in %s units reads back from its bytes', async (system) => {
   const load = aLoad({
     note: '=cold, "clear"\nsecond line',

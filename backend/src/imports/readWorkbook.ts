@@ -3,6 +3,7 @@ import { IMPORT_LIMITS } from '@sugarhouse/core/imports/protocol';
 import { ImportRefusal, refuseOver, textOf, type Cell, type Sheet } from '@sugarhouse/core/imports/sheet';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { unitsOfStyles, withUnitsWritten } from './formatUnits';
 import { NOT_A_SPREADSHEET } from './readText';
 import { columnNumber, fillDown, layoutsOf } from './sheetLayout';
 
@@ -25,8 +26,9 @@ function unpack(bytes: Uint8Array): Record<string, Uint8Array> {
   return parts;
 }
 
-/** Measures each sheet before the reader fills in its whole rectangle, and mends what that the reader gets wrong. */
+/** Measures each sheet before the reader fills in its whole rectangle, and mends what the reader gets wrong. */
 function prepare(parts: Record<string, Uint8Array>): Uint8Array {
+  const units = unitsOfStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
   let rows = 0;
   for (const [name, part] of Object.entries(parts)) {
     const xml = Buffer.from(part.buffer, part.byteOffset, part.length).toString('latin1');
@@ -39,7 +41,7 @@ function prepare(parts: Record<string, Uint8Array>): Uint8Array {
     }
     rows += lastRow;
     // It would give `#REF!` and a formula with no result as empty cells, and take LibreOffice's 1904 dates as four years earlier.
-    const mended = xml
+    const mended = withUnitsWritten(xml, units)
       .replace(/(<(?:\w+:)?c [^<>]*?)\bt="e"/g, '$1t="str"')
       .replace(FORMULA_WITH_NO_RESULT, '$1 t="str"><v>#UNCALCULATED!</v></c>')
       .replace('date1904="true"', 'date1904="1"');

@@ -122,10 +122,14 @@ describe('it asks', () => {
   });
 
   test.each([
-    ['names under an unknown heading', 'Date,Location,Gal,Weather\n2026-03-08,Smith,100,Sunny', 'column.1.B'],
+    [
+      'names under an unknown heading',
+      'Date,Location,Gal,Weather\n2026-03-08,North Lot,100,Sunny',
+      'column.1.B',
+    ],
     [
       'groups of rows under names',
-      'Smith\nDate,Gal\n2026-03-08,100\nRoy\nDate,Gal\n2026-03-08,50',
+      'North Lot\nDate,Gal\n2026-03-08,100\nRidge Road\nDate,Gal\n2026-03-08,50',
       'supplier.1',
     ],
   ])('before it takes %s for own sap', (_, file, id) => expect(openIds(plan(file))).toEqual([id]));

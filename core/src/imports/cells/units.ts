@@ -38,6 +38,12 @@ export const withoutVolumeUnit = (heading: string): string =>
 export const unitNamedIn = (words: string, units: FileUnits): string | undefined =>
   words === '' ? undefined : Object.keys(units).find((id) => units[id]!.words.test(words));
 
+/** Whether words beside a number change what it counts: a measure of any kind, or cents. */
+export const namesUnit = (words: string): boolean =>
+  unitNamedIn(words, { ...VOLUME_UNITS, ...WEIGHT_UNITS }) !== undefined ||
+  NOT_VOLUMES.test(words) ||
+  /¢|\bcents?\b/.test(words);
+
 /** 757.082357 L was 200 gal before an export rounded it, and should be again. */
 export function withoutConversionNoise(converted: number): number {
   const rounded = Number(converted.toFixed(3));
