@@ -46,13 +46,18 @@ export function useSiteViews(site: LiveSite, { status, moments, move }: SiteTime
     setShown({ tab: leak.view, sensor, moment: leak, hunt: 'found' });
   }
 
-  const follow = useEffectEvent(({ guide, sensorId, at }: typeof params) => {
+  const follow = useEffectEvent(({ guide, sensorId }: typeof params) => {
     if (guide === 'leak') setShown({ tab: 'readings', hunt: 'searching' });
     if (guide === 'moments') setShown({ tab: 'moments' });
     if (sensorOf(sensorId)) setShown({ tab: 'charts', sensor: sensorOf(sensorId) });
-    if (Number(at) > 0) move({ type: 'jump', at: Number(at), zoom: 'day' });
   });
   useEffect(() => follow(params), [params]);
+
+  // The device's copy of a site may end before an alert, so the jump waits for one that reaches it.
+  const isOnTimeline = Number(params.at) <= site.season.to;
+  useEffect(() => {
+    if (isOnTimeline) move({ type: 'jump', at: Number(params.at), zoom: 'day' });
+  }, [params, isOnTimeline, move]);
 
   return {
     ...shown,
