@@ -6,7 +6,7 @@ import type { Database } from '../db/tables';
 import { HttpError } from '../http/errors';
 import type { Services } from '../http/routes';
 import { fireAlerts } from './alerts';
-import { addToRollUps } from './rollUps';
+import { keepingRollUps } from './rollUps';
 import { endReadings, readSensors } from './sites';
 import type { SiteRow } from './tables';
 
@@ -62,7 +62,7 @@ export function ingest({ db, now }: Services, key: string, batch: Batch): Promis
     // Writing the site's row is the lock: its batches take turns, whichever server process they reach.
     const site = await transaction
       .updateTable('sites')
-      .set({ lastPostAt: now() })
+      .set((column) => ({ lastPostAt: now(), waiting: column('waiting', '+', batch.readings.length) }))
       .where('keyHash', '=', hashSecret(key))
       .returningAll()
       .executeTakeFirst();
@@ -78,10 +78,9 @@ export function ingest({ db, now }: Services, key: string, batch: Batch): Promis
       else accepted.push(checked);
     });
 
-    const added = await insertNew(transaction, site, accepted);
+    const added = await keepingRollUps(transaction, site, () => insertNew(transaction, site, accepted));
     if (added.length > 0) {
       await keepApart(transaction, site, batch.simulated ?? false);
-      await addToRollUps(transaction, site.accountId, added);
       await fireAlerts(transaction, site, added, arrivedAt);
     }
     return { stored: added.length, repeated: accepted.length - added.length, refused };

@@ -38,7 +38,15 @@ export async function findSite(db: Database, idOrName: string): Promise<SiteRow>
 export function createSite({ db, now }: Services, accountId: string, name: string): Promise<SiteRow> {
   return db
     .insertInto('sites')
-    .values({ id: newId(), accountId, name: checkedName(name), createdAt: now(), ...NO_CONSENT })
+    .values({
+      id: newId(),
+      accountId,
+      name: checkedName(name),
+      createdAt: now(),
+      rolledUpTo: 0,
+      waiting: 0,
+      ...NO_CONSENT,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

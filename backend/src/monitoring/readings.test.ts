@@ -5,8 +5,9 @@ import { afterAll, expect, test } from 'vitest';
 import { startStandIn } from '../testing/standIn';
 import { addSensor, issueKey, linkSite, revokeKey } from './operator';
 import { ingest } from './ingest';
-import { readHistory } from './rollUps';
+import { MAX_WAITING, readHistory } from './rollUps';
 import { makeSite, postReadings } from './testing';
+import { requireOwnSite } from './sites';
 import { TestOwner } from './testOwner';
 
 const NOW = Date.UTC(2026, 2, 20, 15);
@@ -101,29 +102,41 @@ test('roll-ups are the same in whatever order and batches the readings come, rep
     site: { accountId },
   } = await TestOwner.on(server);
   const minutesAgo = fc.oneof(fc.nat(60), fc.integer({ min: 840, max: 960 }), fc.nat(3000));
-  const batches = fc.array(fc.array(minutesAgo, { minLength: 1, maxLength: 30, size: 'max' }), {
-    minLength: 1,
-    maxLength: 5,
-  });
+  const batches = fc.array(
+    fc.record({
+      ages: fc.array(minutesAgo, { minLength: 1, maxLength: 30, size: 'max' }),
+      isLarge: fc.boolean(),
+    }),
+    { minLength: 1, maxLength: 5 },
+  );
   const valueAt = (at) => (((at / MINUTE_MS) * 7919) % 290) / 10;
   await fc.assert(
-    fc.asyncProperty(batches, async (ages) => {
+    fc.asyncProperty(batches, async (posts) => {
       const site = await makeSite(server, accountId);
-      const posted = ages.map((batch) => batch.map((age) => NOW - age * MINUTE_MS));
-      for (const times of posted)
-        await ingest(server, site.key, { readings: times.map((at) => north(at, valueAt(at))) });
+      const posted = new Set<number>();
+      for (const { ages, isLarge } of posts) {
+        const readings = ages.map((age) => NOW - age * MINUTE_MS).map((at) => north(at, valueAt(at)));
+        for (const { at } of readings) posted.add(at);
+        const repeats = Array(isLarge ? MAX_WAITING : 0).fill(readings[0]);
+        await ingest(server, site.key, { readings: [...readings, ...repeats] });
+      }
 
-      const times = [...new Set(posted.flat())].sort((a, b) => a - b);
+      const times = [...posted].sort((a, b) => a - b);
+      const current = await requireOwnSite(server.db, accountId, site.id);
+      expect(current.rolledUpTo > 0).toBe(posts.some(({ isLarge }) => isLarge));
       for (const [days, stepMs] of [
         [3, FINEST_STEP_MS],
         [60, 2 * HOUR_MS],
         [300, 6 * HOUR_MS],
       ]) {
-        const history = await readHistory(server.db, site, { from: NOW - days * DAY_MS, to: NOW });
-        expect(history.stepMs).toBe(stepMs);
-        expect(history.series[site.sensorIds.north]).toEqual(
-          rollUp(seriesOfReadings(times, times.map(valueAt)), stepMs),
-        );
+        // The older row is what a reader holds when a batch lands between its queries.
+        for (const row of [current, site]) {
+          const history = await readHistory(server.db, row, { from: NOW - days * DAY_MS, to: NOW });
+          expect(history.stepMs).toBe(stepMs);
+          expect(history.series[site.sensorIds.north]).toEqual(
+            rollUp(seriesOfReadings(times, times.map(valueAt)), stepMs),
+          );
+        }
       }
     }),
     { numRuns: 25 },

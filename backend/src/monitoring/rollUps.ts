@@ -23,6 +23,8 @@ const MAX_DETAIL_DAYS = 9;
 /** A longer span is rolled up further, so that a year's answer is no larger than a spring's. */
 const DAYS_PER_OVERVIEW = 125;
 const MAX_DAYS = 3 * DAYS_PER_OVERVIEW;
+/** Folding rewrites each sensor's day, so a gateway's small batches wait until they add up to this many readings. */
+export const MAX_WAITING = 500;
 
 function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -33,13 +35,12 @@ function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key):
   return groups;
 }
 
-/** Folds new readings into their days. The caller holds the site's lock. */
-export async function addToRollUps(
-  db: Database,
-  accountId: string,
-  added: readonly Reading[],
-): Promise<void> {
-  const bySensor = [...groupBy(added, ({ sensorId }) => sensorId)].map(([sensorId, readings]) => ({
+const bySensorId = ({ sensorId }: { sensorId: string }): string => sensorId;
+
+/** Folds readings into their days. The caller holds the site's lock. */
+async function addToRollUps(db: Database, accountId: string, added: readonly Reading[]): Promise<void> {
+  if (added.length === 0) return;
+  const bySensor = [...groupBy(added, bySensorId)].map(([sensorId, readings]) => ({
     sensorId,
     byDay: groupBy(readings, ({ at }) => floorTo(at, DAY_MS)),
   }));
@@ -87,6 +88,37 @@ export async function addToRollUps(
   }
 }
 
+const waitingReadings = (db: Database, site: SiteRow) =>
+  db
+    .selectFrom('readings')
+    .select(['sensorId', 'at', 'value'])
+    .where('accountId', '=', site.accountId)
+    .where('sensorId', 'in', sensorsOf(db, site).select('id'))
+    .where('at', '>', site.rolledUpTo);
+
+/** Runs `insert`, and folds in the readings that are late or have waited long enough. The caller holds the site's lock. */
+export async function keepingRollUps(
+  db: Database,
+  site: SiteRow,
+  insert: () => Promise<Reading[]>,
+): Promise<Reading[]> {
+  const { id, accountId } = site;
+  if (site.waiting < MAX_WAITING) {
+    const added = await insert();
+    const late = added.filter(({ at }) => at <= site.rolledUpTo);
+    await addToRollUps(db, accountId, late);
+    return added;
+  }
+  // Read first, so that a large batch is not read back.
+  const earlier = await waitingReadings(db, site).execute();
+  const added = await insert();
+  const due = earlier.concat(added);
+  await addToRollUps(db, accountId, due);
+  const rolledUpTo = due.reduce((latest, { at }) => Math.max(latest, at), site.rolledUpTo);
+  await db.updateTable('sites').set({ rolledUpTo, waiting: 0 }).where('id', '=', id).execute();
+  return added;
+}
+
 const instant = z.coerce.number().int().min(0).max(1e14);
 
 export const siteParams = z.object({ siteId: recordId });
@@ -115,9 +147,18 @@ export async function readHistory(db: Database, site: SiteRow, wanted: Span): Pr
     .orderBy('sensorId')
     .orderBy('day')
     .execute();
+  // A batch may have folded some of these in meanwhile. A reading that is added twice changes nothing.
+  const waiting = await waitingReadings(db, site)
+    .where('at', '>=', span.from)
+    .where('at', '<', span.to + DAY_MS)
+    .execute();
+  const [daysOf, waitingOf] = [groupBy(rows, bySensorId), groupBy(waiting, bySensorId)];
   const series: Record<string, Series> = {};
-  for (const [sensorId, ofSensor] of groupBy(rows, (row) => row.sensorId))
-    series[sensorId] = rollUp(joinSeries(ofSensor.map((row) => JSON.parse(row.series))), stepMs);
+  for (const sensorId of new Set([...daysOf.keys(), ...waitingOf.keys()])) {
+    const folded = joinSeries((daysOf.get(sensorId) ?? []).map((row) => JSON.parse(row.series)));
+    const latest = waitingOf.get(sensorId);
+    series[sensorId] = rollUp(latest ? withReadings(folded, latest) : folded, stepMs);
+  }
   // With its last word before the span, a sensor that is silent all through it reads as stale and not as new.
   for (const { sensorId, at, value } of await endReadings(db, site, 'desc', { from: 0, to: span.from - 1 }))
     series[sensorId] = joinSeries([seriesOfReadings([at], [value]), series[sensorId] ?? EMPTY_SERIES]);

@@ -19,6 +19,10 @@ export interface SiteRow {
   mapId: string | null;
   keyHash: string | null;
   lastPostAt: number | null;
+  /** The roll-ups hold every reading up to this time, and none after it. */
+  rolledUpTo: number;
+  /** Readings posted since `rolledUpTo` last moved, refused ones and repeats included. */
+  waiting: number;
   /** Null until the first reading. */
   simulated: Flag | null;
   /** Set while the owner consents to publishing. */
@@ -89,6 +93,8 @@ export const monitoringMigrations: Record<string, Migration> = {
         .addColumn('mapId', 'text')
         .addColumn('keyHash', 'text', (column) => column.unique())
         .addColumn('lastPostAt', 'bigint')
+        .addColumn('rolledUpTo', 'bigint', required)
+        .addColumn('waiting', 'integer', required)
         .addColumn('simulated', 'integer')
         .addColumn('publicName', 'text')
         .addColumn('showsNames', 'integer', required)

@@ -4,6 +4,7 @@ import type { Services } from '../http/routes';
 import { PRIVATE_TEXT, type DomainTesting } from '../testing/domainTesting';
 import { ingest } from './ingest';
 import { addSensor, createSite, issueKey, type NewSensor } from './operator';
+import { MAX_WAITING } from './rollUps';
 import type { SiteRow } from './tables';
 
 const USUAL_SENSORS: NewSensor[] = [
@@ -66,7 +67,9 @@ export const monitoringTesting: DomainTesting = {
       enabled: true,
     });
     await call('PUT', `/api/sites/${id}/consent`, { publicName: PRIVATE_TEXT, showsNames: true });
-    await ingest(server, key, { readings: [{ sensor: 'north', at: server.now(), value: 18 }] });
+    // Repeated, so that it is rolled up.
+    const readings = Array(MAX_WAITING).fill({ sensor: 'north', at: server.now(), value: 18 });
+    await ingest(server, key, { readings });
     return { ids: [id, sensorId, 'rule'] };
   },
 };
