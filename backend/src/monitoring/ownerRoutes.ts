@@ -13,7 +13,7 @@ import type { Routes } from '../http/routes';
 import { readNews, readSiteAlerts, saveRule } from './alerts';
 import { placeSensor, setSiteMap } from './placement';
 import { setConsent } from './publication';
-import { historySchema, readHistory, siteParams } from './rollUps';
+import { historySchema, readHistory, siteParams } from './history';
 import { readSiteMap, requireOwnSite, sensorsOf, serveSite } from './sites';
 import type { SiteRow } from './tables';
 

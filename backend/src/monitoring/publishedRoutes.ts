@@ -13,7 +13,7 @@ import type { Routes } from '../http/routes';
 import { readCounter } from '../imports/storedImports';
 import { tileRoutes } from '../terrain/tileRoutes';
 import { findPublication, readPublishedMap, type Publication } from './publication';
-import { historySchema, readHistory, siteParams } from './rollUps';
+import { historySchema, readHistory, siteParams } from './history';
 import { NO_SUCH_SITE, serveSite } from './sites';
 
 const SITE = `${PUBLISHED_SITES_PATH}/:siteId`;
