@@ -1,3 +1,4 @@
+import { groupBy } from '@sugarhouse/core/arithmetic';
 import type { SiteHistory } from '@sugarhouse/core/monitoring/protocol';
 import {
   EMPTY_SERIES,
@@ -13,7 +14,6 @@ import { recordId } from '@sugarhouse/core/records/fields';
 import { z } from 'zod';
 import type { Database } from '../db/tables';
 import { HttpError } from '../http/errors';
-import { bySensorId, groupBy } from './groups';
 import { OVERVIEW_STEP_MS, waitingReadings } from './rollUps';
 import { endReadings, sensorsOf } from './sites';
 import type { SiteRow } from './tables';
@@ -56,7 +56,8 @@ export async function readHistory(db: Database, site: SiteRow, wanted: Span): Pr
     .where('at', '>=', span.from)
     .where('at', '<', span.to + DAY_MS)
     .execute();
-  const [daysOf, waitingOf] = [groupBy(rows, bySensorId), groupBy(waiting, bySensorId)];
+  const daysOf = groupBy(rows, ({ sensorId }) => sensorId);
+  const waitingOf = groupBy(waiting, ({ sensorId }) => sensorId);
   const series: Record<string, Series> = {};
   for (const sensorId of new Set([...daysOf.keys(), ...waitingOf.keys()])) {
     const folded = joinSeries((daysOf.get(sensorId) ?? []).map((row) => JSON.parse(row.series)));

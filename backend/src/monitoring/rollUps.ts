@@ -1,10 +1,10 @@
+import { groupBy } from '@sugarhouse/core/arithmetic';
 import { EMPTY_SERIES, rollUp, withReadings } from '@sugarhouse/core/monitoring/series';
 import type { Reading } from '@sugarhouse/core/monitoring/site';
 import { DAY_MS, floorTo, HOUR_MS } from '@sugarhouse/core/monitoring/time';
 import type { SelectQueryBuilder } from 'kysely';
 import { inChunks } from '../db/chunks';
 import type { Database, Tables } from '../db/tables';
-import { bySensorId, groupBy } from './groups';
 import { sensorsOf } from './sites';
 import type { SiteRow } from './tables';
 
@@ -15,7 +15,7 @@ export const MAX_WAITING = 500;
 /** Folds readings into their days. The caller holds the site's lock. */
 async function addToRollUps(db: Database, accountId: string, added: readonly Reading[]): Promise<void> {
   if (added.length === 0) return;
-  const bySensor = [...groupBy(added, bySensorId)].map(([sensorId, readings]) => ({
+  const bySensor = [...groupBy(added, ({ sensorId }) => sensorId)].map(([sensorId, readings]) => ({
     sensorId,
     byDay: groupBy(readings, ({ at }) => floorTo(at, DAY_MS)),
   }));
