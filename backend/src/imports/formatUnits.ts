@@ -7,7 +7,7 @@ const MAX_FORMAT_LENGTH = 255;
 /** A format's last digit, then only literal text, padding and fill, up to the format for negative numbers. */
 const AFTER_DIGITS = /^[^";]*?(?:[0#?]|General)((?:"[^"]*"|[\\_*].|[ $¢/])+)(?:;|$)/i;
 const NUMBER_CELL =
-  /<((?:\w+:)?c) ([^<>]*)>((?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)([-+.\de]+)</gi;
+  /<((?:\w+:)?c)( [^<>]*)>((?:<(?:\w+:)?f\b[^<>]*>(?:[^<]*<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)([-+.\de]+)</gi;
 
 function unitShownBy(formatCode: string): string | undefined {
   const code = formatCode.replace(/&quot;|&#34;/g, '"').slice(0, MAX_FORMAT_LENGTH);
@@ -35,11 +35,11 @@ export function unitsOfStyles(stylesXml: string): (string | undefined)[] {
 export function withUnitsWritten(sheetXml: string, units: readonly (string | undefined)[]): string {
   if (!units.some(Boolean)) return sheetXml;
   return sheetXml.replace(NUMBER_CELL, (cell, name, attributes: string, toValue, number: string) => {
-    const unit = units[Number(attribute(` ${attributes}`, 's') ?? 0)];
-    if (!unit || (attribute(` ${attributes}`, 't') ?? 'n') !== 'n') return cell;
+    const unit = units[Number(attribute(attributes, 's') ?? 0)];
+    if (!unit || (attribute(attributes, 't') ?? 'n') !== 'n') return cell;
     // Three decimals could be read as thousands.
     const digits = String(Number(Number(number).toPrecision(14))).replace(/\.\d{3}$/, '$&0');
     const shown = Buffer.from(`${digits} ${unit}`).toString('latin1');
-    return `<${name} ${attributes.replace(/\bt="n"/, '')} t="str">${toValue}${shown}<`;
+    return `<${name}${attributes.replace(/\bt="n"/, '')} t="str">${toValue}${shown}<`;
   });
 }

@@ -31,6 +31,8 @@ export const WEIGHT_UNITS = {
 export const NOT_VOLUMES =
   /\b(lbs?|pounds|kgs?|buckets?|pails?|barrels?|drums?|tanks|totes?|loads|inches|cm|ml|oz|cups|m3|hl|hectolit\w+)\b/;
 
+export const CENTS = /¢|\bcents?\b/;
+
 /** `North Lot (gal)` is North Lot. */
 export const withoutVolumeUnit = (heading: string): string =>
   heading.replace(/\s*\(?\b(gal(lon)?s?|L|lit(re|er)s?)\.?\)?$/i, '');
@@ -42,7 +44,7 @@ export const unitNamedIn = (words: string, units: FileUnits): string | undefined
 export const namesUnit = (words: string): boolean =>
   unitNamedIn(words, { ...VOLUME_UNITS, ...WEIGHT_UNITS }) !== undefined ||
   NOT_VOLUMES.test(words) ||
-  /¢|\bcents?\b/.test(words);
+  CENTS.test(words);
 
 /** 757.082357 L was 200 gal before an export rounded it, and should be again. */
 export function withoutConversionNoise(converted: number): number {

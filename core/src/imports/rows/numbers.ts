@@ -1,6 +1,7 @@
 import { formatNumber } from '../../units/format';
 import { hasOnlyWords, isNothing, parseQuantity, type DecimalMark, type Quantity } from '../cells/quantity';
 import {
+  CENTS,
   NOT_VOLUMES,
   unitNamedIn,
   VOLUME_UNITS,
@@ -185,7 +186,7 @@ export function readUnitPrice(reader: TableReader, role: Role): number | null {
     return null;
   }
   const isCents =
-    /¢|\bcents?\b/.test(`${quantity.after} ${column.heading.toLowerCase()}`) || /^c\b/.test(quantity.after);
+    CENTS.test(`${quantity.after} ${column.heading.toLowerCase()}`) || /^c\b/.test(quantity.after);
   const per = /(?:\/|per |par ) ?(100|1[, ]?000)\b/i.exec(column.heading)?.[1]?.replace(/\D/, '');
   const divisor = (isCents ? 100 : 1) * Number(per ?? 1);
   return divisor === 1 ? quantity.value : Number((quantity.value / divisor).toPrecision(12));
