@@ -54,7 +54,7 @@ export function useSiteViews(site: LiveSite, { status, moments, move }: SiteTime
   useEffect(() => follow(params), [params]);
 
   // The device's copy of a site may end before an alert, so the jump waits for one that reaches it.
-  const isOnTimeline = Number(params.at) <= site.season.to;
+  const isOnTimeline = Number(params.at) > 0 && Number(params.at) <= site.season.to;
   useEffect(() => {
     if (isOnTimeline) move({ type: 'jump', at: Number(params.at), zoom: 'day' });
   }, [params, isOnTimeline, move]);
