@@ -56,7 +56,7 @@ async function keepApart(db: Database, site: SiteRow, isSimulated: boolean): Pro
     );
 }
 
-/** Stores a batch with its roll-ups and alerts, all or nothing. */
+/** Stores a batch with its alerts and any roll-ups that are due, all or nothing. */
 export function ingest({ db, now }: Services, key: string, batch: Batch): Promise<Receipt> {
   return db.transaction().execute(async (transaction) => {
     // Writing the site's row is the lock: its batches take turns, whichever server process they reach.
